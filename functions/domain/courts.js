@@ -1,0 +1,1 @@
+export const COURT_CODES = ['TIS_HAZARI', 'ROHINI', 'PATIALA_HOUSE'];

@@ -1,0 +1,23 @@
+/** The statuses of a paid task, in the only order in which they can occur. */
+export const STATUS_SEQUENCE = [
+  'posted',
+  'accepted',
+  'on_the_way',
+  'at_court',
+  'submitted',
+  'done',
+];
+
+export const TASK_STATUSES = ['draft', ...STATUS_SEQUENCE, 'cancelled'];
+
+/** A runner is assigned and has not submitted a receipt. */
+export const IN_PROGRESS_STATUSES = ['accepted', 'on_the_way', 'at_court'];
+
+/** A runner is assigned and the task has not ended. */
+export const ASSIGNED_STATUSES = [...IN_PROGRESS_STATUSES, 'submitted'];
+
+/** The task is paid for and has no receipt yet. */
+export const UNSUBMITTED_STATUSES = ['posted', ...IN_PROGRESS_STATUSES];
+
+/** The task is paid for and has not ended. */
+export const ACTIVE_STATUSES = ['posted', ...ASSIGNED_STATUSES];

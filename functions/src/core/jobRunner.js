@@ -1,0 +1,63 @@
+import { HOUR_MS, MINUTE_MS } from '@dasti/domain/durations';
+import { findAreaMember } from '../areas.js';
+import { describeError } from './describeError.js';
+import { buildFinishedFields, JOB_LEASE_MS } from './operations.js';
+import { runTransaction } from './unitOfWork.js';
+
+/** A job returns this when its work is pending elsewhere, to run again without logging an error. */
+export const RETRY_LATER = Symbol('RETRY_LATER');
+
+function getRetryDelayMs(attemptCount) {
+  return Math.min(2 ** (attemptCount - 1) * MINUTE_MS, HOUR_MS);
+}
+
+/** Resolves to true when the job is finished. */
+async function runJob(context, { name, payload }, attemptCount) {
+  try {
+    const job = await findAreaMember('jobs', name);
+    return (await job(context, payload, { attemptCount })) !== RETRY_LATER;
+  } catch (error) {
+    context.logger.error('Job failed', {
+      job: name,
+      taskId: payload.taskId,
+      attemptCount,
+      error: describeError(error),
+    });
+    return false;
+  }
+}
+
+/** Runs each job of `operation` once and schedules the unfinished ones with exponential backoff. */
+export async function runOperationJobs(context, operation) {
+  if (operation.jobs.length === 0) return;
+  const attemptCount = operation.attemptCount + 1;
+  const outcomes = await Promise.all(
+    operation.jobs.map((job) => runJob(context, job, attemptCount)),
+  );
+  const jobs = operation.jobs.filter((_job, index) => !outcomes[index]);
+  const now = context.clock.now();
+  const jobFields =
+    jobs.length > 0
+      ? { jobs, dueAt: now + getRetryDelayMs(attemptCount), expiresAt: null }
+      : buildFinishedFields(now);
+  await context.db.doc(`operations/${operation.id}`).update({ attemptCount, ...jobFields });
+}
+
+function leaseOperation(context, operationId) {
+  const path = `operations/${operationId}`;
+  return runTransaction(context, async (unit) => {
+    const operation = await unit.get(path);
+    if (operation.dueAt === null || operation.dueAt > unit.now) return null;
+    unit.update(path, { dueAt: unit.now + JOB_LEASE_MS });
+    return operation;
+  });
+}
+
+/** The sweep step that retries failed jobs and runs those whose trigger never fired. */
+export const retryDueOperations = {
+  buildQuery: ({ db, clock }) => db.collection('operations').where('dueAt', '<=', clock.now()),
+  async processRecord(context, { id }) {
+    const operation = await leaseOperation(context, id);
+    if (operation) await runOperationJobs(context, operation);
+  },
+};

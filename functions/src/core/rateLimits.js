@@ -1,0 +1,24 @@
+import { DomainError } from '@dasti/domain/errors';
+
+/**
+ * Reads the fixed-window counter `key`. `increment()` counts one use when the unit commits.
+ * `expiresAt` is a Date because Firestore's TTL policy acts only on timestamps.
+ */
+export async function readRateCounter(unit, key, { maxCount, windowMs }) {
+  const path = `rateLimits/${key}`;
+  const stored = await unit.get(path);
+  const isCurrent = stored !== null && unit.now < stored.resetsAt;
+  const { count, resetsAt } = isCurrent ? stored : { count: 0, resetsAt: unit.now + windowMs };
+  return {
+    isExhausted: count >= maxCount,
+    resetsAt,
+    increment: () => unit.set(path, { count: count + 1, resetsAt, expiresAt: new Date(resetsAt) }),
+  };
+}
+
+/** Counts one use of `key`, or throws `rate_limited` when its window is exhausted. */
+export async function consumeRateLimit(unit, key, limit) {
+  const counter = await readRateCounter(unit, key, limit);
+  if (counter.isExhausted) throw new DomainError('rate_limited', { retryAt: counter.resetsAt });
+  counter.increment();
+}

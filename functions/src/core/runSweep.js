@@ -1,0 +1,61 @@
+import { MINUTE_MS } from '@dasti/domain/durations';
+import { DomainError } from '@dasti/domain/errors';
+import pLimit from 'p-limit';
+import { AREA_NAMES, loadArea } from '../areas.js';
+import { describeError } from './describeError.js';
+import { retryDueOperations } from './jobRunner.js';
+import { readPages } from './records.js';
+
+const RECORD_CONCURRENCY = 10;
+
+/** A step with a backlog yields to the later steps and continues in the next sweep. */
+const STEP_TIMEOUT_MS = MINUTE_MS;
+
+async function loadSweepSteps() {
+  const areas = await Promise.all(AREA_NAMES.map(loadArea));
+  const areaSteps = areas.flatMap((area) => Object.entries(area.sweepSteps ?? {}));
+  return [...areaSteps, ['retryDueOperations', retryDueOperations]];
+}
+
+async function processMatches(context, step, reportFailure) {
+  const deadline = performance.now() + STEP_TIMEOUT_MS;
+  const limit = pLimit(RECORD_CONCURRENCY);
+  for await (const records of readPages(step.buildQuery(context))) {
+    await limit.map(records, async (record) => {
+      try {
+        await step.processRecord(context, record);
+      } catch (error) {
+        // A refusal means that a user or a concurrent sweep changed the record after the query.
+        if (!(error instanceof DomainError)) reportFailure(error, record);
+      }
+    });
+    if (performance.now() > deadline) return;
+  }
+}
+
+/**
+ * Runs every area's sweep steps. A step is `{ buildQuery(context), processRecord(context, record) }`,
+ * or `{ run(context) }` when it reads no query. Steps re-check their record in a transaction, so
+ * concurrent sweeps are safe.
+ */
+export async function runSweep(context) {
+  let failureCount = 0;
+  for (const [stepName, step] of await loadSweepSteps()) {
+    const reportFailure = (error, record) => {
+      failureCount += 1;
+      context.logger.error('Sweep step failed', {
+        step: stepName,
+        recordId: record?.id,
+        taskId: record?.taskId,
+        error: describeError(error),
+      });
+    };
+    try {
+      await (step.run ? step.run(context) : processMatches(context, step, reportFailure));
+    } catch (error) {
+      reportFailure(error);
+    }
+  }
+  await context.db.doc('systemStatus/sweep').set({ finishedAt: context.clock.now(), failureCount });
+  return { failureCount };
+}
