@@ -1,0 +1,46 @@
+import { createInterface } from 'node:readline';
+import { execa } from 'execa';
+import { StartupError } from './StartupError.js';
+
+const FORCE_KILL_DELAY_MS = 90_000;
+const REPORTED_LINE_COUNT = 15;
+
+/**
+ * Starts a long-running process. `ready` resolves when a line of its output matches `readyPattern`
+ * and rejects when it exits first. It gets its own process group, so Ctrl-C reaches it once, through
+ * `stop`: the Firebase CLI skips its export and orphans the JVM on a second signal.
+ */
+export function startProcess(command, args, { cwd, env, readyPattern, onLine }) {
+  const subprocess = execa(command, args, {
+    cwd,
+    env,
+    all: true,
+    buffer: false,
+    detached: true,
+    stdin: 'ignore',
+    reject: false,
+    killSignal: 'SIGINT',
+    forceKillAfterDelay: FORCE_KILL_DELAY_MS,
+  });
+  const interrupt = () => subprocess.killed || subprocess.kill();
+  process.once('exit', interrupt);
+  const exited = subprocess.then(() => void process.off('exit', interrupt));
+
+  const ready = new Promise((resolve, reject) => {
+    let recentLines = [];
+    createInterface({ input: subprocess.all }).on('line', (line) => {
+      recentLines = [...recentLines, line].slice(-REPORTED_LINE_COUNT);
+      onLine?.(line);
+      if (readyPattern.test(line)) resolve();
+    });
+    exited.then(() => {
+      reject(new StartupError(`${command} exited during start-up:\n${recentLines.join('\n')}`));
+    });
+  });
+
+  async function stop() {
+    interrupt();
+    await exited;
+  }
+  return { ready, exited, stop };
+}

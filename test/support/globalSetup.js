@@ -1,0 +1,23 @@
+import { redirectMetadataRequests } from '../../dev/loopback.js';
+import { reservePortBlock } from '../../dev/stack/ports.js';
+import { startEmulators } from '../../dev/stack/startEmulators.js';
+
+let emulators = null;
+
+/** Starts the Auth and Firestore emulators, unless the environment names running ones. */
+export async function setup() {
+  if (process.env.FIRESTORE_EMULATOR_HOST) {
+    if (!process.env.FIREBASE_AUTH_EMULATOR_HOST) {
+      throw new Error('FIRESTORE_EMULATOR_HOST is set without FIREBASE_AUTH_EMULATOR_HOST.');
+    }
+    redirectMetadataRequests();
+    return;
+  }
+  const basePort = await reservePortBlock();
+  emulators = await startEmulators({ names: ['auth', 'firestore'], basePort });
+  await emulators.ready;
+}
+
+export async function teardown() {
+  await emulators?.stop();
+}

@@ -1,0 +1,25 @@
+import { defineConfig } from 'vitest/config';
+
+const SERVER_TEST_TIMEOUT_MS = 120_000;
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'unit',
+          include: ['{functions,dev,bench}/**/*.test.js'],
+        },
+      },
+      {
+        test: {
+          name: 'server',
+          include: ['test/**/*.test.js'],
+          globalSetup: 'test/support/globalSetup.js',
+          testTimeout: SERVER_TEST_TIMEOUT_MS,
+          hookTimeout: SERVER_TEST_TIMEOUT_MS,
+        },
+      },
+    ],
+  },
+});
