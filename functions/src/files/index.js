@@ -1,1 +1,8 @@
-export const commands = {};
+import { deleteExpiredExports, deleteFiles, deleteStrayUploads } from './deleteFiles.js';
+import { requestUpload } from './requestUpload.js';
+
+export const commands = { requestUpload };
+
+export const jobs = { deleteFiles };
+
+export const sweepSteps = { deleteStrayUploads, deleteExpiredExports };

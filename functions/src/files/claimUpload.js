@@ -1,0 +1,80 @@
+import { DomainError } from '@dasti/domain/errors';
+import { assertFileSize } from '@dasti/domain/fileRules';
+import pLimit from 'p-limit';
+import { deleteFile, getBucketFile, getIncomingKey, readFile } from './fileStore.js';
+
+const HTTP_NOT_FOUND = 404;
+const HTTP_PRECONDITION_FAILED = 412;
+
+/** Bounds the number of files that one instance holds in memory. */
+const limitInspections = pLimit(2);
+
+async function inspectGeneration(context, { incomingKey, generation, imagesOnly }) {
+  const [bytes, { inspectFile }] = await Promise.all([
+    readFile(context, incomingKey, { generation }),
+    import('./inspectFile.js'),
+  ]);
+  return inspectFile(bytes, { imagesOnly });
+}
+
+/** The download and the copy name one generation, so the checked bytes are the stored bytes. */
+async function inspectAndCopy(context, { uploadId, fileKey, imagesOnly }) {
+  const incomingKey = getIncomingKey(context.actor.id, uploadId);
+  const [{ generation, size }] = await (await getBucketFile(context, incomingKey)).getMetadata();
+  const sizeBytes = Number(size);
+  assertFileSize(sizeBytes);
+
+  const { mime, pageCount, sha256 } = await limitInspections(() =>
+    inspectGeneration(context, { incomingKey, generation, imagesOnly }),
+  );
+  const source = await getBucketFile(context, incomingKey, { generation });
+  await source.copy(fileKey, {
+    contentType: mime,
+    metadata: { pageCount: String(pageCount), sha256 },
+    preconditionOpts: { ifGenerationMatch: 0 },
+  });
+  return { fileKey, mime, sizeBytes, pageCount, sha256 };
+}
+
+async function describeClaimedFile(context, fileKey) {
+  const file = await getBucketFile(context, fileKey);
+  try {
+    const [{ contentType, size, metadata }] = await file.getMetadata();
+    return {
+      fileKey,
+      mime: contentType,
+      sizeBytes: Number(size),
+      pageCount: Number(metadata.pageCount),
+      sha256: metadata.sha256,
+    };
+  } catch (error) {
+    throw error.code === HTTP_NOT_FOUND ? new DomainError('upload_missing') : error;
+  }
+}
+
+/**
+ * Checks the caller's upload and copies it to `fileKey`, which is never overwritten. When an
+ * earlier or concurrent call already made the copy, the result describes that copy.
+ */
+export async function copyCheckedUpload(context, { uploadId, fileKey, imagesOnly }) {
+  try {
+    return await inspectAndCopy(context, { uploadId, fileKey, imagesOnly });
+  } catch (error) {
+    if (![HTTP_NOT_FOUND, HTTP_PRECONDITION_FAILED].includes(error.code)) throw error;
+    return describeClaimedFile(context, fileKey);
+  }
+}
+
+export function deleteUpload(context, uploadId) {
+  return deleteFile(context, getIncomingKey(context.actor.id, uploadId));
+}
+
+/**
+ * Moves the caller's checked upload to `fileKey`. It is idempotent only for a `fileKey` that is
+ * derived from `uploadId`, because the upload itself is gone after the first call.
+ */
+export async function claimUpload(context, { uploadId, fileKey, imagesOnly }) {
+  const claimedFile = await copyCheckedUpload(context, { uploadId, fileKey, imagesOnly });
+  await deleteUpload(context, uploadId);
+  return claimedFile;
+}

@@ -1,0 +1,29 @@
+import { DAY_MS } from '@dasti/domain/durations';
+import { assertFileSize } from '@dasti/domain/fileRules';
+import * as z from 'zod/mini';
+import { consumeRateLimit } from '../core/rateLimits.js';
+import { idSchema } from '../core/schemas.js';
+import { runTransaction } from '../core/unitOfWork.js';
+import { createUploadLink, getIncomingKey } from './fileStore.js';
+
+const MAX_DAILY_UPLOAD_LINKS = 1000;
+
+/** Anyone can sign up, and an account that is not approved uploads only its ID images. */
+const MAX_DAILY_UPLOAD_LINKS_BEFORE_APPROVAL = 100;
+
+export const requestUpload = {
+  roles: ['advocate', 'runner'],
+  input: z.object({
+    uploadId: idSchema,
+    sizeBytes: z.int('invalid').check(z.nonnegative('invalid')),
+  }),
+  async run(context, { uploadId, sizeBytes }) {
+    const { id: userId, isApproved } = context.actor;
+    assertFileSize(sizeBytes);
+    const maxCount = isApproved ? MAX_DAILY_UPLOAD_LINKS : MAX_DAILY_UPLOAD_LINKS_BEFORE_APPROVAL;
+    await runTransaction(context, (unit) =>
+      consumeRateLimit(unit, `uploads_${userId}`, { maxCount, windowMs: DAY_MS }),
+    );
+    return createUploadLink(context, { fileKey: getIncomingKey(userId, uploadId), sizeBytes });
+  },
+};
