@@ -1,1 +1,20 @@
-export const MONEY_ERRORS = {};
+export const MONEY_ERRORS = {
+  payments_unavailable: ['failed-precondition', 'This deployment has no payment gateway.'],
+  gateway_unreachable: ['unavailable', 'The payment gateway did not create the order.'],
+  documents_required: ['failed-precondition', 'The draft has no document.'],
+  service_inactive: ['failed-precondition', 'The service is inactive or has no price.'],
+  price_changed: ['failed-precondition', 'expectedTotalPaise differs from the current total.'],
+  payout_exceeds_fee: ['invalid-argument', 'runnerPayoutPaise exceeds baseFeePaise.'],
+  nothing_to_refund: ['failed-precondition', 'The refund would move no money.'],
+  dispute_already_open: ['failed-precondition', 'The caller has an open dispute on this task.'],
+  too_many_disputes: ['resource-exhausted', 'The dispute count limit of the task is reached.'],
+  dispute_closed: ['failed-precondition', 'The dispute is already resolved.'],
+  claim_inside_window: ['failed-precondition', 'The task was cancelled before windowEndsAt.'],
+  claim_exists: ['already-exists', 'The task has an open or settled court fee claim.'],
+  claim_closed: ['failed-precondition', 'The court fee claim is already settled or rejected.'],
+  claim_task_active: ['failed-precondition', 'The task of the court fee claim has not ended.'],
+  upi_id_missing: ['failed-precondition', 'The runner has no upiId.'],
+  nothing_owed: ['failed-precondition', "The runner's payable balance is not positive."],
+  payout_closed: ['failed-precondition', 'The payout is already paid or released.'],
+  payout_disputed: ['failed-precondition', 'The payout includes a task with an open dispute.'],
+};

@@ -1,1 +1,4 @@
-export const commands = {};
+import { setCourtFeeCap } from './setCourtFeeCap.js';
+import { setServiceFee } from './setServiceFee.js';
+
+export const commands = { setCourtFeeCap, setServiceFee };

@@ -1,0 +1,14 @@
+import * as z from 'zod/mini';
+import { recordAuditEntry } from '../core/auditLog.js';
+import { commitCommand } from '../core/unitOfWork.js';
+import { wholeRupeesSchema } from './wholeRupeesSchema.js';
+
+export const setCourtFeeCap = {
+  roles: ['operator'],
+  input: z.object({ courtFeeCapPaise: wholeRupeesSchema }),
+  run: (context, { courtFeeCapPaise }) =>
+    commitCommand(context, async (unit) => {
+      unit.set('config/fees', { courtFeeCapPaise, updatedAt: unit.now });
+      recordAuditEntry(unit, { action: 'fees.setCourtFeeCap', details: { courtFeeCapPaise } });
+    }),
+};

@@ -1,0 +1,65 @@
+import { toIstMonth } from '@dasti/domain/istDates';
+import { checkTaskAction } from '@dasti/domain/transitions';
+import { recordLedgerEntry } from '../books/ledger.js';
+import { changeTask } from '../tasks/changeTask.js';
+import { updateTaskDetails } from '../tasks/taskStore.js';
+import { hashDraft, loadDocuments } from './draftHash.js';
+import { recordSurplusRefund } from './recordRefund.js';
+import { fromTaskLink, toTaskLink } from './taskLink.js';
+
+/** Returns why the charge has no task to pay for, or null when it pays for `task`. */
+async function findSurplusCause(unit, { payment, task, chargedPaise }) {
+  if (chargedPaise !== payment.quote.totalPaise) return 'amount_mismatch';
+  if (task?.advocateId !== payment.advocateId) return 'draft_discarded';
+  if (task.status !== 'draft') return 'duplicate_payment';
+  const [documents, advocate] = await Promise.all([
+    loadDocuments(unit, task.id),
+    unit.get(`users/${payment.advocateId}`),
+  ]);
+  if (hashDraft(task, documents) !== payment.contentHash) return 'draft_changed';
+  if (advocate.state !== 'active') return 'account_inactive';
+  return checkTaskAction('post', { task, actor: unit.actor, now: unit.now });
+}
+
+function refundSurplus(unit, { payment, task, chargedPaise, surplusCause }) {
+  if (task?.pendingPayment?.id === payment.id) {
+    updateTaskDetails(unit, task, { pendingPayment: null });
+  }
+  recordSurplusRefund(unit, payment, { amountPaise: chargedPaise, cause: surplusCause });
+  recordLedgerEntry(unit, {
+    kind: 'surplus',
+    task: fromTaskLink(payment),
+    takenPaise: chargedPaise,
+    refundedPaise: chargedPaise,
+    surplusPaise: chargedPaise,
+  });
+  return { surplusCause, amountPaise: chargedPaise, refundedPaise: chargedPaise };
+}
+
+async function postTask(unit, { payment, task }) {
+  const { id: paymentId, advocateId, payoutPaise, quote } = payment;
+  const { totalPaise, gstPaise } = quote;
+  const heldPaise = totalPaise - gstPaise;
+  await changeTask(unit, task, { action: 'post', changes: { paymentId, payoutPaise } });
+  unit.create(`feeQuotes/${task.id}`, { ...toTaskLink(task), advocateId, paymentId, ...quote });
+  recordLedgerEntry(unit, { kind: 'payment', task, takenPaise: totalPaise, heldPaise, gstPaise });
+  unit.enqueueJob('paperwork.issueInvoice', { taskId: task.id, paymentId });
+  return { heldPaise };
+}
+
+/** Posts the task that a charge pays for, or refunds the charge. Returns the payment's changes. */
+export async function recordCharge(unit, payment, chargedPaise) {
+  const task = await unit.get(`taskDetails/${payment.taskId}`);
+  const surplusCause = await findSurplusCause(unit, { payment, task, chargedPaise });
+  const changes = surplusCause
+    ? refundSurplus(unit, { payment, task, chargedPaise, surplusCause })
+    : await postTask(unit, { payment, task });
+  return {
+    ...changes,
+    state: 'paid',
+    paidAt: unit.now,
+    month: toIstMonth(unit.now),
+    unansweredAt: null,
+    nextCheckAt: null,
+  };
+}

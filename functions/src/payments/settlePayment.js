@@ -1,0 +1,103 @@
+import { SYSTEM_ACTOR } from '@dasti/domain/actor';
+import { DAY_MS, HOUR_MS } from '@dasti/domain/durations';
+import { PAYMENT_CONFIRMATION_TIMEOUT_MS } from '@dasti/domain/limits';
+import { runTransaction } from '../core/unitOfWork.js';
+import { notifyOperators, recordNotice } from '../notices/recordNotice.js';
+import { updateTaskDetails } from '../tasks/taskStore.js';
+import { callGateway } from './gateway.js';
+import { recordCharge } from './recordCharge.js';
+import { fromTaskLink } from './taskLink.js';
+
+/** A failed payment can still turn paid, and the webhook that says so can be lost. */
+const FAILED_PAYMENT_RECHECK_MS = 14 * DAY_MS;
+
+const OUTCOME_BY_STATE = { created: 'unknown', failed: 'failed', paid: 'paid', refunded: 'paid' };
+
+function toResult({ state, surplusCause }) {
+  return { outcome: OUTCOME_BY_STATE[state], surplusCause };
+}
+
+function isOverdue(payment, now) {
+  return now >= payment.createdAt + PAYMENT_CONFIRMATION_TIMEOUT_MS;
+}
+
+/** The delay equals the payment's age, so it doubles at each check. */
+function getNextCheckAt(payment, now, maxDelayMs) {
+  return now + Math.min(now - payment.createdAt, maxDelayMs);
+}
+
+async function recordFailure(unit, payment, { isSheetClosed }) {
+  const task = await unit.get(`taskDetails/${payment.taskId}`);
+  if (task?.pendingPayment?.id === payment.id) {
+    updateTaskDetails(unit, task, { pendingPayment: null });
+    if (!isSheetClosed) {
+      recordNotice(unit, { userId: payment.advocateId, kind: 'payment_failed', task });
+    }
+  }
+  const isFinal = unit.now >= payment.createdAt + FAILED_PAYMENT_RECHECK_MS;
+  return {
+    state: 'failed',
+    unansweredAt: null,
+    nextCheckAt: isFinal ? null : getNextCheckAt(payment, unit.now, DAY_MS),
+  };
+}
+
+function recordNoAnswer(unit, payment) {
+  if (!isOverdue(payment, unit.now)) return null;
+  const nextCheckAt = getNextCheckAt(payment, unit.now, HOUR_MS);
+  if (payment.state === 'failed' || payment.unansweredAt) return { nextCheckAt };
+  const notice = {
+    kind: 'payment_unconfirmed',
+    task: fromTaskLink(payment),
+    params: { amountPaise: payment.amountPaise },
+  };
+  recordNotice(unit, { ...notice, userId: payment.advocateId });
+  notifyOperators(unit, notice);
+  return { nextCheckAt, unansweredAt: unit.now };
+}
+
+/** Resolves to the payment's changed fields, or to null when none changed. */
+function applyReport(unit, payment, report, { isSheetClosed }) {
+  if (report.status === 'paid') return recordCharge(unit, payment, report.amountPaise);
+  const isAbandoned =
+    report.status === 'unattempted' && (isSheetClosed || isOverdue(payment, unit.now));
+  if (report.status === 'failed' || isAbandoned) {
+    return recordFailure(unit, payment, { isSheetClosed });
+  }
+  return recordNoAnswer(unit, payment);
+}
+
+/**
+ * The one path by which a gateway's PaymentReport changes a payment. A charge is final, so repeated
+ * and reordered reports change nothing. Resolves to null when the report matches no payment.
+ * `isSheetClosed` means that the payer saw the sheet fail or dismissed it.
+ */
+export function settlePayment(context, report, { isSheetClosed = false } = {}) {
+  const path = `payments/${report.paymentId}`;
+  return runTransaction({ ...context, actor: SYSTEM_ACTOR }, async (unit) => {
+    const payment = await unit.get(path);
+    if (!payment || payment.gatewayRef !== report.gatewayRef) return null;
+    if (payment.paidAt !== null) return toResult(payment);
+
+    const changes = await applyReport(unit, payment, report, { isSheetClosed });
+    const settled = { ...payment, ...changes };
+    if (changes) {
+      unit.update(path, {
+        ...changes,
+        at: settled.state === payment.state ? payment.at : unit.now,
+      });
+    }
+    return toResult(settled);
+  });
+}
+
+/** Asks the gateway about `payment` and settles it. An unreachable gateway counts as pending. */
+export async function reconcilePayment(context, payment, options) {
+  if (payment.paidAt !== null) return toResult(payment);
+  const { id: paymentId, gatewayRef, taskId } = payment;
+  const request = { gatewayRef };
+  const reply = await callGateway(context, { method: 'getPayment', request, taskId });
+  const isAnswer = reply?.paymentId === paymentId && reply.gatewayRef === gatewayRef;
+  const report = isAnswer ? reply : { paymentId, gatewayRef, status: 'pending' };
+  return settlePayment(context, report, options);
+}
