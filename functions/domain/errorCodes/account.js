@@ -1,1 +1,19 @@
-export const ACCOUNT_ERRORS = {};
+export const ACCOUNT_ERRORS = {
+  resend_too_soon: ['resource-exhausted', 'A code for this address was requested before resendAt.'],
+  mail_failed: ['failed-precondition', 'The mail server did not accept the sign-in code message.'],
+  code_incorrect: ['invalid-argument', 'code does not match the issued code.'],
+  code_expired: ['failed-precondition', 'The address has no unused, unexpired code.'],
+  code_attempts_exhausted: ['resource-exhausted', 'The attempt limit of the code is reached.'],
+  sign_in_locked: ['resource-exhausted', 'The daily limit on incorrect codes is reached.'],
+  role_already_chosen: ['failed-precondition', 'The account already has a different role.'],
+  already_verified: ['failed-precondition', "The advocate's verification is already approved."],
+  verification_missing: ['failed-precondition', 'The runner has not submitted a verification.'],
+  verification_replaced: ['failed-precondition', 'verificationId is not a current submission.'],
+  verification_decided: ['failed-precondition', 'The verification is not pending.'],
+  gstin_state_mismatch: ['invalid-argument', 'gstin does not start with stateCode.'],
+  last_court: ['failed-precondition', "court is the runner's only court."],
+  own_account: ['failed-precondition', 'An operator cannot suspend their own account.'],
+  user_erased: ['failed-precondition', 'The account of userId is erased.'],
+  deletion_not_requested: ['failed-precondition', 'The user has no open deletion request.'],
+  erasure_blocked: ['failed-precondition', 'The user has live tasks or unsettled money.'],
+};

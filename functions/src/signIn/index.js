@@ -1,1 +1,4 @@
-export const commands = {};
+import { requestCode } from './requestCode.js';
+import { verifyCode } from './verifyCode.js';
+
+export const commands = { requestCode, verifyCode };

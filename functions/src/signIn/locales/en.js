@@ -1,0 +1,8 @@
+export default {
+  subject: 'Your Dasti sign-in code',
+  body: `Your code is {{code}}
+
+Enter it in Dasti within {{minutes}} minutes. It works once.
+
+Never share this code. Nobody from Dasti will ask for it. If you did not ask for a code, you can ignore this e-mail.`,
+};
