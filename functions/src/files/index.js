@@ -1,7 +1,10 @@
+import { attachDocument } from './attachDocument.js';
 import { deleteExpiredExports, deleteFiles, deleteStrayUploads } from './deleteFiles.js';
+import { getFileLink } from './getFileLink.js';
+import { removeDocument } from './removeDocument.js';
 import { requestUpload } from './requestUpload.js';
 
-export const commands = { requestUpload };
+export const commands = { requestUpload, attachDocument, removeDocument, getFileLink };
 
 export const jobs = { deleteFiles };
 

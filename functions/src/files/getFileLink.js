@@ -1,0 +1,54 @@
+import { DomainError } from '@dasti/domain/errors';
+import { checkFileAccess, FILE_KINDS } from '@dasti/domain/fileAccess';
+import { ensureFileExtension } from '@dasti/domain/fileRules';
+import * as z from 'zod/mini';
+import { recordAuditEntry } from '../core/auditLog.js';
+import { idSchema } from '../core/schemas.js';
+import { runTransaction } from '../core/unitOfWork.js';
+import { updateTaskDetails } from '../tasks/taskStore.js';
+import { FILE_LOCATORS } from './fileLocators.js';
+import { createDownloadLink, getBucketFile } from './fileStore.js';
+
+async function authorizeOpening(unit, input) {
+  const { actor, now } = unit;
+  const { kind, taskId = null, documentId = null } = input;
+  const { task, ownerId, loadFile } = await FILE_LOCATORS[kind](unit, input);
+  const errorCode = checkFileAccess(kind, { task, ownerId, actor, now });
+  if (errorCode) throw new DomainError(errorCode);
+  const file = await loadFile();
+  if (!file.fileKey) throw new DomainError('not_found');
+
+  // This write conflicts with a concurrent cancellation, so only one of the two commits.
+  if (kind === 'document' && actor.role === 'runner' && !task.documentsOpenedAt) {
+    updateTaskDetails(unit, task, { documentsOpenedAt: now });
+  }
+  if (actor.role === 'operator' && kind !== 'portrait') {
+    const details = { kind, documentId };
+    recordAuditEntry(unit, { action: 'openFile', taskId, userId: ownerId, details });
+  }
+  return file;
+}
+
+async function readMime(context, fileKey) {
+  const [{ contentType }] = await (await getBucketFile(context, fileKey)).getMetadata();
+  return contentType;
+}
+
+export const getFileLink = {
+  roles: ['advocate', 'runner', 'operator'],
+  input: z.object({
+    kind: z.enum(FILE_KINDS, 'invalid'),
+    taskId: z.nullish(idSchema),
+    documentId: z.nullish(idSchema),
+    receiptId: z.nullish(idSchema),
+    userId: z.nullish(idSchema),
+    verificationId: z.nullish(idSchema),
+    imageIndex: z.nullish(z.int('invalid').check(z.nonnegative('invalid'))),
+  }),
+  async run(context, input) {
+    const file = await runTransaction(context, (unit) => authorizeOpening(unit, input));
+    const mime = file.mime ?? (await readMime(context, file.fileKey));
+    const name = ensureFileExtension(file.name, mime);
+    return createDownloadLink(context, { fileKey: file.fileKey, name, mime });
+  },
+};

@@ -1,0 +1,21 @@
+import * as z from 'zod/mini';
+import { idSchema } from '../core/schemas.js';
+import { commitCommand } from '../core/unitOfWork.js';
+import { assertTaskAction, loadTask } from '../tasks/taskStore.js';
+
+/** Removes a document from a draft. After payment a document can only be replaced. */
+export const removeDocument = {
+  roles: ['advocate'],
+  input: z.object({ taskId: idSchema, documentId: idSchema }),
+  run: (context, { taskId, documentId }) =>
+    commitCommand(context, async (unit) => {
+      assertTaskAction(unit, await loadTask(unit, taskId), 'editDraft');
+      const path = `tasks/${taskId}/documents/${documentId}`;
+      const document = await unit.get(path);
+      if (document) {
+        unit.delete(path);
+        unit.enqueueJob('files.deleteFiles', { taskId, fileKeys: [document.fileKey] });
+      }
+      return { documentId };
+    }),
+};
