@@ -1,1 +1,3 @@
-export const PAPERWORK_ERRORS = {};
+export const PAPERWORK_ERRORS = {
+  statement_too_large: ['resource-exhausted', 'The statement exceeds the row count limit.'],
+};

@@ -10,6 +10,8 @@ export const TASK_ERRORS = {
   dispute_open: ['failed-precondition', 'The task has an open dispute.'],
   receipt_missing: ['failed-precondition', 'The task has no valid receipt.'],
   receipt_exists: ['failed-precondition', 'The task already has a valid receipt.'],
+  receipt_voided: ['failed-precondition', 'uploadId names a receipt that was voided.'],
+  copy_ready_date_passed: ['invalid-argument', 'copyReadyDate is before the acceptance date.'],
   not_due: ['failed-precondition', 'The deadline of this automatic action has not passed.'],
   blocker_open: ['failed-precondition', 'The task already has an open blocker.'],
   blocker_missing: ['failed-precondition', 'The task has no open blocker.'],

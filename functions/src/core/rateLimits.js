@@ -9,10 +9,13 @@ export async function readRateCounter(unit, key, { maxCount, windowMs }) {
   const stored = await unit.get(path);
   const isCurrent = stored !== null && unit.now < stored.resetsAt;
   const { count, resetsAt } = isCurrent ? stored : { count: 0, resetsAt: unit.now + windowMs };
+  const setCount = (nextCount) =>
+    unit.set(path, { count: nextCount, resetsAt, expiresAt: new Date(resetsAt) });
   return {
     isExhausted: count >= maxCount,
     resetsAt,
-    increment: () => unit.set(path, { count: count + 1, resetsAt, expiresAt: new Date(resetsAt) }),
+    increment: () => setCount(count + 1),
+    decrement: () => setCount(Math.max(count - 1, 0)),
   };
 }
 

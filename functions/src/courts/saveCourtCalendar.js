@@ -1,0 +1,44 @@
+import { COURT_CODES } from '@dasti/domain/courts';
+import { fields } from '@dasti/domain/fields';
+import { makeOptional } from '@dasti/domain/fields/optional';
+import { toIstDate } from '@dasti/domain/istDates';
+import * as z from 'zod/mini';
+import { recordAuditEntry } from '../core/auditLog.js';
+import { commitCommand } from '../core/unitOfWork.js';
+
+const MAX_DATE_COUNT = 400;
+
+function createDateListSchema(itemSchema) {
+  return z.array(itemSchema, 'required').check(z.maxLength(MAX_DATE_COUNT, 'invalid'));
+}
+
+export const saveCourtCalendar = {
+  roles: ['operator'],
+  input: z.object({
+    court: z.enum(COURT_CODES, 'required'),
+    closures: createDateListSchema(
+      z.object({ date: fields.calendarDate, note: makeOptional(fields.courtRoom) }, 'invalid'),
+    ),
+    workingDays: createDateListSchema(fields.calendarDate),
+    cutoffTime: makeOptional(fields.timeOfDay),
+  }),
+  run: (context, { court, closures, workingDays, cutoffTime }) =>
+    commitCommand(context, async (unit) => {
+      // Past dates are dropped, so the document does not grow with history.
+      const isUpcoming = (date) => date >= toIstDate(unit.now);
+      const noteByDate = new Map(closures.map(({ date, note }) => [date, note]));
+      const closureDates = [...noteByDate.keys()].filter(isUpcoming).sort();
+      const calendar = {
+        closures: closureDates.map((date) => ({ date, note: noteByDate.get(date) })),
+        workingDays: [...new Set(workingDays)].filter(isUpcoming).sort(),
+        cutoffTime,
+      };
+      unit.set(`courtCalendars/${court}`, calendar);
+      unit.enqueueJob('courts.applyCalendarToTasks', { court });
+      recordAuditEntry(unit, {
+        action: 'saveCourtCalendar',
+        details: { court, closureDates, workingDays: calendar.workingDays, cutoffTime },
+      });
+      return { court };
+    }),
+};

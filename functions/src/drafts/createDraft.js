@@ -1,0 +1,89 @@
+import { randomInt } from 'node:crypto';
+import { DomainError } from '@dasti/domain/errors';
+import { MAX_DRAFT_COUNT } from '@dasti/domain/limits';
+import { generateReference } from '@dasti/domain/reference';
+import { buildTaskSearchTokens } from '@dasti/domain/search';
+import { assertTaskAction, createTask } from '../tasks/taskStore.js';
+
+/** Every field exists from the start, because Firestore queries skip a document that lacks one. */
+const INITIAL_FIELDS = {
+  status: 'draft',
+  version: 0,
+  payoutPaise: null,
+  pendingPayment: null,
+  paymentId: null,
+  postedAt: null,
+  cutoffAt: null,
+  isCourtClosed: false,
+  warningDueAt: null,
+  runnerId: null,
+  runnerFirstName: null,
+  runnerHasPortrait: false,
+  acceptedAt: null,
+  windowEndsAt: null,
+  documentsOpenedAt: null,
+  blocker: null,
+  blockedAt: null,
+  receiptId: null,
+  filingNumber: null,
+  copyReadyDate: null,
+  copyReminderDueAt: null,
+  submittedAt: null,
+  submittedMonth: null,
+  autoConfirmAt: null,
+  confirmReminderDueAt: null,
+  endedAt: null,
+  endedBy: null,
+  openDisputeCount: 0,
+  hasDispute: false,
+  partySuspendedAt: null,
+};
+
+async function countMatches(query) {
+  return (await query.count().get()).data().count;
+}
+
+async function findUnusedReference(db) {
+  for (;;) {
+    const reference = generateReference(randomInt);
+    const matchCount = await countMatches(
+      db.collection('tasks').where('reference', '==', reference),
+    );
+    if (matchCount === 0) return reference;
+  }
+}
+
+/**
+ * Creates the caller's draft `taskId` and returns it. Its two queries run outside the transaction,
+ * where they would lock index ranges that every other task change writes to.
+ */
+export async function createDraft(unit, { taskId, user, content }) {
+  const fields = {
+    ...INITIAL_FIELDS,
+    ...content,
+    advocateId: user.id,
+    advocateName: user.fullName,
+  };
+  assertTaskAction(unit, fields, 'editDraft');
+
+  const draftsQuery = unit.db
+    .collection('taskDetails')
+    .where('advocateId', '==', user.id)
+    .where('status', '==', 'draft');
+  const [draftCount, reference] = await Promise.all([
+    countMatches(draftsQuery),
+    findUnusedReference(unit.db),
+  ]);
+  if (draftCount >= MAX_DRAFT_COUNT) {
+    throw new DomainError('too_many_drafts', { maxCount: MAX_DRAFT_COUNT });
+  }
+
+  const searchTokens = buildTaskSearchTokens({ ...content, reference });
+  const draft = { ...fields, reference, searchTokens, createdAt: unit.now, updatedAt: unit.now };
+  createTask(unit, taskId, draft);
+  return { ...draft, id: taskId };
+}
+
+export function toDraftResult({ id, reference, version }) {
+  return { taskId: id, reference, version };
+}

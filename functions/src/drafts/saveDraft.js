@@ -1,0 +1,34 @@
+import { isDeepStrictEqual } from 'node:util';
+import { draftContentShape, pickDraftContent } from '@dasti/domain/draftContent';
+import { buildTaskSearchTokens } from '@dasti/domain/search';
+import * as z from 'zod/mini';
+import { idSchema } from '../core/schemas.js';
+import { commitCommand } from '../core/unitOfWork.js';
+import { changeTask } from '../tasks/changeTask.js';
+import { assertTaskAction } from '../tasks/taskStore.js';
+import { assertDraftContent } from './assertDraftContent.js';
+import { createDraft, toDraftResult } from './createDraft.js';
+
+async function editDraft(unit, task, content) {
+  assertTaskAction(unit, task, 'editDraft');
+  if (isDeepStrictEqual(pickDraftContent(task), content)) return task;
+  const searchTokens = buildTaskSearchTokens({ ...task, ...content });
+  return changeTask(unit, task, { action: 'editDraft', changes: { ...content, searchTokens } });
+}
+
+/** Creates or replaces the content of the draft whose id the app generated. */
+export const saveDraft = {
+  roles: ['advocate'],
+  input: z.object({ taskId: idSchema, ...draftContentShape }),
+  run: (context, input) =>
+    commitCommand(context, async (unit) => {
+      const { taskId } = input;
+      const content = pickDraftContent(input);
+      await assertDraftContent(unit, content);
+      const task = await unit.get(`taskDetails/${taskId}`);
+      const draft = task
+        ? await editDraft(unit, task, content)
+        : await createDraft(unit, { taskId, user: context.user, content });
+      return toDraftResult(draft);
+    }),
+};

@@ -1,0 +1,35 @@
+import { NOTICE_KINDS } from '@dasti/domain/notices';
+
+/**
+ * Writes a notice to the inbox in the transaction that caused it. The push and the e-mail are
+ * separate jobs, so a retry of one does not repeat the other. `params` holds no name or case text.
+ */
+export function recordNotice(
+  unit,
+  { id = unit.generateId(), userId, kind, task = null, params = {} },
+) {
+  const taskId = task?.id ?? null;
+  unit.set(`notices/${id}`, {
+    userId,
+    kind,
+    taskId,
+    params: task ? { reference: task.reference, ...params } : params,
+    createdAt: unit.now,
+    readAt: null,
+  });
+  unit.enqueueJob('notices.pushNotice', { userId, kind, taskId, createdAt: unit.now });
+  if (NOTICE_KINDS[kind].isMailed) {
+    unit.enqueueJob('notices.mailNotice', { noticeId: id, userId, taskId });
+  }
+}
+
+/** Owes a notice to every operator. A job lists them, so the transaction locks no user query. */
+export function notifyOperators(unit, { kind, task = null, params = {} }) {
+  unit.enqueueJob('notices.recordOperatorNotices', {
+    eventId: unit.generateId(),
+    kind,
+    taskId: task?.id ?? null,
+    reference: task?.reference ?? null,
+    params,
+  });
+}

@@ -1,0 +1,27 @@
+import enNotices from '@dasti/domain/locales/en/notices';
+import enTerms from '@dasti/domain/locales/en/terms';
+import { FORMATTERS } from '@dasti/domain/locales/formatters';
+import hiNotices from '@dasti/domain/locales/hi/notices';
+import hiTerms from '@dasti/domain/locales/hi/terms';
+import { createInstance } from 'i18next';
+import enSignIn from '../signIn/locales/en.js';
+import hiSignIn from '../signIn/locales/hi.js';
+import enMail from './locales/en.js';
+import hiMail from './locales/hi.js';
+
+const i18n = createInstance();
+i18n.init({
+  initAsync: false,
+  fallbackLng: 'en',
+  // The output is plain text, PDF text or a CSV cell, never HTML.
+  interpolation: { escapeValue: false },
+  resources: {
+    en: { terms: enTerms, notices: enNotices, mail: enMail, signIn: enSignIn },
+    hi: { terms: hiTerms, notices: hiNotices, mail: hiMail, signIn: hiSignIn },
+  },
+});
+Object.entries(FORMATTERS).forEach(([name, format]) => i18n.services.formatter.add(name, format));
+
+export function getTranslator(language) {
+  return i18n.getFixedT(language ?? 'en');
+}

@@ -1,0 +1,37 @@
+import { DomainError } from '@dasti/domain/errors';
+import { getFirstName } from '@dasti/domain/firstName';
+import * as z from 'zod/mini';
+import { commitCommand } from '../core/unitOfWork.js';
+import { changeTask } from './changeTask.js';
+import { taskVersionShape, toTaskResult } from './taskCommand.js';
+import { loadTask, readTaskForAction } from './taskStore.js';
+
+function commitAcceptance(context, { taskId, version }) {
+  const { user, runnerProfile } = context;
+  return commitCommand(context, async (unit) => {
+    const task = await loadTask(unit, taskId);
+    // The winner can retry under a new requestId, as after a restart of the app.
+    if (task.runnerId === user.id && task.status !== 'cancelled') return toTaskResult(task);
+
+    const changes = {
+      runnerId: user.id,
+      runnerFirstName: getFirstName(user.fullName ?? ''),
+      runnerHasPortrait: Boolean(runnerProfile?.portraitFileKey),
+    };
+    return toTaskResult(await changeTask(unit, task, { action: 'accept', version, changes }));
+  });
+}
+
+export const acceptTask = {
+  roles: ['runner'],
+  input: z.object(taskVersionShape),
+  async run(context, input) {
+    try {
+      return await commitAcceptance(context, input);
+    } catch (error) {
+      // A loser's transaction can end in a lock timeout; a fresh read turns it into already_taken.
+      if (!(error instanceof DomainError)) await readTaskForAction(context, input.taskId, 'accept');
+      throw error;
+    }
+  },
+};

@@ -1,0 +1,37 @@
+import { recordNotice } from '../notices/recordNotice.js';
+
+const SUBMITTED = { advocate: 'task_submitted', deadlineField: 'autoConfirmAt' };
+
+/** The notice kind that each party gets for an action. Notices about money come from settlement. */
+const ACTION_NOTICES = {
+  post: { advocate: 'task_posted' },
+  accept: { advocate: 'task_accepted', deadlineField: 'windowEndsAt' },
+  markOnTheWay: { advocate: 'task_on_the_way' },
+  markAtCourt: { advocate: 'task_at_court' },
+  submitReceipt: SUBMITTED,
+  replaceReceipt: SUBMITTED,
+  voidReceipt: { advocate: 'receipt_voided', runner: 'receipt_voided' },
+  autoConfirm: { advocate: 'task_completed' },
+  operatorConfirm: { advocate: 'task_completed' },
+  cancel: { runner: 'task_cancelled' },
+  expire: { advocate: 'task_expired' },
+  operatorCancel: { advocate: 'task_cancelled', runner: 'task_cancelled' },
+  reportBlocker: { advocate: 'blocker_reported' },
+  clearBlocker: { advocate: 'blocker_cleared', runner: 'blocker_cleared' },
+  abandon: { advocate: 'task_abandoned' },
+};
+
+/** Notifies each party that `action` concerns, except the one who took it. */
+export function recordActionNotices(unit, task, action) {
+  const { advocate, runner, deadlineField } = ACTION_NOTICES[action] ?? {};
+  const params = deadlineField ? { at: task[deadlineField] } : {};
+  const recipients = [
+    { userId: task.advocateId, kind: advocate },
+    { userId: task.runnerId, kind: runner },
+  ];
+  for (const { userId, kind } of recipients) {
+    if (userId && kind && userId !== unit.actor.id) {
+      recordNotice(unit, { userId, kind, task, params });
+    }
+  }
+}

@@ -1,0 +1,67 @@
+import { DomainError } from '@dasti/domain/errors';
+import { checkTaskAction } from '@dasti/domain/transitions';
+import { readRecord } from '../core/records.js';
+
+/** The only fields of `tasks/{id}`, which any runner of the court can read while it is posted. */
+const FEED_FIELDS = [
+  'reference',
+  'court',
+  'service',
+  'filingDate',
+  'status',
+  'version',
+  'payoutPaise',
+  'courtFeePaise',
+  'createdAt',
+  'updatedAt',
+  'postedAt',
+  'acceptedAt',
+  'windowEndsAt',
+];
+
+function pickFeedFields(fields) {
+  return Object.fromEntries(Object.entries(fields).filter(([name]) => FEED_FIELDS.includes(name)));
+}
+
+export async function loadTask(unit, taskId) {
+  const task = await unit.get(`taskDetails/${taskId}`);
+  if (!task) throw new DomainError('not_found');
+  return task;
+}
+
+export function assertTaskAction({ actor, now }, task, action) {
+  const errorCode = checkTaskAction(action, { task, actor, now });
+  if (errorCode) throw new DomainError(errorCode);
+}
+
+/** Reads outside a transaction, for checks that precede slow work such as claiming an upload. */
+export async function readTask({ db }, taskId) {
+  const task = await readRecord(db.doc(`taskDetails/${taskId}`));
+  if (!task) throw new DomainError('not_found');
+  return task;
+}
+
+/** `readTask`, refusing a caller who cannot take `action` on it now. */
+export async function readTaskForAction(context, taskId, action) {
+  const task = await readTask(context, taskId);
+  assertTaskAction({ actor: context.actor, now: context.clock.now() }, task, action);
+  return task;
+}
+
+export function createTask(unit, taskId, fields) {
+  unit.create(`tasks/${taskId}`, pickFeedFields(fields));
+  unit.create(`taskDetails/${taskId}`, fields);
+}
+
+/** Writes `changes` to both documents of the task under a new version, and returns the result. */
+export function updateTask(unit, task, changes) {
+  const fields = { ...changes, version: task.version + 1, updatedAt: unit.now };
+  unit.update(`tasks/${task.id}`, pickFeedFields(fields));
+  return updateTaskDetails(unit, task, fields);
+}
+
+/** For fields outside the feed. The version stays, so a command that is in flight still applies. */
+export function updateTaskDetails(unit, task, changes) {
+  unit.update(`taskDetails/${task.id}`, changes);
+  return { ...task, ...changes };
+}
