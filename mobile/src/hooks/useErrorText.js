@@ -1,0 +1,20 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+/** Returns a function from an error or an error code to the user's text, or null for no error. */
+export function useErrorText() {
+  const { t } = useTranslation();
+
+  return useCallback(
+    (error) => {
+      if (!error) return null;
+      const { code, details = {} } = typeof error === 'string' ? { code: error } : error;
+      if (code === 'invalid_input') {
+        const cause = t([`fields:${details.cause}`, 'fields:invalid'], details);
+        return t('errors:invalid_input', { cause });
+      }
+      return t([`errors:${code}`, 'errors:internal'], details);
+    },
+    [t],
+  );
+}

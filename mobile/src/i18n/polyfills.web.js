@@ -1,0 +1,1 @@
+// Browsers implement Intl.PluralRules, so the web bundle omits the polyfill.

@@ -1,0 +1,15 @@
+import { restoreLanguage } from '../i18n/language';
+import { setEnvironment } from '../store/environment';
+import { watchNetwork } from '../store/network';
+import { restoreServerClock } from '../store/serverClock';
+import { restoreSession } from '../store/session';
+
+/**
+ * Restores the device's saved state, with no network request on the way, and then calls
+ * `onStarted`. Unreadable state leaves the defaults in place. Returns a cleanup function.
+ */
+export function startApp(environment, onStarted) {
+  setEnvironment(environment);
+  Promise.allSettled([restoreLanguage(), restoreServerClock(), restoreSession()]).then(onStarted);
+  return watchNetwork(environment.connection.healthUrl);
+}

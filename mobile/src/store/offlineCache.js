@@ -1,0 +1,74 @@
+import pLimit from 'p-limit';
+import { accountStorage } from './accountStorage';
+import { logStorageError } from './deviceStorage';
+
+// Android cannot read back a value above about 2 MB, and caps the whole database at 6 MB.
+// A UTF-16 code unit takes at most 3 bytes there.
+export const MAX_ENTRY_LENGTH = 200_000;
+export const MAX_TOTAL_LENGTH = 1_500_000;
+export const MAX_ENTRY_COUNT = 400;
+
+const INDEX_KEY = 'cacheIndex';
+const enqueueWrite = pLimit(1);
+
+const getStorageKey = (key) => `cache/${key}`;
+
+/** The index lists `{ key, length }` for every entry, most recently written first. */
+async function readIndex() {
+  return (await accountStorage.getItem(INDEX_KEY)) ?? [];
+}
+
+async function replaceIndexItem(key, replacementItems) {
+  const otherItems = (await readIndex()).filter((item) => item.key !== key);
+  const keptItems = [];
+  let totalLength = 0;
+  for (const item of [...replacementItems, ...otherItems]) {
+    totalLength += item.length;
+    if (totalLength <= MAX_TOTAL_LENGTH && keptItems.length < MAX_ENTRY_COUNT) keptItems.push(item);
+    else await accountStorage.removeItem(getStorageKey(item.key));
+  }
+  await accountStorage.setItem(INDEX_KEY, keptItems);
+}
+
+/** Halves a list until its entry fits. Returns null for an oversized entry that is not a list. */
+function truncateEntry(entry) {
+  const { length } = JSON.stringify(entry);
+  if (length <= MAX_ENTRY_LENGTH) return { entry, length };
+  if (!Array.isArray(entry.data)) return null;
+  const data = entry.data.slice(0, Math.floor(entry.data.length / 2));
+  return truncateEntry({ ...entry, data, hasMore: true });
+}
+
+/** Resolves to `{ data, cachedAt, hasMore? }`, or to null when nothing is cached under `key`. */
+export function readCacheEntry(key) {
+  return accountStorage.getItem(getStorageKey(key));
+}
+
+export function writeCacheEntry(key, entry) {
+  return enqueueWrite(async () => {
+    const truncated = truncateEntry(entry);
+    if (!truncated) return;
+    await replaceIndexItem(key, [{ key, length: truncated.length }]);
+    await accountStorage.setItem(getStorageKey(key), truncated.entry);
+  }).catch(logStorageError);
+}
+
+export function removeCacheEntry(key) {
+  return enqueueWrite(async () => {
+    await accountStorage.removeItem(getStorageKey(key));
+    await replaceIndexItem(key, []);
+  }).catch(logStorageError);
+}
+
+/** Removes the record `recordId` from every cached list. */
+export function removeCachedListItem(recordId) {
+  return enqueueWrite(async () => {
+    for (const { key } of await readIndex()) {
+      const entry = await readCacheEntry(key);
+      if (!Array.isArray(entry?.data)) continue;
+      const data = entry.data.filter(({ id }) => id !== recordId);
+      if (data.length === entry.data.length) continue;
+      await accountStorage.setItem(getStorageKey(key), { ...entry, data });
+    }
+  });
+}
