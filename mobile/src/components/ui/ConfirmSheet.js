@@ -1,0 +1,39 @@
+import Button from './Button';
+import ErrorBanner from './ErrorBanner';
+import Sheet from './Sheet';
+import Text from './Text';
+
+/** `command` is a useCommand result; it supplies the loading state, the error and the offline reason. */
+export default function ConfirmSheet({
+  message,
+  confirmTitle,
+  cancelTitle,
+  onConfirm,
+  destructive = false,
+  command,
+  disabledReason,
+  children,
+  ...sheetProps
+}) {
+  const footer = (
+    <>
+      <ErrorBanner message={command?.errorText} />
+      <Button
+        title={confirmTitle}
+        variant={destructive ? 'danger' : 'primary'}
+        loading={command?.isPending}
+        disabledReason={command?.disabledReason || disabledReason}
+        onPress={onConfirm}
+      />
+      {cancelTitle && (
+        <Button title={cancelTitle} variant="ghost" compact onPress={sheetProps.onClose} />
+      )}
+    </>
+  );
+  return (
+    <Sheet footer={footer} {...sheetProps}>
+      {Boolean(message) && <Text color="textSecondary">{message}</Text>}
+      {children}
+    </Sheet>
+  );
+}

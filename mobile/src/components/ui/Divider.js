@@ -1,0 +1,11 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors } from '../../constants/theme';
+
+export default function Divider({ style }) {
+  return <View style={[styles.divider, style]} />;
+}
+
+const styles = StyleSheet.create({
+  divider: { height: 1, backgroundColor: colors.border },
+});

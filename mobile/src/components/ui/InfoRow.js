@@ -1,0 +1,59 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import Icon from './Icon';
+import IconTile from './IconTile';
+import Stack from './Stack';
+import Text from './Text';
+import Touchable from './Touchable';
+
+export default function InfoRow({
+  icon,
+  tone,
+  leading,
+  label,
+  description,
+  value,
+  trailing,
+  onPress,
+  emphasized = false,
+  ...props
+}) {
+  const content = (
+    <>
+      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      <Stack gap="none" fill>
+        <Text variant={emphasized || onPress ? 'strong' : 'body'}>{label}</Text>
+        {Boolean(description) && (
+          <Text variant="caption" color="textSecondary">
+            {description}
+          </Text>
+        )}
+      </Stack>
+      {value !== undefined && (
+        <Text variant={emphasized ? 'heading' : 'strong'} align="right" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+      {onPress && !trailing && <Icon name="chevron-forward" size={18} color="textSecondary" />}
+    </>
+  );
+  if (onPress) {
+    return (
+      <Touchable onPress={() => onPress()} style={styles.row} {...props}>
+        {content}
+      </Touchable>
+    );
+  }
+  return (
+    <View style={styles.row} {...props}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  value: { maxWidth: '55%', fontVariant: ['tabular-nums'] },
+});

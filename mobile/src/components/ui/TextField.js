@@ -1,0 +1,106 @@
+import { countGraphemes, normalizeText } from '@dasti/domain/text';
+import { useContext, useRef, useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { colors, sizes, spacing } from '../../constants/theme';
+import Field, { fieldStyles } from './Field';
+import { FocusedFieldContext } from './FormScrollView';
+import Icon from './Icon';
+import { INPUT_PRESETS } from './inputPresets';
+
+/** `maxCount` shows a counter and never truncates, so pasted text is not silently cut. */
+export default function TextField({
+  label,
+  isLabelHidden = false,
+  value,
+  error,
+  hint,
+  optional,
+  preset,
+  maxCount,
+  icon,
+  trailing,
+  multiline = false,
+  onFocus,
+  onBlur,
+  style,
+  inputStyle,
+  ...inputProps
+}) {
+  const [isFocused, setIsFocused] = useState(false);
+  const setFocusedField = useContext(FocusedFieldContext);
+  const fieldRef = useRef(null);
+
+  function handleFocus(event) {
+    setIsFocused(true);
+    setFocusedField(fieldRef.current);
+    onFocus?.(event);
+  }
+
+  function handleBlur(event) {
+    setIsFocused(false);
+    setFocusedField(null);
+    onBlur?.(event);
+  }
+
+  return (
+    <Field
+      ref={fieldRef}
+      collapsable={false}
+      label={isLabelHidden ? null : label}
+      optional={optional}
+      error={error}
+      hint={hint}
+      counter={
+        maxCount
+          ? {
+              count: countGraphemes(normalizeText(value, { isMultiline: multiline })),
+              max: maxCount,
+            }
+          : null
+      }
+      style={style}
+    >
+      <View
+        style={[
+          fieldStyles.control,
+          isFocused && fieldStyles.focused,
+          error && fieldStyles.invalid,
+        ]}
+      >
+        {icon && <Icon name={icon} color="textSecondary" style={fieldStyles.leadingIcon} />}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          accessibilityHint={error || hint}
+          value={value}
+          multiline={multiline}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={colors.placeholder}
+          onFocus={handleFocus}
+          onBlur={handleBlur}
+          style={[styles.input, multiline && styles.multiline, inputStyle]}
+          {...INPUT_PRESETS[preset]}
+          {...inputProps}
+        />
+        {trailing}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.control - 2,
+    padding: spacing.md,
+    // Safari zooms the page when an input under 16 px takes focus.
+    fontSize: 16,
+    color: colors.text,
+    // The surrounding control draws the focus ring.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 96, maxHeight: 160, textAlignVertical: 'top' },
+});

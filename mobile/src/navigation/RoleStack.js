@@ -1,0 +1,15 @@
+import NavigationRoot from './NavigationRoot';
+import RouteStack from './RouteStack';
+
+/**
+ * The root navigator of a role. `routes` are `{ name, component, path, titleKey, options }`; the
+ * first is the home screen. A route that hosts a navigator lists that navigator's `routes`.
+ */
+export default function RoleStack({ routes, children }) {
+  return (
+    <NavigationRoot routes={routes}>
+      <RouteStack routes={routes} />
+      {children}
+    </NavigationRoot>
+  );
+}
