@@ -1,6 +1,6 @@
 import { formatDate } from '@dasti/domain/dateFormat';
 import { toIstDate } from '@dasti/domain/istDates';
-import { Suspense, lazy, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
@@ -9,12 +9,10 @@ import { getServerNow } from '../../hooks/useServerNow';
 import Button from './Button';
 import Field, { fieldStyles } from './Field';
 import Icon from './Icon';
+import MonthCalendar from './MonthCalendar';
 import Sheet from './Sheet';
-import Skeleton from './Skeleton';
 import Text from './Text';
 import Touchable from './Touchable';
-
-const MonthCalendar = lazy(() => import('./MonthCalendar'));
 
 /** `value` is a 'YYYY-MM-DD' date or null. Dates for which `isDateMarked` is true stay selectable. */
 export default function DateField({
@@ -62,14 +60,12 @@ export default function DateField({
         onClose={() => setIsOpen(false)}
         footer={optional && value ? clearButton : null}
       >
-        <Suspense fallback={<Skeleton />}>
-          <MonthCalendar
-            value={value}
-            initialDate={value || initialDate || toIstDate(getServerNow())}
-            onChange={selectDate}
-            {...calendarProps}
-          />
-        </Suspense>
+        <MonthCalendar
+          value={value}
+          initialDate={value || initialDate || toIstDate(getServerNow())}
+          onChange={selectDate}
+          {...calendarProps}
+        />
       </Sheet>
     </Field>
   );

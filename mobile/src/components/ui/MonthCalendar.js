@@ -1,15 +1,17 @@
-import { useState } from 'react';
+import { Suspense, lazy, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Calendar } from 'react-native-calendars';
 
 import { COMPACT_FONT_SCALE_LIMIT, colors, spacing } from '../../constants/theme';
 import CalendarDay, { CalendarContext } from './CalendarDay';
 import Chip from './Chip';
 import MonthSwitcher from './MonthSwitcher';
 import Row from './Row';
+import Skeleton from './Skeleton';
 import Stack from './Stack';
 import Text from './Text';
+
+const Calendar = lazy(async () => ({ default: (await import('react-native-calendars')).Calendar }));
 
 const CALENDAR_THEME = { calendarBackground: colors.card, weekVerticalMargin: 1 };
 
@@ -35,22 +37,23 @@ function WeekdayHeader() {
   );
 }
 
-/** Import this lazily: react-native-calendars is large. */
 export default function MonthCalendar({ initialDate, ...dayProps }) {
   const [month, setMonth] = useState(initialDate.slice(0, 7));
   return (
     <Stack gap="sm">
       <MonthSwitcher month={month} minMonth={dayProps.minDate?.slice(0, 7)} onChange={setMonth} />
       <CalendarContext value={dayProps}>
-        <Calendar
-          key={month}
-          initialDate={`${month}-01`}
-          customHeader={WeekdayHeader}
-          dayComponent={CalendarDay}
-          hideExtraDays
-          theme={CALENDAR_THEME}
-          style={styles.grid}
-        />
+        <Suspense fallback={<Skeleton height={76} />}>
+          <Calendar
+            key={month}
+            initialDate={`${month}-01`}
+            customHeader={WeekdayHeader}
+            dayComponent={CalendarDay}
+            hideExtraDays
+            theme={CALENDAR_THEME}
+            style={styles.grid}
+          />
+        </Suspense>
       </CalendarContext>
       {dayProps.markedLabel && <Chip tone="danger" icon="remove" label={dayProps.markedLabel} />}
     </Stack>
