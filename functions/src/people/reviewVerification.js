@@ -39,9 +39,9 @@ async function approveSubmission(unit, user, verification) {
   recordNotice(unit, { userId: user.id, kind: 'verification_approved' });
 }
 
-function rejectSubmission(unit, user, reason) {
+function rejectSubmission(unit, user) {
   updateUser(unit, user, { verificationState: 'rejected' });
-  recordNotice(unit, { userId: user.id, kind: 'verification_rejected', params: { reason } });
+  recordNotice(unit, { userId: user.id, kind: 'verification_rejected' });
 }
 
 export const reviewVerification = {
@@ -56,7 +56,7 @@ export const reviewVerification = {
 
       const user = await loadUser(unit, verification.userId);
       if (decision === 'approved') await approveSubmission(unit, user, verification);
-      else rejectSubmission(unit, user, reason);
+      else rejectSubmission(unit, user);
 
       unit.update(verificationPath, {
         state: decision,

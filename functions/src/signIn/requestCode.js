@@ -60,7 +60,7 @@ function revokeCode(context, { codePath, counterKeys, codeHash, replacedCode }) 
 }
 
 async function sendCodeMail({ mailer }, { email, code, language }) {
-  const translate = await getTranslator(language);
+  const translate = getTranslator(language);
   await mailer.send({
     to: email,
     subject: translate('signIn:subject'),
