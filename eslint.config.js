@@ -36,8 +36,11 @@ export default defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', '.dasti/', 'test-results/']),
   js.configs.recommended,
   { ignores: APP_FILES, languageOptions: { globals: globals.nodeBuiltin } },
-  // Functions passed to `page.evaluate` run in the browser.
-  { files: ['test/browser/**', 'bench/**'], languageOptions: { globals: globals.browser } },
+  // The dev page and the functions passed to `page.evaluate` run in a browser.
+  {
+    files: ['test/browser/**', 'bench/**', 'dev/stand-ins/devPage/**'],
+    languageOptions: { globals: globals.browser },
+  },
   { files: APP_FILES, extends: [expoConfig] },
   { files: APP_TEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   {

@@ -1,22 +1,34 @@
-// The REST endpoints that only the emulators have.
+// The HTTP endpoints that only the emulators have.
+import { getUrls } from '../addresses.js';
 
-async function requestEmulator(host, resourcePath, method) {
-  const url = `http://${host}/emulator/v1/projects/${resourcePath}`;
+async function sendRequest(method, url) {
   const response = await fetch(url, { method });
-  if (!response.ok)
-    throw new Error(`${method} ${url}: ${response.status} ${await response.text()}`);
-  return response.json();
+  const body = await response.text();
+  if (!response.ok) throw new Error(`${method} ${url} returned ${response.status}: ${body}`);
+  return body;
+}
+
+function getProjectUrl(emulatorHost, projectId) {
+  return `http://${emulatorHost}/emulator/v1/projects/${projectId}`;
 }
 
 /** Deletes every Firestore document and Auth user of `projectId`. */
 export async function clearProjectData(projectId) {
-  const { FIRESTORE_EMULATOR_HOST, FIREBASE_AUTH_EMULATOR_HOST } = process.env;
+  const firestoreUrl = getProjectUrl(process.env.FIRESTORE_EMULATOR_HOST, projectId);
+  const authUrl = getProjectUrl(process.env.FIREBASE_AUTH_EMULATOR_HOST, projectId);
   await Promise.all([
-    requestEmulator(
-      FIRESTORE_EMULATOR_HOST,
-      `${projectId}/databases/(default)/documents`,
-      'DELETE',
-    ),
-    requestEmulator(FIREBASE_AUTH_EMULATOR_HOST, `${projectId}/accounts`, 'DELETE'),
+    sendRequest('DELETE', `${firestoreUrl}/databases/(default)/documents`),
+    sendRequest('DELETE', `${authUrl}/accounts`),
   ]);
+}
+
+/** The Functions emulator fires no schedule, but serves a scheduled function as `<name>-0`. */
+export async function triggerSweep(stack) {
+  await sendRequest('POST', `${getUrls(stack).functions}/sweep-0`);
+}
+
+/** Starts a process for each HTTP function in `names`, without running its handler. */
+export async function warmUpFunctions(stack, names) {
+  const { functions } = getUrls(stack);
+  await Promise.all(names.map((name) => sendRequest('OPTIONS', `${functions}/${name}`)));
 }

@@ -21,9 +21,10 @@ export function getEmulatorAddresses({ basePort, bindHost }) {
 }
 
 /** Writes `firebase.dev.json`, with one stack's addresses, as the `firebase.json` of `directory`. */
-export async function writeEmulatorConfig(directory, { basePort, bindHost }) {
+export async function writeEmulatorConfig(directory, { basePort, bindHost, isWatching }) {
   const config = JSON.parse(await readFile(resolveFromRoot('firebase.dev.json'), 'utf8'));
-  const emulators = { ...config.emulators, ...getEmulatorAddresses({ basePort, bindHost }) };
-  await writeFile(path.join(directory, 'firebase.json'), JSON.stringify({ ...config, emulators }));
+  Object.assign(config.emulators, getEmulatorAddresses({ basePort, bindHost }));
+  if (!isWatching) config.functions.ignore = ['*.js'];
+  await writeFile(path.join(directory, 'firebase.json'), JSON.stringify(config));
   for (const name of LINKED_PATHS) await symlink(resolveFromRoot(name), path.join(directory, name));
 }

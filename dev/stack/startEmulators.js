@@ -25,19 +25,20 @@ function exportEmulatorHosts(basePort) {
 /**
  * Starts the emulators in `names` and resolves to `{ ready, exited, stop }`. The CLI gets a working
  * and temporary directory of its own, so concurrent stacks share no log and no hub locator.
+ * Functions reload on a change only with `isWatching`.
  */
 export async function startEmulators({
-  names,
+  names = ['auth', 'firestore', 'functions'],
   basePort,
   bindHost = LOOPBACK_HOST,
   extraArguments = [],
-  environment = {},
+  isWatching = false,
   onLine,
 }) {
   const firebasePath = findPrerequisite('firebase');
   findPrerequisite('java');
   const directory = await mkdtemp(path.join(os.tmpdir(), 'dasti-'));
-  await writeEmulatorConfig(directory, { basePort, bindHost });
+  await writeEmulatorConfig(directory, { basePort, bindHost, isWatching });
   exportEmulatorHosts(basePort);
 
   const cli = startProcess(
@@ -48,7 +49,6 @@ export async function startEmulators({
       env: {
         ...(await prepareOfflineFirebaseCli(directory)),
         ...FUNCTIONS_EMULATOR_ENVIRONMENT,
-        ...environment,
         TMPDIR: directory,
       },
       readyPattern: /All emulators ready/,

@@ -1,4 +1,5 @@
 import { createInterface } from 'node:readline';
+import { stripVTControlCharacters } from 'node:util';
 import { execa } from 'execa';
 import { StartupError } from './StartupError.js';
 
@@ -28,7 +29,8 @@ export function startProcess(command, args, { cwd, env, readyPattern, onLine }) 
 
   const ready = new Promise((resolve, reject) => {
     let recentLines = [];
-    createInterface({ input: subprocess.all }).on('line', (line) => {
+    createInterface({ input: subprocess.all }).on('line', (styledLine) => {
+      const line = stripVTControlCharacters(styledLine);
       recentLines = [...recentLines, line].slice(-REPORTED_LINE_COUNT);
       onLine?.(line);
       if (readyPattern.test(line)) resolve();

@@ -1,0 +1,4 @@
+/** Returns the `host:port` that served this page. */
+export function getServingAddress() {
+  return window.location.host;
+}

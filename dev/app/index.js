@@ -1,0 +1,25 @@
+import App from '@dasti/mobile/App';
+import { createConnection } from '@dasti/mobile/src/api/createConnection';
+import { registerRootComponent } from 'expo';
+import { DEV_PROJECT_ID, getPorts, getUrls } from '../addresses';
+import { DEV_SETTINGS } from '../settings';
+import { stackAddress } from './stackAddress';
+import StandInPaymentSheet from './StandInPaymentSheet';
+
+const urls = getUrls(stackAddress);
+const ports = getPorts(stackAddress.basePort);
+const settings = { supportEmail: DEV_SETTINGS.supportEmail };
+
+const connection = createConnection({
+  firebaseOptions: { apiKey: 'emulator', projectId: DEV_PROJECT_ID },
+  functionsUrl: urls.functions,
+  configureAuth: (auth, sdk) => sdk.connectAuthEmulator(auth, urls.auth, { disableWarnings: true }),
+  configureFirestore: (db, sdk) =>
+    sdk.connectFirestoreEmulator(db, stackAddress.host, ports.firestore),
+});
+
+function DevApp() {
+  return <App connection={connection} PaymentSheet={StandInPaymentSheet} settings={settings} />;
+}
+
+registerRootComponent(DevApp);

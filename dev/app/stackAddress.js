@@ -1,0 +1,6 @@
+import { getServingAddress } from './getServingAddress';
+
+const [host, port] = getServingAddress().split(':');
+
+/** The app is served on its stack's base port, so one bundle works with any stack. */
+export const stackAddress = { host, basePort: Number(port) };

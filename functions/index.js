@@ -1,0 +1,33 @@
+import { createFunctions } from './src/createFunctions.js';
+import { createSmtpMailer } from './src/mail/createSmtpMailer.js';
+import { readSettings, SECRET_NAMES } from './src/settings/readSettings.js';
+
+/** docs/integrations.md shows how to replace the null `gateway` and `notifier`. */
+function createDependencies() {
+  const { mail, bucketName, settings } = readSettings(process.env);
+  return {
+    gateway: null,
+    notifier: null,
+    mailer: createSmtpMailer(mail),
+    async getBucket() {
+      const { getStorage } = await import('firebase-admin/storage');
+      return getStorage().bucket(bucketName);
+    },
+    clock: { now: Date.now },
+    settings,
+  };
+}
+
+export const {
+  requestCode,
+  verifyCode,
+  createPayment,
+  account,
+  task,
+  file,
+  money,
+  health,
+  gatewayWebhook,
+  processOperation,
+  sweep,
+} = createFunctions({ createDependencies, secrets: SECRET_NAMES });

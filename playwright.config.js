@@ -1,0 +1,31 @@
+import { defineConfig } from '@playwright/test';
+import { CHROMIUM_ARGUMENTS } from './dev/loopback.js';
+import { findPrerequisite } from './dev/stack/prerequisites.js';
+import { PHONE_VIEWPORT } from './test/browser/support/viewports.js';
+
+// Playwright empties its output directory, so each concurrent run needs its own. Workers load this
+// file again and inherit the value.
+process.env.DASTI_TEST_RUN_ID ??= String(process.pid);
+
+export default defineConfig({
+  testDir: 'test/browser',
+  outputDir: `test-results/${process.env.DASTI_TEST_RUN_ID}`,
+  globalSetup: './test/browser/support/globalSetup.js',
+  workers: 1,
+  retries: 0,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 150_000,
+  expect: { timeout: 20_000 },
+  use: {
+    actionTimeout: 20_000,
+    viewport: PHONE_VIEWPORT,
+    locale: 'en-IN',
+    timezoneId: 'Asia/Kolkata',
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: process.env.DASTI_CHROMIUM_PATH ?? findPrerequisite('chromium'),
+      args: CHROMIUM_ARGUMENTS,
+    },
+  },
+});

@@ -1,0 +1,21 @@
+import { LOOPBACK_HOST } from '../../../dev/addresses.js';
+
+/** Chromium's own line for a request that was refused (4xx, 503) or cut. A 500 is a failure. */
+const FAILED_REQUEST_PATTERN =
+  /^Failed to load resource: (net::ERR_|the server responded with a status of (4\d\d|503))/;
+
+/** Appends to `problems` each console error, uncaught error and request to another host. */
+export function watchForProblems(context, problems) {
+  context.on('request', (request) => {
+    const { protocol, hostname } = new URL(request.url());
+    if (protocol.startsWith('http') && hostname !== LOOPBACK_HOST) {
+      problems.push(`Request to another host: ${request.url()}`);
+    }
+  });
+  context.on('console', (message) => {
+    if (message.type() === 'error' && !FAILED_REQUEST_PATTERN.test(message.text())) {
+      problems.push(`Console error: ${message.text()}`);
+    }
+  });
+  context.on('weberror', (webError) => problems.push(`Uncaught error: ${webError.error().stack}`));
+}
