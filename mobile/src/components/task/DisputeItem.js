@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCommand } from '../../hooks/useCommand';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useSession } from '../../hooks/useSession';
+import Banner from '../ui/Banner';
+import Button from '../ui/Button';
+import Chip from '../ui/Chip';
+import ConfirmSheet from '../ui/ConfirmSheet';
+import InfoRow from '../ui/InfoRow';
+import Stack from '../ui/Stack';
+import Text from '../ui/Text';
+
+function WithdrawButton({ disputeId }) {
+  const { t } = useTranslation('task');
+  const [isConfirming, setIsConfirming] = useState(false);
+  const withdrawDispute = useCommand('disputes.withdrawDispute');
+  return (
+    <>
+      <Button
+        title={t('disputes.withdraw')}
+        variant="secondary"
+        compact
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        visible={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        title={t('disputes.withdrawTitle')}
+        message={t('disputes.withdrawMessage')}
+        confirmTitle={t('disputes.withdraw')}
+        command={withdrawDispute}
+        onConfirm={() => withdrawDispute.run({ disputeId })}
+      />
+    </>
+  );
+}
+
+export default function DisputeItem({ dispute, children }) {
+  const { t } = useTranslation('task');
+  const { formatInstant } = useFormatters();
+  const isAuthor = dispute.raisedBy === useSession().actor.id;
+  const isOpen = dispute.state === 'open';
+  return (
+    <Stack gap="sm">
+      <InfoRow
+        label={t(`disputes.reportedBy.${isAuthor ? 'self' : dispute.raisedByRole}`)}
+        description={formatInstant(dispute.createdAt)}
+        trailing={
+          <Chip tone={isOpen ? 'danger' : 'neutral'} label={t(`disputes.state.${dispute.state}`)} />
+        }
+        emphasized
+      />
+      <Text selectable>{dispute.text}</Text>
+      {isOpen ? (
+        <Text variant="caption" color="textSecondary">
+          {t('disputes.openHint')}
+        </Text>
+      ) : (
+        <Banner
+          tone="neutral"
+          icon="checkmark-circle"
+          title={t(`disputes.outcome.${dispute.outcome}`)}
+          message={dispute.resolution}
+        />
+      )}
+      {isOpen && isAuthor && <WithdrawButton disputeId={dispute.id} />}
+      {children}
+    </Stack>
+  );
+}

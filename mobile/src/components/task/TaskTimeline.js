@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { queryStatusEvents } from '../../api/tasks';
+import { useLiveList } from '../../hooks/useLiveList';
+import Card from '../ui/Card';
+import TimelineStep from './TimelineStep';
+import { buildTimelineSteps } from './timelineSteps';
+
+export default function TaskTimeline({ task }) {
+  const { t } = useTranslation('task');
+  const statusEvents = useLiveList(queryStatusEvents(task.id), { persist: true });
+  const steps = buildTimelineSteps(task.status, statusEvents.items);
+  return (
+    <Card title={t('timeline')}>
+      <View role="list" aria-label={t('timeline')}>
+        {steps.map((step, index) => (
+          <TimelineStep key={step.status} {...step} isLast={index === steps.length - 1} />
+        ))}
+      </View>
+    </Card>
+  );
+}

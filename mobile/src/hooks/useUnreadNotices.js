@@ -1,0 +1,21 @@
+import { MAX_PAGE_SIZE } from '@dasti/domain/limits';
+import { useMemo } from 'react';
+
+import { queryUnreadNotices } from '../api/notices';
+import { useLiveList } from './useLiveList';
+import { useSession } from './useSession';
+
+/** The newest unread notices. A thread is unread while its `message_received` notice is. */
+export function useUnreadNotices() {
+  const { user } = useSession();
+  const { items: notices, isLive } = useLiveList(queryUnreadNotices(user.id), {
+    pageSize: MAX_PAGE_SIZE,
+    persist: true,
+  });
+
+  return useMemo(() => {
+    const messageNotices = notices.filter(({ kind }) => kind === 'message_received');
+    const unreadThreadTaskIds = new Set(messageNotices.map(({ taskId }) => taskId));
+    return { notices, isLive, unreadCount: notices.length, messageNotices, unreadThreadTaskIds };
+  }, [notices, isLive]);
+}

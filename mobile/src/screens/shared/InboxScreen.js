@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+
+import { markNoticesRead, queryNotices } from '../../api/notices';
+import NoticeCard from '../../components/inbox/NoticeCard';
+import { getNoticeTarget } from '../../components/inbox/noticeTargets';
+import Button from '../../components/ui/Button';
+import DataList from '../../components/ui/DataList';
+import Row from '../../components/ui/Row';
+import Screen from '../../components/ui/Screen';
+import Text from '../../components/ui/Text';
+import { useLiveList } from '../../hooks/useLiveList';
+import { useServerNow } from '../../hooks/useServerNow';
+import { useSession } from '../../hooks/useSession';
+import { useUnreadNotices } from '../../hooks/useUnreadNotices';
+
+export default function InboxScreen({ navigation }) {
+  const { t } = useTranslation('inbox');
+  const { user } = useSession();
+  const now = useServerNow();
+  const list = useLiveList(queryNotices(user.id), { persist: true });
+  const { notices: unreadNotices, unreadCount } = useUnreadNotices();
+
+  function openNotice(notice) {
+    if (notice.readAt === null) markNoticesRead([notice]);
+    const { name, params } = getNoticeTarget(notice);
+    navigation.navigate(name, params);
+  }
+
+  const header = unreadCount > 0 && (
+    <Row justify="space-between" gap="sm" wrap>
+      <Text variant="heading">{t('unreadCount', { count: unreadCount })}</Text>
+      <Button
+        title={t('markAllRead')}
+        variant="secondary"
+        icon="checkmark-done"
+        compact
+        onPress={() => markNoticesRead(unreadNotices)}
+      />
+    </Row>
+  );
+  return (
+    <Screen scroll={false} cachedAt={list.cachedAt}>
+      <DataList
+        list={list}
+        header={header}
+        renderItem={({ item }) => <NoticeCard notice={item} now={now} onPress={openNotice} />}
+        empty={{
+          icon: 'notifications-outline',
+          title: t('emptyTitle'),
+          message: t('emptyMessage'),
+        }}
+      />
+    </Screen>
+  );
+}
