@@ -2,7 +2,8 @@ import { DomainError } from './errors.js';
 import { MAX_DOCUMENT_COUNT, MAX_FILE_BYTES } from './limits.js';
 
 export const PDF_MIME = 'application/pdf';
-export const IMAGE_MIMES = ['image/jpeg', 'image/png'];
+export const JPEG_MIME = 'image/jpeg';
+export const IMAGE_MIMES = [JPEG_MIME, 'image/png'];
 export const MAX_FILE_MEGABYTES = MAX_FILE_BYTES / 1024 / 1024;
 export const MAX_FILE_NAME_LENGTH = 255;
 export const MAX_REPLACED_DOCUMENT_COUNT = 30;
@@ -12,6 +13,8 @@ const EXTENSIONS_BY_MIME = {
   'image/jpeg': ['.jpg', '.jpeg'],
   'image/png': ['.png'],
 };
+
+export const FILE_MIMES = Object.keys(EXTENSIONS_BY_MIME);
 
 export function assertFileSize(sizeBytes) {
   if (sizeBytes === 0) throw new DomainError('file_empty');

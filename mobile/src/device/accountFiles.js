@@ -1,28 +1,47 @@
-// Files that the signed-in account keeps on the phone. Callers store the relative `path`, never a
+// Files that the signed-in account keeps on the phone. Callers store a file's `key`, never its
 // URI, because iOS moves the app's container on every update.
 import { Directory, File, Paths } from 'expo-file-system';
 
-function getDirectory(path) {
-  return new Directory(Paths.document, `accountFiles/${path}`);
+/** A file name is limited to 255 bytes, and a code point takes at most 4. */
+const MAX_BASE_NAME_LENGTH = 60;
+
+const getRootDirectory = () => new Directory(Paths.document, 'accountFiles');
+
+/** expo-file-system leaves some of these unescaped, and Android rejects them in a file URI. */
+const replaceReservedCharacters = (text) => text.replace(/["*/:<>?[\\\]^`{|}]/g, '_');
+
+function toSafeFileName(name) {
+  const [, baseName, extension = ''] =
+    replaceReservedCharacters(name).match(/^(.*?)(\.\w{1,4})?$/s);
+  return Array.from(baseName).slice(0, MAX_BASE_NAME_LENGTH).join('') + extension;
 }
 
-/** Moves the file at `uri` into the directory `path`, which holds one file, and returns its URI. */
-export async function keepAccountFile(path, { uri, fileName }) {
-  const directory = getDirectory(path);
+/** Each file has a directory of its own, so it keeps the name that other apps show. */
+function getDirectory(key) {
+  return new Directory(getRootDirectory(), replaceReservedCharacters(key));
+}
+
+/** Moves the temporary file at `uri` into the account's storage and returns its new URI. */
+export async function keepAccountFile(key, { uri, name }) {
+  const directory = getDirectory(key);
   directory.create({ intermediates: true, idempotent: true });
-  const destination = new File(directory, fileName);
+  const destination = new File(directory, toSafeFileName(name));
   await new File(uri).move(destination, { overwrite: true });
   return destination.uri;
 }
 
-/** Returns the URI of the file kept under `path`, or null. */
-export async function findAccountFile(path) {
-  const directory = getDirectory(path);
+/** Resolves to the URI of the file kept under `key`, or to null. */
+export async function findAccountFile(key) {
+  const directory = getDirectory(key);
   return directory.exists ? (directory.list()[0]?.uri ?? null) : null;
 }
 
-/** Deletes everything under `path`, or all kept files when it is omitted. */
-export async function deleteAccountFiles(path = '') {
-  const directory = getDirectory(path);
-  if (directory.exists) directory.delete();
+/** Deletes the files whose key contains `keyFragment`, or all files without one. */
+export async function deleteAccountFiles(keyFragment = '') {
+  const rootDirectory = getRootDirectory();
+  if (!rootDirectory.exists) return;
+  rootDirectory
+    .list()
+    .filter(({ name }) => name.includes(replaceReservedCharacters(keyFragment)))
+    .forEach((directory) => directory.delete());
 }

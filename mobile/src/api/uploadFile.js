@@ -1,0 +1,95 @@
+import { SECOND_MS } from '@dasti/domain/durations';
+import pLimit from 'p-limit';
+import pRetry from 'p-retry';
+import { putFile } from '../device/fileTransfer';
+import { probeNetwork, useNetworkStore } from '../store/network';
+import { getServerNow } from '../store/serverClock';
+import { AppError, isRetryableError, OFFLINE_ERROR } from './AppError';
+import { callCommand } from './commands';
+
+const RETRY_OPTIONS = { retries: 3, minTimeout: SECOND_MS, factor: 2 };
+const STALL_TIMEOUT_MS = 30 * SECOND_MS;
+
+/** 412 means that an earlier attempt stored the object and its reply was lost. */
+const STORED_STATUSES = [200, 412];
+
+/** The bucket answers an expired or invalid link with one of these. */
+const LINK_REFUSED_STATUSES = [400, 403];
+
+// Concurrent calls of either command would contend for one Firestore lock.
+const serializeLinkRequests = pLimit(1);
+const serializeAttachRequests = pLimit(1);
+
+/** Resolves to the HTTP status, or to null when the request failed, stalled or was aborted. */
+async function putWithStallTimeout(uri, link, { signal, onProgress }) {
+  const controller = new AbortController();
+  const abortRequest = () => controller.abort();
+  let stallTimer = setTimeout(abortRequest, STALL_TIMEOUT_MS);
+  signal.addEventListener('abort', abortRequest);
+  try {
+    return await putFile(uri, link, {
+      signal: controller.signal,
+      onProgress(bytesSent) {
+        clearTimeout(stallTimer);
+        stallTimer = setTimeout(abortRequest, STALL_TIMEOUT_MS);
+        onProgress(bytesSent);
+      },
+    });
+  } catch {
+    probeNetwork();
+    return null;
+  } finally {
+    clearTimeout(stallTimer);
+    signal.removeEventListener('abort', abortRequest);
+  }
+}
+
+export function isTransientUploadError(error) {
+  return isRetryableError(error) || error.code === 'upload_missing';
+}
+
+/**
+ * Stores `upload` in the bucket and, when it has an `attachment`, attaches it to that task. A retry
+ * repeats only the step that failed. Rejects with `OFFLINE_ERROR` when the network is down.
+ */
+export function uploadFile(upload, { signal, onProgress, onStored }) {
+  const { id: uploadId, uri, name, sizeBytes, attachment } = upload;
+  let link = null;
+  let isStored = false;
+
+  // p-retry's `signal` option calls `throwIfAborted`, which React Native's AbortSignal lacks.
+  function assertNotAborted() {
+    if (signal.aborted) throw new Error(`Upload ${uploadId} was aborted.`);
+  }
+
+  async function storeFile() {
+    if (!link || getServerNow() >= link.expiresAt) {
+      const input = { uploadId, sizeBytes };
+      link = await serializeLinkRequests(callCommand, 'files.requestUpload', input);
+    }
+    assertNotAborted();
+    const status = await putWithStallTimeout(uri, link, { signal, onProgress });
+    if (LINK_REFUSED_STATUSES.includes(status)) link = null;
+    if (!STORED_STATUSES.includes(status)) throw new AppError('unreachable');
+  }
+
+  async function runAttempt() {
+    assertNotAborted();
+    if (!useNetworkStore.getState().isOnline) throw OFFLINE_ERROR;
+    if (!isStored) await storeFile();
+    isStored = true;
+    if (!attachment) return;
+    assertNotAborted();
+    onStored();
+    const input = { ...attachment, uploadId, name };
+    await serializeAttachRequests(callCommand, 'files.attachDocument', input);
+  }
+
+  return pRetry(runAttempt, {
+    ...RETRY_OPTIONS,
+    shouldRetry: ({ error }) => isTransientUploadError(error),
+    onFailedAttempt({ error }) {
+      if (error.code === 'upload_missing') isStored = false;
+    },
+  });
+}

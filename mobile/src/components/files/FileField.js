@@ -1,0 +1,56 @@
+import { useEffect, useRef } from 'react';
+import { useFilePicker } from '../../hooks/useFilePicker';
+import { useUploads } from '../../hooks/useUploads';
+import { addUploads, discardKeptFile } from '../../store/uploadStore';
+import Field from '../ui/Field';
+import Stack from '../ui/Stack';
+import FileSourceButtons from './FileSourceButtons';
+import UploadPreview from './UploadPreview';
+import UploadRow from './UploadRow';
+
+/** Skips `initialValue`, so that mounting an empty field does not validate or dirty its form. */
+function useReportChange(value, initialValue, onChange) {
+  const reportedValueRef = useRef(initialValue);
+  useEffect(() => {
+    if (reportedValueRef.current === value) return;
+    reportedValueRef.current = value;
+    onChange?.(value);
+  }, [value, onChange]);
+}
+
+/**
+ * One file of a form. It stays on the device under `storageKey` until `discardKeptFile`, and is
+ * uploaded whenever the network allows. `onChange` receives its upload ID from then on, or null.
+ */
+export default function FileField({
+  label,
+  storageKey,
+  onChange,
+  onBusyChange,
+  imagesOnly = false,
+  ...fieldProps
+}) {
+  const [upload] = useUploads(storageKey);
+  const picker = useFilePicker({
+    groupKey: storageKey,
+    async onPick(files) {
+      await discardKeptFile(storageKey);
+      await addUploads(storageKey, files);
+    },
+  });
+
+  const hasFile = upload !== undefined && upload.status !== 'refused';
+  const uploadId = upload?.status === 'uploaded' ? upload.id : null;
+  useReportChange(uploadId, null, onChange);
+  useReportChange(hasFile && uploadId === null, false, onBusyChange);
+
+  return (
+    <Field role="group" aria-label={label} label={label} {...fieldProps}>
+      <Stack gap="sm">
+        {Boolean(upload?.uri) && <UploadPreview upload={upload} label={label} />}
+        {upload && <UploadRow upload={upload} />}
+        {!hasFile && <FileSourceButtons picker={picker} pickOptions={{ imagesOnly }} />}
+      </Stack>
+    </Field>
+  );
+}
