@@ -30,3 +30,22 @@ export function createSampleJpeg({ text = 'Sample receipt' } = {}) {
     .jpeg()
     .toBuffer();
 }
+
+/** A PDF of exactly `sizeBytes`, padded after its end marker. */
+export async function createSamplePdfOfSize(sizeBytes) {
+  const pdf = await createSamplePdf();
+  return Buffer.concat([pdf, Buffer.alloc(sizeBytes - pdf.length, '\n')]);
+}
+
+/** The first ZIP entry of a `.docx` file, which is what identifies the format. */
+export function createSampleWordFile() {
+  const name = '[Content_Types].xml';
+  const content =
+    '<Types><Override PartName="/word/document.xml" ContentType="application/vnd.openxmlformats-officedocument.wordprocessingml.document.main+xml"/></Types>';
+  const header = Buffer.alloc(30);
+  header.write('PK\x03\x04');
+  header.writeUInt32LE(content.length, 18); // compressed size
+  header.writeUInt32LE(content.length, 22); // uncompressed size
+  header.writeUInt16LE(name.length, 26);
+  return Buffer.concat([header, Buffer.from(name + content)]);
+}

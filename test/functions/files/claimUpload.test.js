@@ -1,0 +1,73 @@
+import { expect, test } from 'vitest';
+import { createSamplePdf } from '../../../dev/sampleFiles.js';
+import { uploadFile } from '../../../dev/scenarios/uploads.js';
+import { claimUpload } from '../../../functions/src/files/claimUpload.js';
+import { getIncomingKey, readFile, saveFile } from '../../../functions/src/files/fileStore.js';
+import { listFileKeys, setUpFileBackend } from './fileFixtures.js';
+
+const { backend, advocate, runner } = await setUpFileBackend();
+const context = { ...backend, actor: advocate };
+const pdf = await createSamplePdf({ pageCount: 2 });
+const otherPdf = await createSamplePdf({ pageCount: 5 });
+
+async function createUpload() {
+  const uploadId = await uploadFile(backend, advocate, pdf);
+  return { uploadId, fileKey: `tasks/task-1/receipts/${uploadId}` };
+}
+
+function replaceUpload({ uploadId }) {
+  return saveFile(backend, { fileKey: getIncomingKey(advocate.id, uploadId), bytes: otherPdf });
+}
+
+/** A context whose bucket runs `beforeCopy` between the check and the copy. */
+async function interceptCopy(beforeCopy) {
+  const bucket = await backend.getBucket();
+  function createFile(...fileArguments) {
+    const file = bucket.file(...fileArguments);
+    const copyFile = file.copy.bind(file);
+    file.copy = (...copyArguments) => beforeCopy().then(() => copyFile(...copyArguments));
+    return file;
+  }
+  return { ...context, getBucket: async () => ({ file: createFile }) };
+}
+
+test('moves the upload byte for byte', async () => {
+  const upload = await createUpload();
+  await claimUpload(context, upload);
+
+  expect(await readFile(backend, upload.fileKey)).toEqual(pdf);
+  expect(await listFileKeys(backend, getIncomingKey(advocate.id, upload.uploadId))).toEqual([]);
+});
+
+test('concurrent and later claims return one description', async () => {
+  const upload = await createUpload();
+  const [first, second] = await Promise.all([
+    claimUpload(context, upload),
+    claimUpload(context, upload),
+  ]);
+
+  expect(first).toMatchObject({ mime: 'application/pdf', pageCount: 2, sizeBytes: pdf.length });
+  expect([second, await claimUpload(context, upload)]).toEqual([first, first]);
+});
+
+test('uploading other bytes under the same id does not replace a checked file', async () => {
+  const upload = await createUpload();
+  const claimedFile = await claimUpload(context, upload);
+  await replaceUpload(upload);
+
+  expect(await claimUpload(context, upload)).toEqual(claimedFile);
+  expect(await readFile(backend, upload.fileKey)).toEqual(pdf);
+});
+
+test('bytes that arrive after the check are not stored', async () => {
+  const upload = await createUpload();
+  const racedContext = await interceptCopy(() => replaceUpload(upload));
+
+  await expect(claimUpload(racedContext, upload)).rejects.toMatchObject({ code: 'upload_missing' });
+  expect(await listFileKeys(backend, upload.fileKey)).toEqual([]);
+});
+
+test("another user's upload cannot be claimed", async () => {
+  const claim = claimUpload({ ...backend, actor: runner }, await createUpload());
+  await expect(claim).rejects.toMatchObject({ code: 'upload_missing' });
+});
