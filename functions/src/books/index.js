@@ -1,1 +1,3 @@
-export const commands = {};
+import { getMonth } from './getMonth.js';
+
+export const commands = { getMonth };

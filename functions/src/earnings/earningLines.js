@@ -1,50 +1,10 @@
 // A line is an earning or an adjustment. Both have the same fields and are paid out together.
-import { toIstMonth } from '@dasti/domain/istDates';
+// `buildQuery(collection)` selects the same lines from each of the two collections.
 import { sumField } from '../books/sumFields.js';
-import { recordNotice } from '../notices/recordNotice.js';
-import { toTaskLink } from '../payments/taskLink.js';
 
 export const LINE_COLLECTIONS = ['earnings', 'adjustments'];
 
-/** The claim's own notice tells the runner of a court fee adjustment. */
-const ADJUSTMENTS_BY_ACTION = {
-  cancel: { kind: 'cancellation_pay', noticeKind: 'cancellation_pay' },
-  refund: { kind: 'earning_reversal', noticeKind: 'earning_reversed' },
-  settleCourtFee: { kind: 'court_fee', noticeKind: null },
-};
-
-function buildLine(unit, task, plan) {
-  return {
-    ...toTaskLink(task),
-    runnerId: task.runnerId,
-    service: task.service,
-    court: task.court,
-    amountPaise: plan.runnerPaise,
-    payoutPaise: plan.runnerPayoutPaise,
-    courtFeePaise: plan.runnerCourtFeePaise,
-    state: 'pending',
-    isHeld: task.openDisputeCount > 0,
-    payoutId: null,
-    bankReference: null,
-    createdAt: unit.now,
-    month: toIstMonth(unit.now),
-    paidAt: null,
-  };
-}
-
-export function recordEarning(unit, task, plan) {
-  unit.create(`earnings/${task.id}`, buildLine(unit, task, plan));
-}
-
-export function recordAdjustment(unit, task, plan, action) {
-  const { kind, noticeKind } = ADJUSTMENTS_BY_ACTION[action];
-  unit.create(`adjustments/${unit.generateId()}`, { ...buildLine(unit, task, plan), kind });
-  if (!noticeKind) return;
-  const params = { amountPaise: Math.abs(plan.runnerPaise) };
-  recordNotice(unit, { userId: task.runnerId, kind: noticeKind, task, params });
-}
-
-/** Reads the lines that `buildQuery(collection)` matches, each with its document `path`. */
+/** Reads the matching lines in a transaction, each with its document `path`. */
 export async function queryLines(unit, buildQuery) {
   const linesByCollection = await Promise.all(
     LINE_COLLECTIONS.map(async (name) => {
@@ -55,10 +15,17 @@ export async function queryLines(unit, buildQuery) {
   return linesByCollection.flat();
 }
 
-/** Sums `amountPaise` over the lines that `buildQuery(collection)` matches. */
-export async function sumLines(db, buildQuery) {
-  const [earningsPaise, adjustmentsPaise] = await Promise.all(
-    LINE_COLLECTIONS.map((name) => sumField(buildQuery(db.collection(name)), 'amountPaise')),
+async function aggregateLines(db, buildQuery, aggregate) {
+  const [earningsTotal, adjustmentsTotal] = await Promise.all(
+    LINE_COLLECTIONS.map((name) => aggregate(buildQuery(db.collection(name)))),
   );
-  return earningsPaise + adjustmentsPaise;
+  return earningsTotal + adjustmentsTotal;
+}
+
+export function sumLines(db, buildQuery) {
+  return aggregateLines(db, buildQuery, (query) => sumField(query, 'amountPaise'));
+}
+
+export function countLines(db, buildQuery) {
+  return aggregateLines(db, buildQuery, async (query) => (await query.count().get()).data().count);
 }

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { recordAuditEntry } from '../core/auditLog.js';
 import { commitCommand } from '../core/unitOfWork.js';
-import { wholeRupeesSchema } from './wholeRupeesSchema.js';
+import { wholeRupeesSchema } from './amountSchemas.js';
 
 export const setCourtFeeCap = {
   roles: ['operator'],
@@ -9,6 +9,6 @@ export const setCourtFeeCap = {
   run: (context, { courtFeeCapPaise }) =>
     commitCommand(context, async (unit) => {
       unit.set('config/fees', { courtFeeCapPaise, updatedAt: unit.now });
-      recordAuditEntry(unit, { action: 'fees.setCourtFeeCap', details: { courtFeeCapPaise } });
+      recordAuditEntry(unit, { action: 'setCourtFeeCap', details: { courtFeeCapPaise } });
     }),
 };

@@ -4,7 +4,7 @@ import { SERVICE_CODES } from '@dasti/domain/services';
 import * as z from 'zod/mini';
 import { recordAuditEntry } from '../core/auditLog.js';
 import { commitCommand } from '../core/unitOfWork.js';
-import { wholeRupeesSchema } from './wholeRupeesSchema.js';
+import { wholeRupeesSchema } from './amountSchemas.js';
 
 export const setServiceFee = {
   roles: ['operator'],
@@ -21,7 +21,7 @@ export const setServiceFee = {
     const fee = { code, baseFeePaise, runnerPayoutPaise, active: active && baseFeePaise > 0 };
     return commitCommand(context, async (unit) => {
       unit.set(`serviceTypes/${code}`, { ...fee, label: terms.service[code], updatedAt: unit.now });
-      recordAuditEntry(unit, { action: 'fees.setServiceFee', details: fee });
+      recordAuditEntry(unit, { action: 'setServiceFee', details: fee });
     });
   },
 };

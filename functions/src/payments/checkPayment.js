@@ -24,7 +24,7 @@ export const checkPayment = {
     const result = await reconcilePayment(context, payment);
     return commitCommand(context, async (unit) => {
       recordAuditEntry(unit, {
-        action: 'payments.checkPayment',
+        action: 'checkPayment',
         taskId: payment.taskId,
         details: { paymentId, outcome: result.outcome },
       });

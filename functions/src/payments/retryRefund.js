@@ -15,7 +15,7 @@ export const retryRefund = {
     const { state } = await reconcileRefund(context, refund);
     return commitCommand(context, async (unit) => {
       recordAuditEntry(unit, {
-        action: 'payments.retryRefund',
+        action: 'retryRefund',
         taskId: refund.taskId,
         details: { refundId, amountPaise: refund.amountPaise, state },
       });

@@ -1,9 +1,9 @@
 import { planSettlement } from '@dasti/domain/settlement';
 import { recordLedgerEntry } from '../books/ledger.js';
-import { recordAdjustment, recordEarning } from '../earnings/earningLines.js';
+import { recordAdjustment, recordEarning } from '../earnings/recordLine.js';
 import { recordTaskRefund } from './recordRefund.js';
 
-/** Records everything that `settlement`, an action with its choices, moves. Returns the plan. */
+/** Records everything that `settlement`, an action with its choices, moves. */
 export async function applySettlement(unit, task, settlement) {
   const { action } = settlement;
   const paymentPath = `payments/${task.paymentId}`;
@@ -34,7 +34,6 @@ export async function applySettlement(unit, task, settlement) {
     marginPaise: plan.marginPaise,
     courtFeePaise: plan.runnerCourtFeePaise,
   });
-  return plan;
 }
 
 export function settleCompletedTask(unit, task) {

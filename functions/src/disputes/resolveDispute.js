@@ -1,0 +1,42 @@
+import { DomainError } from '@dasti/domain/errors';
+import { reason as reasonField } from '@dasti/domain/fields/freeText';
+import { OPERATOR_TASK_ACTIONS } from '@dasti/domain/settlement';
+import * as z from 'zod/mini';
+import { recordAuditEntry } from '../core/auditLog.js';
+import { idSchema, versionSchema } from '../core/schemas.js';
+import { commitCommand } from '../core/unitOfWork.js';
+import { applyOperatorAction, choicesShape } from '../oversight/applyOperatorAction.js';
+import { loadTask } from '../tasks/taskStore.js';
+import { closeDispute, notifyParties } from './disputeStore.js';
+
+/** With an `action`, the money moves in the same transaction that resolves the dispute. */
+export const resolveDispute = {
+  roles: ['operator'],
+  input: z.object({
+    disputeId: idSchema,
+    reason: reasonField,
+    action: z.nullish(z.enum(Object.keys(OPERATOR_TASK_ACTIONS), 'choice_required')),
+    version: z.nullish(versionSchema),
+    ...choicesShape,
+  }),
+  run: (context, { disputeId, reason, ...settlement }) =>
+    commitCommand(context, async (unit) => {
+      const dispute = await unit.get(`disputes/${disputeId}`);
+      if (!dispute) throw new DomainError('not_found');
+      const outcome = settlement.action ?? 'no_change';
+      const task = await closeDispute(unit, {
+        dispute,
+        task: await loadTask(unit, dispute.taskId),
+        outcome,
+        resolution: reason,
+      });
+      const amounts = settlement.action ? await applyOperatorAction(unit, task, settlement) : {};
+      notifyParties(unit, task, 'dispute_resolved');
+      recordAuditEntry(unit, {
+        action: 'resolveDispute',
+        taskId: task.id,
+        reason,
+        details: { disputeId, outcome, ...amounts },
+      });
+    }),
+};

@@ -1,0 +1,46 @@
+import { month as monthField } from '@dasti/domain/fields/month';
+import { addMonthsToMonth } from '@dasti/domain/istDates';
+import * as z from 'zod/mini';
+import { sumField } from '../books/sumFields.js';
+import { sumLines } from './earningLines.js';
+
+const CHART_MONTH_COUNT = 6;
+
+export const getSummary = {
+  roles: ['runner'],
+  allowSuspended: true,
+  input: z.object({ month: monthField }),
+  async run({ db, actor }, { month }) {
+    const filterOwn = (collection, filters) =>
+      Object.entries({ runnerId: actor.id, ...filters }).reduce(
+        (query, [fieldName, value]) => query.where(fieldName, '==', value),
+        collection,
+      );
+    const sumOwnLines = (filters) => sumLines(db, (collection) => filterOwn(collection, filters));
+    const chartMonths = Array.from({ length: CHART_MONTH_COUNT }, (_, index) =>
+      addMonthsToMonth(month, index + 1 - CHART_MONTH_COUNT),
+    );
+
+    const [paidPaise, paidOutPaise, owedPaise, heldPaise, ...earnedByMonth] = await Promise.all([
+      sumOwnLines({ month, state: 'paid' }),
+      sumField(filterOwn(db.collection('payouts'), { month }), 'amountPaise'),
+      sumOwnLines({ state: 'pending' }),
+      sumOwnLines({ isHeld: true }),
+      ...chartMonths.map((chartMonth) => sumOwnLines({ month: chartMonth })),
+    ]);
+    const earnedPaise = earnedByMonth.at(-1);
+    return {
+      month,
+      earnedPaise,
+      pendingPaise: earnedPaise - paidPaise,
+      paidPaise,
+      paidOutPaise,
+      owedPaise,
+      heldPaise,
+      months: chartMonths.map((chartMonth, index) => ({
+        month: chartMonth,
+        earnedPaise: earnedByMonth[index],
+      })),
+    };
+  },
+};
