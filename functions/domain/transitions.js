@@ -92,6 +92,11 @@ export const TASK_ACTIONS = {
     from: [...ACTIVE_STATUSES, 'done', 'cancelled'],
   },
   claimCourtFee: { by: ['assignedRunner'], from: ['submitted', 'done', 'cancelled'] },
+  exportFilingRecord: {
+    by: ['advocate', 'operator'],
+    from: ['submitted', 'done', 'cancelled'],
+    guards: [requireReceipt],
+  },
   copyToDraft: {
     by: ['advocate'],
     from: [...ACTIVE_STATUSES, 'done', 'cancelled'],

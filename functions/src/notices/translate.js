@@ -4,6 +4,10 @@ import { FORMATTERS } from '@dasti/domain/locales/formatters';
 import hiNotices from '@dasti/domain/locales/hi/notices';
 import hiTerms from '@dasti/domain/locales/hi/terms';
 import { createInstance } from 'i18next';
+import enEarnings from '../earnings/locales/en.js';
+import hiEarnings from '../earnings/locales/hi.js';
+import enPaperwork from '../paperwork/locales/en.js';
+import hiPaperwork from '../paperwork/locales/hi.js';
 import enSignIn from '../signIn/locales/en.js';
 import hiSignIn from '../signIn/locales/hi.js';
 import enMail from './locales/en.js';
@@ -16,8 +20,22 @@ i18n.init({
   // The output is plain text, PDF text or a CSV cell, never HTML.
   interpolation: { escapeValue: false },
   resources: {
-    en: { terms: enTerms, notices: enNotices, mail: enMail, signIn: enSignIn },
-    hi: { terms: hiTerms, notices: hiNotices, mail: hiMail, signIn: hiSignIn },
+    en: {
+      terms: enTerms,
+      notices: enNotices,
+      mail: enMail,
+      signIn: enSignIn,
+      earnings: enEarnings,
+      paperwork: enPaperwork,
+    },
+    hi: {
+      terms: hiTerms,
+      notices: hiNotices,
+      mail: hiMail,
+      signIn: hiSignIn,
+      earnings: hiEarnings,
+      paperwork: hiPaperwork,
+    },
   },
 });
 Object.entries(FORMATTERS).forEach(([name, format]) => i18n.services.formatter.add(name, format));

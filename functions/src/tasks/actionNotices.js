@@ -18,19 +18,20 @@ const ACTION_NOTICES = {
   operatorCancel: { advocate: 'task_cancelled', runner: 'task_cancelled' },
   reportBlocker: { advocate: 'blocker_reported' },
   clearBlocker: { advocate: 'blocker_cleared', runner: 'blocker_cleared' },
-  abandon: { advocate: 'task_abandoned' },
+  // A runner cannot list cancelled tasks, so this notice is the way back to a court fee claim.
+  abandon: { advocate: 'task_abandoned', runner: 'task_cancelled', includesActor: true },
 };
 
-/** Notifies each party that `action` concerns, except the one who took it. */
+/** Notifies each party that `action` concerns; the one who took it only with `includesActor`. */
 export function recordActionNotices(unit, task, action) {
-  const { advocate, runner, deadlineField } = ACTION_NOTICES[action] ?? {};
+  const { advocate, runner, deadlineField, includesActor } = ACTION_NOTICES[action] ?? {};
   const params = deadlineField ? { at: task[deadlineField] } : {};
   const recipients = [
     { userId: task.advocateId, kind: advocate },
     { userId: task.runnerId, kind: runner },
   ];
   for (const { userId, kind } of recipients) {
-    if (userId && kind && userId !== unit.actor.id) {
+    if (userId && kind && (includesActor || userId !== unit.actor.id)) {
       recordNotice(unit, { userId, kind, task, params });
     }
   }

@@ -3,6 +3,7 @@ import { DomainError } from '@dasti/domain/errors';
 import { CANCELLATION_WINDOW_MS } from '@dasti/domain/limits';
 import { TASK_ACTIONS } from '@dasti/domain/transitions';
 import { readCalendarFields } from '../courts/calendarFields.js';
+import { shareOpenDisputes } from '../disputes/disputeStore.js';
 import { settleCancelledTask, settleCompletedTask } from '../payments/settleEndedTask.js';
 import { recordActionNotices } from './actionNotices.js';
 import { assertTaskAction, updateTask } from './taskStore.js';
@@ -70,6 +71,7 @@ export async function changeTask(unit, task, { action, version, changes = {}, se
 
   recordStatusEvent(unit, { task, nextTask, action });
   if (nextTask.status === 'posted') unit.enqueueJob('notices.announceTask', { taskId: task.id });
+  if (nextTask.status === 'accepted') await shareOpenDisputes(unit, nextTask);
   if (nextTask.status === 'done') await settleCompletedTask(unit, nextTask);
   if (nextTask.status === 'cancelled') await settleCancelledTask(unit, nextTask, settlement);
   return nextTask;

@@ -75,6 +75,10 @@ export default {
     title: 'Court closed on the filing date',
     body: 'The court is now closed on {{date, calendarDate}}, the filing date of {{reference}}.',
   },
+  payment_failed: {
+    title: 'Payment failed: task not posted',
+    body: 'The bank declined the payment for {{reference}}. Your draft is kept, and you can pay again.',
+  },
   payment_unconfirmed: {
     title: 'A payment has no answer yet',
     body: 'The bank has not confirmed {{amountPaise, rupees}} for {{reference}}, so the task is not posted. A double charge is refunded automatically.',
@@ -110,6 +114,10 @@ export default {
   court_fee_settled: {
     title: 'Court fee settled',
     body: 'Dasti has decided your court fee claim for {{reference}}. See the task for the outcome.',
+  },
+  court_fee_rejected: {
+    title: 'Court fee claim not approved',
+    body: 'Open {{reference}} to see the reason. You can claim again with better proof.',
   },
   payout_paid: {
     title: 'Payout sent',

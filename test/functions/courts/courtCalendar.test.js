@@ -1,0 +1,45 @@
+import { addDaysToDate, getIstInstant, toIstDate } from '@dasti/domain/istDates';
+import { beforeEach, expect, test } from 'vitest';
+import { TEST_START_AT } from '../../support/testTime.js';
+import { setUpMoneyFixture } from '../moneyFixtures.js';
+
+const TOMORROW = addDaysToDate(toIstDate(TEST_START_AT), 1);
+const CLOSURES = [{ date: TOMORROW, note: 'Bar election' }];
+const fixture = setUpMoneyFixture();
+
+async function saveCalendar(calendar) {
+  const emptyCalendar = { court: 'ROHINI', closures: [], workingDays: [], cutoffTime: null };
+  await fixture.callAsOperator('courts.saveCourtCalendar', { ...emptyCalendar, ...calendar });
+  await fixture.backend.runJobs();
+}
+
+async function listNotifiedUserIds(task) {
+  const notices = await fixture.findRecords('notices', { taskId: task.id, kind: 'court_closed' });
+  return notices.map(({ userId }) => userId).sort();
+}
+
+beforeEach(() => saveCalendar());
+
+test('a new closure notifies both parties of a task on that date once', async () => {
+  const task = await fixture.createTask('accepted', { filingDate: TOMORROW });
+  await saveCalendar({ closures: CLOSURES });
+  await saveCalendar({ closures: CLOSURES, cutoffTime: '14:00' });
+  expect(await listNotifiedUserIds(task)).toEqual([fixture.advocate.id, fixture.runner.id].sort());
+});
+
+test('a closure of another court notifies nobody', async () => {
+  const task = await fixture.createTask('posted', { filingDate: TOMORROW });
+  await saveCalendar({ court: 'TIS_HAZARI', closures: CLOSURES });
+  expect(await listNotifiedUserIds(task)).toEqual([]);
+});
+
+test('an earlier cut-off moves the warning of a posted task', async () => {
+  const task = await fixture.createTask('posted', { filingDate: TOMORROW });
+  await saveCalendar({ cutoffTime: '13:30' });
+  expect((await fixture.readTask(task)).warningDueAt).toBe(getIstInstant(TOMORROW, '09:30'));
+});
+
+test('past and repeated dates are not stored', async () => {
+  await saveCalendar({ closures: [{ date: '2020-01-01' }, ...CLOSURES, ...CLOSURES] });
+  expect((await fixture.readRecord('courtCalendars/ROHINI')).closures).toEqual(CLOSURES);
+});
