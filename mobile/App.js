@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import Root from './src/root/Root';
@@ -16,7 +15,6 @@ export default function App({ connection, PaymentSheet, settings }) {
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <StatusBar style="light" />
       {isStarted && <Root />}
     </SafeAreaProvider>
   );

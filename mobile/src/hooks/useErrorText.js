@@ -9,11 +9,9 @@ export function useErrorText() {
     (error) => {
       if (!error) return null;
       const { code, details = {} } = typeof error === 'string' ? { code: error } : error;
-      if (code === 'invalid_input') {
-        const cause = t([`fields:${details.cause}`, 'fields:invalid'], details);
-        return t('errors:invalid_input', { cause });
-      }
-      return t([`errors:${code}`, 'errors:internal'], details);
+      const text = t([`errors:${code}`, 'errors:internal'], details);
+      if (code !== 'invalid_input' || details.cause === 'invalid') return text;
+      return `${text} ${t(`fields:${details.cause}`, { ...details, defaultValue: '' })}`.trim();
     },
     [t],
   );

@@ -8,6 +8,7 @@ export const SIGNED_OUT_RESOURCES = {
     errors: {
       ...require('../locales/en/errors/common.json'),
       ...require('../locales/en/errors/account.json'),
+      ...require('../locales/en/errors/connection.json'),
     },
   },
   hi: {
@@ -18,6 +19,7 @@ export const SIGNED_OUT_RESOURCES = {
     errors: {
       ...require('../locales/hi/errors/common.json'),
       ...require('../locales/hi/errors/account.json'),
+      ...require('../locales/hi/errors/connection.json'),
     },
   },
 };

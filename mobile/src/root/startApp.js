@@ -3,6 +3,7 @@ import { setEnvironment } from '../store/environment';
 import { watchNetwork } from '../store/network';
 import { restoreServerClock } from '../store/serverClock';
 import { restoreSession } from '../store/session';
+import { restoreCodeRequest } from '../store/signIn';
 
 /**
  * Restores the device's saved state, with no network request on the way, and then calls
@@ -10,6 +11,10 @@ import { restoreSession } from '../store/session';
  */
 export function startApp(environment, onStarted) {
   setEnvironment(environment);
-  Promise.allSettled([restoreLanguage(), restoreServerClock(), restoreSession()]).then(onStarted);
+  Promise.allSettled([
+    restoreLanguage(),
+    restoreServerClock().then(restoreCodeRequest),
+    restoreSession(),
+  ]).then(onStarted);
   return watchNetwork(environment.connection.healthUrl);
 }

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { logWarning } from './logWarning';
 
 const FORMAT_VERSION = 1;
 const KEY_PREFIX = `dasti/v${FORMAT_VERSION}/`;
@@ -29,5 +30,5 @@ export const deviceStorage = {
 
 /** For best-effort writes: the app works without the value, for example on a full disk. */
 export function logStorageError(error) {
-  console.warn('Writing to device storage failed.', error);
+  logWarning('Writing to device storage failed.', error);
 }

@@ -15,9 +15,13 @@ function removeEntry(key) {
   entries.delete(key);
 }
 
+function getIdleKeys() {
+  return [...entries.keys()].filter((key) => entries.get(key).subscriberCount === 0);
+}
+
 function scheduleRemoval(key) {
   entries.get(key).idleTimer = setTimeout(() => removeEntry(key), IDLE_TIMEOUT_MS);
-  const idleKeys = [...entries.keys()].filter((other) => entries.get(other).subscriberCount === 0);
+  const idleKeys = getIdleKeys();
   if (idleKeys.length > MAX_IDLE_SOURCE_COUNT) removeEntry(idleKeys[0]);
 }
 
@@ -66,6 +70,10 @@ export function resetLiveSources(isMatch) {
       source.start();
     }
   }
+}
+
+export function closeIdleLiveSources() {
+  getIdleKeys().forEach(removeEntry);
 }
 
 export function closeLiveSources() {

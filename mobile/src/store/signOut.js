@@ -1,5 +1,7 @@
+import { Platform } from 'react-native';
 import { getConnection } from './environment';
 import { closeLiveSources } from './liveSources';
+import { logWarning } from './logWarning';
 import { clearSession, useSessionStore } from './session';
 import { wipeAccountData } from './wipe';
 
@@ -18,7 +20,9 @@ export async function signOut() {
   closeLiveSources();
   const results = await Promise.allSettled([deleteCredentials(), wipeAccountData()]);
   for (const { reason } of results.filter(({ status }) => status === 'rejected')) {
-    console.warn('A sign-out step failed.', reason);
+    logWarning('A sign-out step failed.', reason);
   }
+  // Otherwise the next account would start at this account's last address.
+  if (Platform.OS === 'web') window.history.replaceState(null, '', '/');
   await clearSession();
 }

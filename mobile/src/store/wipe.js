@@ -14,19 +14,25 @@ export function addWipeHandler(handler) {
   return () => wipeHandlers.delete(handler);
 }
 
-function runWipeHandlers(taskId) {
-  return Promise.all([...wipeHandlers].map(async (handler) => handler({ taskId })));
+/** Handlers exist only for modules that have loaded, but files also remain from earlier runs. */
+async function wipeFiles(taskId) {
+  try {
+    await Promise.all([...wipeHandlers].map((handler) => handler({ taskId })));
+  } finally {
+    // Required here, so that the file system module is not evaluated at start.
+    await require('../device/accountFiles').deleteAccountFiles(taskId ?? '');
+  }
 }
 
 /** Deletes all that this device keeps for the account, except the session itself. */
 export async function wipeAccountData() {
   queryClient.clear();
-  await Promise.all([clearAccountStorage(), runWipeHandlers(null)]);
+  await Promise.all([clearAccountStorage(), wipeFiles(null)]);
 }
 
 /** Deletes this device's copy of a task that the account may no longer read. */
 export async function wipeTaskData(taskId) {
   await removeCachedListItem(taskId);
-  await Promise.all([clearAccountStorage({ keyFragment: taskId }), runWipeHandlers(taskId)]);
+  await Promise.all([clearAccountStorage({ keyFragment: taskId }), wipeFiles(taskId)]);
   resetLiveSources((key) => key === `taskDetails/${taskId}` || key.startsWith(`tasks/${taskId}/`));
 }

@@ -25,6 +25,9 @@ export const TEST_USER = {
 
 addResources(SIGNED_IN_RESOURCES);
 
+// A pending garbage collection timer would keep Jest from exiting.
+queryClient.setQueryDefaults([], { gcTime: Infinity });
+
 /** Discards what the app holds in memory, as a restart does. AsyncStorage keeps its contents. */
 export function resetMemory() {
   closeLiveSources();

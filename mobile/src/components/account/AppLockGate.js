@@ -1,0 +1,45 @@
+import { useEffect } from 'react';
+import { BackHandler, Modal, Platform, StyleSheet, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
+import AppLockScreen from '../../screens/account/AppLockScreen';
+import { startAppLock, useAppLockStore } from '../../store/appLock';
+
+/** Covers open sheets too. iOS cannot present a second Modal over one that is not its parent. */
+function TopmostOverlay({ children }) {
+  if (Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
+  return (
+    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={BackHandler.exitApp}>
+      {children}
+    </Modal>
+  );
+}
+
+/** Hides `children` while the app is locked. They stay mounted, so no form loses its input. */
+export default function AppLockGate({ children }) {
+  const { isLoaded, isLocked } = useAppLockStore();
+  const isHidden = !isLoaded || isLocked;
+
+  useEffect(() => startAppLock(), []);
+
+  return (
+    <>
+      <View
+        collapsable={false}
+        aria-hidden={isHidden}
+        style={[styles.content, isHidden && styles.hidden]}
+      >
+        {children}
+      </View>
+      {isLocked && (
+        <TopmostOverlay>
+          <AppLockScreen />
+        </TopmostOverlay>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
+});

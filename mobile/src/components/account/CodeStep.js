@@ -1,0 +1,91 @@
+import { MINUTE_MS } from '@dasti/domain/durations';
+import { signInCode as signInCodeSchema } from '@dasti/domain/fields/signInCode';
+import { SIGN_IN_CODE_TTL_MS } from '@dasti/domain/limits';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { isRetryableError } from '../../api/AppError';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useVerifyCode } from '../../hooks/useVerifyCode';
+import { clearCodeRequest, requestSignInCode } from '../../store/signIn';
+import Banner from '../ui/Banner';
+import Button from '../ui/Button';
+import ErrorBanner from '../ui/ErrorBanner';
+import Stack from '../ui/Stack';
+import TextField from '../ui/TextField';
+import { useFieldErrorText } from '../ui/useFieldErrorText';
+import BrandCard from './BrandCard';
+import ResendCodeButton from './ResendCodeButton';
+
+export default function CodeStep({ codeRequest: { email, resendAt } }) {
+  const { t, i18n } = useTranslation('signIn');
+  const getFieldErrorText = useFieldErrorText();
+  const [typedCode, setTypedCode] = useState('');
+  const [issue, setIssue] = useState(null);
+  const [wasResent, setWasResent] = useState(false);
+  const verification = useVerifyCode(email);
+  const resend = useAsyncAction(requestSignInCode);
+  const canRetry = verification.error !== null && isRetryableError(verification.error);
+
+  function handleChangeText(text) {
+    setTypedCode(text);
+    setIssue(null);
+    setWasResent(false);
+    verification.reset();
+    const { data: code } = signInCodeSchema.safeParse(text);
+    // Typing a space after a wrong code must not spend another attempt on it.
+    if (code && code !== signInCodeSchema.safeParse(typedCode).data) verification.run(code);
+  }
+
+  function handleSubmit() {
+    const { data: code, error } = signInCodeSchema.safeParse(typedCode);
+    if (error) setIssue(error.issues[0]);
+    else verification.run(code);
+  }
+
+  async function handleResend() {
+    if (!(await resend.run({ email, language: i18n.language }))) return;
+    handleChangeText('');
+    setWasResent(true);
+  }
+
+  return (
+    <BrandCard
+      title={t('codeTitle')}
+      subtitle={t('codeSubtitle', { email, minutes: SIGN_IN_CODE_TTL_MS / MINUTE_MS })}
+    >
+      {wasResent && <Banner tone="success" message={t('codeResent')} />}
+      <TextField
+        label={t('codeLabel')}
+        hint={t('codeHint')}
+        preset="signInCode"
+        autoFocus
+        value={typedCode}
+        error={getFieldErrorText(issue) ?? verification.errorText}
+        inputStyle={styles.codeInput}
+        onChangeText={handleChangeText}
+        onSubmitEditing={handleSubmit}
+      />
+      <ErrorBanner message={resend.errorText} />
+      <Stack gap="xs">
+        <Button
+          title={canRetry ? t('ui:retry') : t('verifyCode')}
+          loading={verification.isPending}
+          disabledReason={verification.disabledReason}
+          onPress={handleSubmit}
+        />
+        <ResendCodeButton
+          key={resendAt}
+          resendAt={resendAt}
+          loading={resend.isPending}
+          onPress={handleResend}
+        />
+        <Button title={t('changeEmail')} variant="ghost" compact onPress={clearCodeRequest} />
+      </Stack>
+    </BrandCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  codeInput: { fontSize: 22, fontWeight: '700', letterSpacing: 8, textAlign: 'center' },
+});

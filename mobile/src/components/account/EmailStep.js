@@ -1,0 +1,51 @@
+import { email as emailSchema } from '@dasti/domain/fields/email';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { requestSignInCode } from '../../store/signIn';
+import Button from '../ui/Button';
+import ErrorBanner from '../ui/ErrorBanner';
+import TextField from '../ui/TextField';
+import { useFieldErrorText } from '../ui/useFieldErrorText';
+import BrandCard from './BrandCard';
+
+export default function EmailStep({ typedEmail, onChangeEmail }) {
+  const { t, i18n } = useTranslation('signIn');
+  const getFieldErrorText = useFieldErrorText();
+  const [issue, setIssue] = useState(null);
+  const request = useAsyncAction(requestSignInCode);
+
+  function handleChangeText(text) {
+    setIssue(null);
+    onChangeEmail(text);
+  }
+
+  function handleSubmit() {
+    const { data: email, error } = emailSchema.safeParse(typedEmail);
+    if (error) setIssue(error.issues[0]);
+    else request.run({ email, language: i18n.language });
+  }
+
+  return (
+    <BrandCard title={t('title')} subtitle={t('subtitle')}>
+      <TextField
+        label={t('emailLabel')}
+        placeholder="name@example.com"
+        preset="email"
+        icon="mail-outline"
+        enterKeyHint="send"
+        value={typedEmail}
+        error={getFieldErrorText(issue)}
+        onChangeText={handleChangeText}
+        onSubmitEditing={handleSubmit}
+      />
+      <ErrorBanner message={request.errorText} />
+      <Button
+        title={t('sendCode')}
+        loading={request.isPending}
+        disabledReason={request.disabledReason}
+        onPress={handleSubmit}
+      />
+    </BrandCard>
+  );
+}

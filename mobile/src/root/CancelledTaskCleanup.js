@@ -1,0 +1,62 @@
+import { MAX_PAGE_SIZE } from '@dasti/domain/limits';
+import { ASSIGNED_STATUSES } from '@dasti/domain/taskStatuses';
+import { useCallback, useEffect } from 'react';
+import { getFeedTaskPath } from '../api/tasks';
+import { useAccountStorage } from '../hooks/useAccountStorage';
+import { useLiveDocument } from '../hooks/useLiveDocument';
+import { useLiveList } from '../hooks/useLiveList';
+import { useSession } from '../hooks/useSession';
+import { logStorageError } from '../store/deviceStorage';
+import { wipeTaskData } from '../store/wipe';
+
+/** Finds out why a task left the runner's list. Its feed fields stay readable after cancellation. */
+function RemovedTaskCheck({ taskId, onChecked }) {
+  const { data: task, status } = useLiveDocument(getFeedTaskPath(taskId));
+  const isRevoked = status === 'denied' || task?.status === 'cancelled';
+  const isDone = task?.status === 'done';
+
+  useEffect(() => {
+    if (isDone) onChecked(taskId);
+    if (isRevoked) wipeTaskData(taskId).then(() => onChecked(taskId), logStorageError);
+  }, [taskId, isDone, isRevoked, onChecked]);
+
+  return null;
+}
+
+/**
+ * Deletes the device's copy of a runner's task once it is cancelled. The IDs of assigned tasks are
+ * saved, so a cancellation that happened while the app was closed is noticed at the next start.
+ */
+export default function CancelledTaskCleanup() {
+  const { user } = useSession();
+  const { items: assignedTasks, isLive } = useLiveList(
+    {
+      path: 'taskDetails',
+      where: [
+        ['runnerId', '==', user.id],
+        ['status', 'in', ASSIGNED_STATUSES],
+      ],
+    },
+    { pageSize: MAX_PAGE_SIZE },
+  );
+  const {
+    value: trackedIds,
+    isLoaded,
+    setValue: setTrackedIds,
+  } = useAccountStorage('assignedTaskIds');
+
+  useEffect(() => {
+    if (!isLoaded) return;
+    setTrackedIds((ids) => [...new Set([...(ids ?? []), ...assignedTasks.map(({ id }) => id)])]);
+  }, [isLoaded, assignedTasks, setTrackedIds]);
+
+  const untrackTask = useCallback(
+    (taskId) => setTrackedIds((ids) => ids?.filter((id) => id !== taskId)),
+    [setTrackedIds],
+  );
+
+  if (!isLive || !trackedIds) return null;
+  return trackedIds
+    .filter((taskId) => !assignedTasks.some(({ id }) => id === taskId))
+    .map((taskId) => <RemovedTaskCheck key={taskId} taskId={taskId} onChecked={untrackTask} />);
+}

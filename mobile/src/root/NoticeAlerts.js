@@ -1,0 +1,67 @@
+import { useLinkTo, useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { markNoticesRead } from '../api/notices';
+import { getNoticeTarget } from '../components/inbox/noticeTargets';
+import {
+  dismissLocalNotifications,
+  showLocalNotification,
+  watchNotificationTaps,
+} from '../device/localNotifications';
+import { useUnreadNotices } from '../hooks/useUnreadNotices';
+import { logWarning } from '../store/logWarning';
+
+/** A thread has one notice, which each new message writes again with a later `createdAt`. */
+function getOccurrenceKey(notice) {
+  return `${notice.id}@${notice.createdAt}`;
+}
+
+/** Raises a local notification for each notice that arrives while the app is running. */
+export default function NoticeAlerts() {
+  const { t } = useTranslation('account');
+  const navigation = useNavigation();
+  const linkTo = useLinkTo();
+  const { notices, isLive } = useUnreadNotices();
+  const seenKeysRef = useRef(null);
+
+  const showAlert = useEffectEvent(({ id, kind, taskId, params }) => {
+    const route = navigation.getCurrentRoute();
+    const isThreadOpen = route?.name === 'Messages' && route.params.taskId === taskId;
+    if (kind === 'message_received' && isThreadOpen) return;
+    showLocalNotification({
+      id,
+      title: t(`notices:${kind}.title`, params),
+      body: t(`notices:${kind}.body`, params),
+      data: { id, kind, taskId },
+      channelName: t('alerts.channelName'),
+    }).catch((error) => logWarning('Showing a local notification failed.', error));
+  });
+
+  const openNotice = useEffectEvent((notice) => {
+    markNoticesRead([notice]);
+    const { name, params } = getNoticeTarget(notice);
+    if (notice.taskId) navigation.navigate(name, params);
+    else linkTo('/inbox');
+  });
+
+  useEffect(() => {
+    if (!isLive) return;
+    // The first snapshot holds the notices from before this start, which the badge announces.
+    seenKeysRef.current ??= new Set(notices.map(getOccurrenceKey));
+    for (const notice of notices) {
+      if (seenKeysRef.current.has(getOccurrenceKey(notice))) continue;
+      seenKeysRef.current.add(getOccurrenceKey(notice));
+      showAlert(notice);
+    }
+  }, [notices, isLive]);
+
+  useEffect(() => {
+    const stopWatchingTaps = watchNotificationTaps((notice) => openNotice(notice));
+    return () => {
+      stopWatchingTaps();
+      dismissLocalNotifications();
+    };
+  }, []);
+
+  return null;
+}

@@ -1,0 +1,75 @@
+import { SECOND_MS } from '@dasti/domain/durations';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { ensureRoleClaim, watchAuthUserId } from '../api/auth';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { useLiveDocument } from '../hooks/useLiveDocument';
+import { logStorageError } from '../store/deviceStorage';
+import { closeIdleLiveSources } from '../store/liveSources';
+import { queryClient } from '../store/queryClient';
+import { updateSession, useSessionStore } from '../store/session';
+import { signOut } from '../store/signOut';
+import { wipeAccountData } from '../store/wipe';
+
+/** Firebase Auth drops revoked credentials, but keeps them through any network failure. */
+function useSignOutOnRevocation(userId) {
+  const isOnline = useIsOnline();
+
+  useEffect(() => {
+    if (!isOnline) return undefined;
+    return watchAuthUserId((authUserId) => {
+      if (authUserId !== userId) signOut();
+    });
+  }, [userId, isOnline]);
+}
+
+function useWipeOnAccessLoss() {
+  const accountState = useSessionStore((session) => session.user?.state);
+
+  useEffect(() => {
+    if (accountState !== 'suspended' && accountState !== 'erased') return;
+    closeIdleLiveSources();
+    wipeAccountData().catch(logStorageError);
+  }, [accountState]);
+}
+
+/** The rules read the role from the ID token, so a new role is unusable until the token has it. */
+function useIsRoleUsable(user) {
+  const sessionRole = useSessionStore((session) => session.user?.role ?? null);
+  const isNewRole = user?.state === 'active' && user.role !== sessionRole;
+  const claimQuery = useQuery(
+    {
+      queryKey: ['roleClaim', user?.id, user?.role],
+      queryFn: () => ensureRoleClaim(user.role),
+      enabled: isNewRole,
+      // The server sets the claim just after it writes the role.
+      retry: true,
+      retryDelay: (failureCount) => Math.min(250 * 2 ** failureCount, 30 * SECOND_MS),
+    },
+    queryClient,
+  );
+  return !isNewRole || claimQuery.isSuccess;
+}
+
+/** Keeps the session's copy of the account current. Returns `{ error, retry }` of that read. */
+export function useAccountSync() {
+  const userId = useSessionStore((session) => session.userId);
+  const userQuery = useLiveDocument(`users/${userId}`);
+  const user = userQuery.data;
+  const hasProfile = user?.role === 'runner' && user.state === 'active';
+  const profileQuery = useLiveDocument(hasProfile ? `runnerProfiles/${userId}` : null);
+  const runnerProfile = profileQuery.data;
+  const isRoleUsable = useIsRoleUsable(user);
+  const isComplete = userQuery.isLive && isRoleUsable && (!hasProfile || profileQuery.isLive);
+
+  useEffect(() => {
+    if (!isComplete) return;
+    if (user) updateSession({ user, runnerProfile });
+    else signOut();
+  }, [isComplete, user, runnerProfile]);
+
+  useSignOutOnRevocation(userId);
+  useWipeOnAccessLoss();
+
+  return profileQuery.error ? profileQuery : userQuery;
+}

@@ -1,0 +1,66 @@
+import { useEffect } from 'react';
+import VerificationForm from '../../components/account/VerificationForm';
+import VerificationStatus from '../../components/account/VerificationStatus';
+import Screen from '../../components/ui/Screen';
+import Skeleton from '../../components/ui/Skeleton';
+import { useOwnVerification } from '../../hooks/useOwnVerification';
+import { useSession } from '../../hooks/useSession';
+import { useVerificationDraft } from '../../hooks/useVerificationDraft';
+import { accountStorage } from '../../store/accountStorage';
+import { logStorageError } from '../../store/deviceStorage';
+import { useSessionStore } from '../../store/session';
+import { discardKeptFile } from '../../store/uploadStore';
+
+const IMAGE_FIELDS = ['idCardUploadId', 'frontUploadId', 'backUploadId', 'portraitUploadId'];
+
+function discardDraft(storageKey) {
+  Promise.all([
+    accountStorage.removeItem(storageKey),
+    ...IMAGE_FIELDS.map((name) => discardKeptFile(`${storageKey}/${name}`)),
+  ]).catch(logStorageError);
+}
+
+export default function VerificationScreen({ navigation }) {
+  const { user } = useSession();
+  const { verificationId, verificationState } = user;
+  const verificationQuery = useOwnVerification(verificationId);
+  const { storageKey, draft, isLoaded, saveDraft } = useVerificationDraft(user);
+  const needsSubmission =
+    user.role !== 'operator' && (verificationState === null || verificationState === 'rejected');
+
+  // A new verificationId proves the submission, even when the command's reply is lost.
+  useEffect(
+    () =>
+      useSessionStore.subscribe((session) => {
+        if (session.user?.verificationId !== verificationId) discardDraft(storageKey);
+      }),
+    [verificationId, storageKey],
+  );
+
+  if (!isLoaded || (verificationId && verificationQuery.status === 'loading')) {
+    return (
+      <Screen>
+        <Skeleton />
+      </Screen>
+    );
+  }
+  if (needsSubmission || draft) {
+    return (
+      <VerificationForm
+        key={storageKey}
+        storageKey={storageKey}
+        draftValues={draft?.values}
+        previousSubmission={verificationQuery.data}
+        onChange={saveDraft}
+        onCancel={needsSubmission ? null : () => discardDraft(storageKey)}
+      />
+    );
+  }
+  return (
+    <VerificationStatus
+      verificationQuery={verificationQuery}
+      onEdit={() => saveDraft({})}
+      onContinue={() => navigation.popToTop()}
+    />
+  );
+}
