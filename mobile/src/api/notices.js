@@ -1,13 +1,16 @@
 import { getServerNow } from '../store/serverClock';
 import { mergeDocument } from './documents';
 
-export function queryNotices(userId) {
-  return { path: 'notices', where: [['userId', '==', userId]], orderBy: [['createdAt', 'desc']] };
+export function queryNotices(userId, filters = []) {
+  return {
+    path: 'notices',
+    where: [['userId', '==', userId], ...filters],
+    orderBy: [['createdAt', 'desc']],
+  };
 }
 
 export function queryUnreadNotices(userId) {
-  const query = queryNotices(userId);
-  return { ...query, where: [...query.where, ['readAt', '==', null]] };
+  return queryNotices(userId, [['readAt', '==', null]]);
 }
 
 /**

@@ -1,0 +1,29 @@
+import { toIstDate } from '@dasti/domain/istDates';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../../hooks/useFormatters';
+import { getServiceIcon } from '../task/serviceIcons';
+import AmountCard from './AmountCard';
+
+/** `line` is an earning, or an adjustment when it has a `kind`. */
+export default function EarningLineCard({ line, onPress }) {
+  const { t } = useTranslation('earnings');
+  const { formatDate } = useFormatters();
+  const { kind, payoutPaise, courtFeePaise, bankReference } = line;
+  const isHeld = line.isHeld && line.state === 'pending';
+  return (
+    <AmountCard
+      icon={kind ? 'swap-vertical-outline' : getServiceIcon(line.service)}
+      title={kind ? t(`adjustment.${kind}`) : t(`terms:service.${line.service}`)}
+      subtitle={`${line.reference} · ${formatDate(toIstDate(line.createdAt))}`}
+      amountPaise={line.amountPaise}
+      state={isHeld ? 'held' : line.state}
+      notes={[
+        payoutPaise !== 0 && courtFeePaise !== 0 && t('includesCourtFee', { courtFeePaise }),
+        isHeld && t('heldByDispute'),
+        bankReference && t('bankReference', { bankReference }),
+      ]}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import { formatRupees } from '@dasti/domain/money';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSession } from '../../hooks/useSession';
+import Card from '../ui/Card';
+import Divider from '../ui/Divider';
+import InfoRow from '../ui/InfoRow';
+import UpiIdSheet from './UpiIdSheet';
+
+/** Where payouts go, and what is owed over all months. `summary` is null until it has loaded. */
+export default function PayoutAccountCard({ summary }) {
+  const { t } = useTranslation('earnings');
+  const { runnerProfile } = useSession();
+  const [isEditing, setIsEditing] = useState(false);
+  if (!runnerProfile) return null;
+
+  const { upiId } = runnerProfile;
+  return (
+    <Card>
+      <InfoRow
+        icon="at-outline"
+        tone={upiId ? 'brand' : 'warning'}
+        label={t(upiId ? 'upi.label' : 'upi.add')}
+        description={upiId ?? t('upi.missing')}
+        onPress={() => setIsEditing(true)}
+      />
+      {summary && (
+        <>
+          <Divider />
+          <InfoRow
+            icon="time-outline"
+            label={t('owed')}
+            description={
+              summary.heldPaise > 0
+                ? t('owedHeld', { amountPaise: summary.heldPaise })
+                : t('owedAllMonths')
+            }
+            value={formatRupees(summary.owedPaise)}
+            emphasized
+          />
+        </>
+      )}
+      <UpiIdSheet currentUpiId={upiId} visible={isEditing} onClose={() => setIsEditing(false)} />
+    </Card>
+  );
+}

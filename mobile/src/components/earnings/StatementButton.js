@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { useOpenFile } from '../../hooks/useOpenFile';
+import Button from '../ui/Button';
+import ErrorBanner from '../ui/ErrorBanner';
+
+export default function StatementButton({ month }) {
+  const { t } = useTranslation('earnings');
+  const statement = useOpenFile('paperwork.getStatementLink');
+  // Few phones have an app that opens a CSV, so they share it instead.
+  const presentFile = statement.canShare ? statement.share : statement.open;
+  return (
+    <>
+      <ErrorBanner message={statement.errorText} />
+      <Button
+        title={t('statement')}
+        variant="secondary"
+        icon="download-outline"
+        compact
+        loading={statement.isPending}
+        disabledReason={statement.disabledReason}
+        onPress={() => presentFile({ month })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useReceiptForm } from '../../hooks/useReceiptForm';
+import { useTaskActions } from '../../hooks/useTaskActions';
+import AwaitingLineCard from '../earnings/AwaitingLineCard';
+import DocumentList from '../files/DocumentList';
+import ReceiptCard from '../files/ReceiptCard';
+import BlockerCard from '../task/BlockerCard';
+import CaseDetailsCard from '../task/CaseDetailsCard';
+import DisputesCard from '../task/DisputesCard';
+import TaskTimeline from '../task/TaskTimeline';
+import Screen from '../ui/Screen';
+import AdvocateCard from './AdvocateCard';
+import { isAwaitingConfirmation } from './agenda';
+import CourtFeeClaimCard from './CourtFeeClaimCard';
+import GiveUpButton from './GiveUpButton';
+import ReceiptFormCard from './ReceiptFormCard';
+import RunnerTaskHeader from './RunnerTaskHeader';
+import StepButton from './StepButton';
+import SubmitReceiptButton from './SubmitReceiptButton';
+import TaskAlerts from './TaskAlerts';
+import TaskEarnings from './TaskEarnings';
+
+const TRAVEL_ACTIONS = ['markOnTheWay', 'markAtCourt'];
+const RECEIPT_ACTIONS = ['submitReceipt', 'replaceReceipt'];
+
+export default function AssignedTaskView({ task, cachedAt, children }) {
+  const isOnline = useIsOnline();
+  const actions = useTaskActions(task);
+  const receiptForm = useReceiptForm(task);
+  const travelAction = TRAVEL_ACTIONS.find(actions.isAllowed);
+  const receiptAction = RECEIPT_ACTIONS.find(actions.isAllowed);
+  // A runner who lost the signal before marking "At court" can still keep the receipt.
+  const isReceiptEarly = Boolean(travelAction) && (!isOnline || receiptForm.hasFile);
+
+  function renderFooter() {
+    if (travelAction) return <StepButton key={travelAction} task={task} action={travelAction} />;
+    return receiptAction ? (
+      <SubmitReceiptButton task={task} form={receiptForm} action={receiptAction} />
+    ) : null;
+  }
+
+  return (
+    <Screen cachedAt={cachedAt} footer={renderFooter()}>
+      {children}
+      <RunnerTaskHeader task={task} />
+      <TaskAlerts task={task} actions={actions} />
+      <BlockerCard task={task}>
+        {actions.isAllowed('abandon') && <GiveUpButton task={task} />}
+      </BlockerCard>
+      {(Boolean(receiptAction) || isReceiptEarly) && (
+        <ReceiptFormCard task={task} form={receiptForm} />
+      )}
+      {isAwaitingConfirmation(task) && <AwaitingLineCard task={task} />}
+      {task.status === 'done' && <TaskEarnings task={task} />}
+      <AdvocateCard task={task} canReportBlocker={actions.isAllowed('reportBlocker')} />
+      <ReceiptCard task={task} />
+      <DocumentList task={task} />
+      <CaseDetailsCard task={task} />
+      <TaskTimeline task={task} />
+      <CourtFeeClaimCard task={task} />
+      <DisputesCard task={task} />
+    </Screen>
+  );
+}

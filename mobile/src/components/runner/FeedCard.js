@@ -1,0 +1,68 @@
+import { formatRupees } from '@dasti/domain/money';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, tones } from '../../constants/theme';
+import { useDayLabel } from '../../hooks/useDayLabel';
+import { getServiceIcon } from '../task/serviceIcons';
+import Card from '../ui/Card';
+import Chip from '../ui/Chip';
+import IconTile from '../ui/IconTile';
+import Row from '../ui/Row';
+import Stack from '../ui/Stack';
+import Text from '../ui/Text';
+
+/** A task with `isRemoved` is covered in place, so the cards below it do not move. */
+function FeedCard({ task, today, onPress }) {
+  const { t } = useTranslation('runner');
+  const getDayLabel = useDayLabel(today);
+  const isDueToday = task.filingDate === today;
+  return (
+    <Card onPress={() => onPress(task)} label={task.isRemoved ? t('feed.removed') : undefined}>
+      <Row>
+        <IconTile icon={getServiceIcon(task.service)} />
+        <Stack gap="none" fill>
+          <Text variant="strong">{t(`terms:service.${task.service}`)}</Text>
+          <Text variant="caption" color="textSecondary">
+            {`${t(`terms:court.${task.court}`)} · ${task.reference}`}
+          </Text>
+        </Stack>
+        <Text variant="title" color="success" style={styles.payout}>
+          {formatRupees(task.payoutPaise)}
+        </Text>
+      </Row>
+      <Row justify="space-between" gap="sm" wrap>
+        <Chip
+          tone={isDueToday ? 'warning' : 'brand'}
+          icon={isDueToday ? 'alarm' : 'calendar'}
+          label={getDayLabel(task.filingDate)}
+        />
+        <Text variant={task.courtFeePaise > 0 ? 'captionStrong' : 'caption'} color="textSecondary">
+          {task.courtFeePaise > 0
+            ? t('feed.courtFee', { amountPaise: task.courtFeePaise })
+            : t('feed.noCourtFee')}
+        </Text>
+      </Row>
+      {task.isRemoved && (
+        <View style={[StyleSheet.absoluteFill, styles.cover]}>
+          <Text variant="strong" color="textSecondary">
+            {t('feed.removed')}
+          </Text>
+        </View>
+      )}
+    </Card>
+  );
+}
+
+export default memo(FeedCard);
+
+const styles = StyleSheet.create({
+  payout: { flexShrink: 0 },
+  cover: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.card,
+    backgroundColor: tones.neutral.backgroundColor,
+  },
+});

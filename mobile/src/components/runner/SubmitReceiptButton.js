@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import { useTaskCommand } from '../../hooks/useTaskCommand';
+import Button from '../ui/Button';
+import ErrorBanner from '../ui/ErrorBanner';
+
+/** `form` is the useReceiptForm result. The file error shows here, as the form can be out of view. */
+export default function SubmitReceiptButton({ task, form, action }) {
+  const { t } = useTranslation('runner');
+  const command = useTaskCommand('tasks.submitReceipt', task);
+  const sendReceipt = (values, uploadId) => command.run({ ...values, uploadId });
+  return (
+    <>
+      <ErrorBanner message={form.hasFileError ? t('receipt.missing') : command.errorText} />
+      <Button
+        title={t(`steps.${action}`)}
+        icon="receipt"
+        loading={command.isPending}
+        disabledReason={command.disabledReason ?? (form.isUploading ? t('waitForUpload') : null)}
+        onPress={() => form.submit(sendReceipt)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { useCallback, useState } from 'react';
+
+import { discardKeptFile } from '../store/uploadStore';
+import { useKeptFile } from './useKeptFile';
+import { useStoredForm } from './useStoredForm';
+
+/**
+ * A form with one FileField of the same `storageKey`. The values and the file stay on the device
+ * until `discard`. `submit(onValid)` calls `onValid(values, uploadId)` when the form is valid.
+ */
+export function useFileForm(schema, { storageKey, defaultValues, isFileRequired }) {
+  const {
+    control,
+    handleSubmit,
+    discard: discardValues,
+  } = useStoredForm(schema, { storageKey: `form/${storageKey}`, defaultValues });
+  const { hasFile, uploadId } = useKeptFile(storageKey);
+  const [wasSubmittedEmpty, setWasSubmittedEmpty] = useState(false);
+  const isFileMissing = isFileRequired && !hasFile;
+
+  const discard = useCallback(() => {
+    discardValues();
+    discardKeptFile(storageKey);
+  }, [discardValues, storageKey]);
+
+  function submit(onValid) {
+    setWasSubmittedEmpty(isFileMissing);
+    const validateAndSubmit = handleSubmit(async (values) => {
+      if (!isFileMissing) await onValid(values, uploadId);
+    });
+    return validateAndSubmit();
+  }
+
+  return {
+    control,
+    storageKey,
+    hasFile,
+    isUploading: hasFile && uploadId === null,
+    hasFileError: wasSubmittedEmpty && isFileMissing,
+    discard,
+    submit,
+  };
+}

@@ -1,0 +1,93 @@
+import { toIstMonth } from '@dasti/domain/istDates';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import AwaitingLineCard from '../../components/earnings/AwaitingLineCard';
+import EarningLineCard from '../../components/earnings/EarningLineCard';
+import EarningsChartCard from '../../components/earnings/EarningsChartCard';
+import EarningsHero from '../../components/earnings/EarningsHero';
+import PayoutAccountCard from '../../components/earnings/PayoutAccountCard';
+import RunnerPayoutCard from '../../components/earnings/RunnerPayoutCard';
+import { isAwaitingConfirmation } from '../../components/runner/agenda';
+import DataList from '../../components/ui/DataList';
+import DataState from '../../components/ui/DataState';
+import Screen from '../../components/ui/Screen';
+import SegmentedTabs from '../../components/ui/SegmentedTabs';
+import Skeleton from '../../components/ui/Skeleton';
+import { useAssignedTasks } from '../../hooks/useAssignedTasks';
+import { useDeadlineNow } from '../../hooks/useDeadlineNow';
+import { useEarnings } from '../../hooks/useEarnings';
+
+const TABS = ['lines', 'payouts'];
+const HERO_HEIGHT = 166;
+
+function toRows(type, records) {
+  return records.map((record) => ({ id: `${type}/${record.id}`, type, record }));
+}
+
+export default function EarningsScreen({ navigation }) {
+  const { t } = useTranslation('earnings');
+  const currentMonth = toIstMonth(useDeadlineNow());
+  const [chosenMonth, setChosenMonth] = useState(null);
+  const [tab, setTab] = useState('lines');
+  const month = chosenMonth ?? currentMonth;
+  const { summary, earnings, adjustments, payouts } = useEarnings(month);
+  const awaitingTasks = useAssignedTasks().items.filter(isAwaitingConfirmation);
+
+  const list = tab === 'lines' ? earnings : payouts;
+  const rows =
+    tab === 'lines'
+      ? [
+          ...toRows('awaiting', month === currentMonth ? awaitingTasks : []),
+          ...toRows('adjustment', adjustments.items),
+          ...toRows('earning', earnings.items),
+        ]
+      : toRows('payout', payouts.items);
+
+  function renderRow({ item: { type, record } }) {
+    const openTask = (taskId) => navigation.navigate('TaskDetail', { taskId });
+    if (type === 'payout') return <RunnerPayoutCard payout={record} />;
+    if (type === 'awaiting')
+      return <AwaitingLineCard task={record} onPress={() => openTask(record.id)} />;
+    return <EarningLineCard line={record} onPress={() => openTask(record.taskId)} />;
+  }
+
+  function refresh() {
+    summary.retry();
+    list.refresh();
+  }
+
+  const header = (
+    <>
+      {summary.status === 'loading' ? (
+        <Skeleton count={1} height={HERO_HEIGHT} />
+      ) : (
+        <DataState query={summary}>{(data) => <EarningsHero summary={data} />}</DataState>
+      )}
+      <EarningsChartCard month={month} currentMonth={currentMonth} onChangeMonth={setChosenMonth} />
+      <PayoutAccountCard summary={summary.data} />
+      <SegmentedTabs
+        label={t('title')}
+        options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
+        value={tab}
+        onChange={setTab}
+      />
+    </>
+  );
+  return (
+    <Screen scroll={false} cachedAt={list.cachedAt}>
+      <DataList
+        list={{ ...list, refresh }}
+        items={rows}
+        getItemType={({ type }) => type}
+        renderItem={renderRow}
+        header={header}
+        empty={{
+          icon: 'wallet-outline',
+          title: t(`empty.${tab}.title`),
+          message: t(`empty.${tab}.message`),
+        }}
+      />
+    </Screen>
+  );
+}
