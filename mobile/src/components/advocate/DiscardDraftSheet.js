@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { useCommand } from '../../hooks/useCommand';
+import { discardDocumentUploads } from '../../hooks/useDocumentUploads';
+import { useLocalDrafts } from '../../hooks/useLocalDrafts';
+import ConfirmSheet from '../ui/ConfirmSheet';
+
+export default function DiscardDraftSheet({ draft, onClose }) {
+  const { t } = useTranslation('advocate');
+  const discardDraft = useCommand('drafts.discardDraft');
+  const { deleteLocalDraft } = useLocalDrafts();
+  const isOnServer = draft.task !== null;
+
+  async function handleConfirm() {
+    if (isOnServer && !(await discardDraft.run({ taskId: draft.id }))) return;
+    deleteLocalDraft(draft.id);
+    onClose();
+    await discardDocumentUploads(draft.id);
+  }
+
+  return (
+    <ConfirmSheet
+      visible
+      title={t('drafts.discardTitle')}
+      message={t('drafts.discardMessage')}
+      confirmTitle={t('drafts.discard')}
+      cancelTitle={t('drafts.keep')}
+      destructive
+      command={isOnServer ? discardDraft : null}
+      onConfirm={handleConfirm}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFeeQuote } from '../../hooks/useFeeQuote';
+import { useTaskActions } from '../../hooks/useTaskActions';
+import PaperworkCard from '../billing/PaperworkCard';
+import RefundsCard from '../billing/RefundsCard';
+import DocumentList from '../files/DocumentList';
+import ReceiptCard from '../files/ReceiptCard';
+import ItemisedFeesCard from '../payment/ItemisedFeesCard';
+import BlockerCard from '../task/BlockerCard';
+import CaseDetailsCard from '../task/CaseDetailsCard';
+import DisputesCard from '../task/DisputesCard';
+import TaskHeaderCard from '../task/TaskHeaderCard';
+import TaskTimeline from '../task/TaskTimeline';
+import DataState from '../ui/DataState';
+import Screen from '../ui/Screen';
+import CancellationCard from './CancellationCard';
+import PostAgainButton from './PostAgainButton';
+import RunnerCard from './RunnerCard';
+import TaskCommandButton from './TaskCommandButton';
+import TaskStatusText from './TaskStatusText';
+
+/** `query` is a useAdvocateTask result for a task that is no longer a draft. */
+export default function PaidTask({ query }) {
+  const { t } = useTranslation('advocate');
+  const task = query.data;
+  const { data: quote } = useFeeQuote(task.id);
+  const canPostAgain = useTaskActions(task).isAllowed('copyToDraft');
+  const hasEnded = task.endedAt !== null;
+
+  function renderFooter() {
+    if (task.status === 'submitted') return <TaskCommandButton task={task} action="confirm" />;
+    return canPostAgain && hasEnded ? <PostAgainButton task={task} /> : null;
+  }
+
+  return (
+    <Screen cachedAt={query.cachedAt} footer={renderFooter()}>
+      <DataState query={query}>
+        {() => (
+          <TaskHeaderCard task={task}>
+            <TaskStatusText task={task} />
+          </TaskHeaderCard>
+        )}
+      </DataState>
+      <BlockerCard task={task} />
+      <CancellationCard task={task} />
+      <RefundsCard taskId={task.id} />
+      <ReceiptCard task={task} />
+      <RunnerCard task={task} />
+      <TaskTimeline task={task} />
+      <CaseDetailsCard task={task} />
+      <DocumentList task={task} />
+      {quote && <ItemisedFeesCard title={t('task.paid')} quote={quote} />}
+      <PaperworkCard task={task} />
+      {canPostAgain && !hasEnded && <PostAgainButton task={task} variant="secondary" />}
+      <DisputesCard task={task} />
+    </Screen>
+  );
+}

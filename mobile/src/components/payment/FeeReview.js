@@ -1,0 +1,102 @@
+import { quoteFees } from '@dasti/domain/fees';
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDocuments } from '../../hooks/useDocuments';
+import { useErrorText } from '../../hooks/useErrorText';
+import { useFilingDateCheck } from '../../hooks/useFilingDateCheck';
+import { usePayment } from '../../hooks/usePayment';
+import { usePaymentSheet } from '../../hooks/usePaymentSheet';
+import { useTaskActions } from '../../hooks/useTaskActions';
+import { getServiceIcon } from '../task/serviceIcons';
+import Banner from '../ui/Banner';
+import Button from '../ui/Button';
+import ErrorBanner from '../ui/ErrorBanner';
+import HeroCard from '../ui/HeroCard';
+import Screen from '../ui/Screen';
+import Text from '../ui/Text';
+import ClosureWarning from '../wizard/ClosureWarning';
+import DraftSummaryCard from './DraftSummaryCard';
+import InclusiveFeesCard from './InclusiveFeesCard';
+import ItemisedFeesCard from './ItemisedFeesCard';
+import PaymentStatusBanner from './PaymentStatusBanner';
+
+export default function FeeReview({ task, baseFeePaise }) {
+  const { t } = useTranslation('payment');
+  const navigation = useNavigation();
+  const getErrorText = useErrorText();
+  const scrollRef = useRef(null);
+  const PaymentSheet = usePaymentSheet();
+  const payment = usePayment(task.id);
+  const dateCheck = useFilingDateCheck(task);
+  const documentList = useDocuments(task.id);
+  const refusalCode = useTaskActions(task).getRefusal('pay');
+
+  const quote = quoteFees({ baseFeePaise, courtFeePaise: task.courtFeePaise });
+  const { totalPaise } = quote;
+  const [firstTotalPaise] = useState(totalPaise);
+
+  function getDisabledReason() {
+    if (payment.isPaying) return null;
+    if (!PaymentSheet) return getErrorText('payments_unavailable');
+    if (documentList.isLive && documentList.items.length === 0)
+      return getErrorText('documents_required');
+    return payment.disabledReason ?? getErrorText(refusalCode) ?? dateCheck.disabledReason;
+  }
+
+  function handleSheetResult(sheetOutcome) {
+    payment.handleSheetResult(sheetOutcome);
+    scrollRef.current?.scrollTo({ y: 0 });
+  }
+
+  const footer = (
+    <>
+      {totalPaise !== firstTotalPaise && !payment.error && (
+        <Banner tone="warning" message={t('priceChanged', { firstTotalPaise, totalPaise })} />
+      )}
+      {!payment.disabledReason && <ErrorBanner message={getErrorText(payment.error)} />}
+      <Button
+        title={t('pay', { totalPaise })}
+        icon="lock-closed"
+        loading={payment.isPaying}
+        disabledReason={getDisabledReason()}
+        onPress={() => payment.startPayment(totalPaise)}
+      />
+    </>
+  );
+
+  return (
+    <Screen footer={footer} scrollRef={scrollRef}>
+      <PaymentStatusBanner task={task} payment={payment} />
+      {dateCheck.closure && !refusalCode && (
+        <ClosureWarning
+          dateCheck={dateCheck}
+          action={{
+            title: t('changeDate'),
+            onPress: () => navigation.popTo('DraftCase', { taskId: task.id }),
+          }}
+        />
+      )}
+      <HeroCard
+        title={t(`terms:service.${task.service}`)}
+        subtitle={t('summary.courtAndDate', {
+          court: t(`terms:court.${task.court}`),
+          date: task.filingDate,
+        })}
+        icon={getServiceIcon(task.service)}
+      />
+      <ItemisedFeesCard title={t('fees.itemised')} quote={quote} />
+      <InclusiveFeesCard quote={quote} />
+      {documentList.status !== 'loading' && (
+        <DraftSummaryCard task={task} documents={documentList.items} />
+      )}
+      <Text variant="caption" color="textSecondary" align="center">
+        {t('refundPolicy')}
+      </Text>
+      {payment.sheetPayment && (
+        <PaymentSheet payment={payment.sheetPayment} onResult={handleSheetResult} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+
+import Card from '../ui/Card';
+import Divider from '../ui/Divider';
+import Stack from '../ui/Stack';
+import AmountRow from './AmountRow';
+
+export default function ItemisedFeesCard({ title, quote }) {
+  const { t } = useTranslation('payment');
+  return (
+    <Card title={title}>
+      <Stack gap="sm" role="list" aria-label={title}>
+        {quote.lines.map(({ code, amountPaise }) => (
+          <AmountRow key={code} label={t(`terms:feeLine.${code}`)} amountPaise={amountPaise} />
+        ))}
+        <AmountRow
+          label={t('fees.gst', { percent: Math.round(quote.gstRate * 100) })}
+          amountPaise={quote.gstPaise}
+        />
+        <Divider />
+        <AmountRow label={t('fees.total')} amountPaise={quote.totalPaise} isTotal />
+      </Stack>
+    </Card>
+  );
+}

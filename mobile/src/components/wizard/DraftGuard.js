@@ -1,0 +1,56 @@
+import { isPaymentConfirming } from '@dasti/domain/taskGuards';
+import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { useDraft } from '../../hooks/useDraft';
+import { useSession } from '../../hooks/useSession';
+import { getServerNow } from '../../store/serverClock';
+import VerificationBanner from '../account/VerificationBanner';
+import DataState from '../ui/DataState';
+import LoadingState from '../ui/LoadingState';
+import Screen from '../ui/Screen';
+import { canOpenRoute, getResumeRoute } from './wizardSteps';
+
+/** Returns the name of the route that must show `draft`, when `routeName` was requested. */
+function resolveRoute(draft, routeName) {
+  const { task } = draft;
+  if (task && task.status !== 'draft') return 'TaskDetail';
+  if (task && isPaymentConfirming(task, getServerNow())) return 'FeeReview';
+  return canOpenRoute(draft, routeName) ? routeName : getResumeRoute(draft);
+}
+
+function replaceWizard(navigation, route) {
+  const [homeRoute] = navigation.getState().routes;
+  navigation.reset({ index: 1, routes: [homeRoute, route] });
+}
+
+/** Renders `children(draft)` for the route's draft, or redirects to the screen that its state needs. */
+export default function DraftGuard({ children }) {
+  const navigation = useNavigation();
+  const { name: routeName, params } = useRoute();
+  const { taskId } = params;
+  const isFocused = useIsFocused();
+  const { actor } = useSession();
+  const draftQuery = useDraft(taskId);
+  const draft = draftQuery.data;
+  const targetName = draft ? resolveRoute(draft, routeName) : routeName;
+
+  useEffect(() => {
+    if (!isFocused || targetName === routeName) return;
+    replaceWizard(navigation, { name: targetName, params: { taskId } });
+  }, [isFocused, targetName, routeName, navigation, taskId]);
+
+  if (!actor.isApproved) {
+    return (
+      <Screen>
+        <VerificationBanner />
+      </Screen>
+    );
+  }
+  if (draft && targetName === routeName) return children(draft);
+  return (
+    <Screen>
+      <DataState query={draftQuery}>{() => <LoadingState />}</DataState>
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { useErrorText } from '../../hooks/useErrorText';
+import { useFormatters } from '../../hooks/useFormatters';
+import DateField from '../ui/DateField';
+
+/** `courtDays` is a useCourtDays result. Closed days are marked, but can be chosen. */
+export default function FilingDateField({ courtDays, value, onChange }) {
+  const { t } = useTranslation('wizard');
+  const { formatWeekday } = useFormatters();
+  const getErrorText = useErrorText();
+  const { today, getClosure, findOpenDate } = courtDays;
+  const openDate = findOpenDate(today);
+  const hint =
+    openDate === today
+      ? t('filing.openToday')
+      : t('filing.nextOpenDay', { weekday: formatWeekday(openDate), date: openDate });
+
+  return (
+    <DateField
+      label={t('filing.date')}
+      value={value}
+      onChange={onChange}
+      minDate={today}
+      isDateMarked={getClosure}
+      markedLabel={t('filing.closed')}
+      hint={hint}
+      error={value !== null && value < today ? getErrorText('filing_date_passed') : null}
+    />
+  );
+}

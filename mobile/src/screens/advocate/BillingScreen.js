@@ -1,0 +1,56 @@
+import { toIstMonth } from '@dasti/domain/istDates';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { queryBillingMonth } from '../../api/advocate';
+import BillingRecordCard from '../../components/billing/BillingRecordCard';
+import MonthTotals from '../../components/billing/MonthTotals';
+import DataList from '../../components/ui/DataList';
+import MonthSwitcher from '../../components/ui/MonthSwitcher';
+import Screen from '../../components/ui/Screen';
+import SegmentedTabs from '../../components/ui/SegmentedTabs';
+import { useDeadlineNow } from '../../hooks/useDeadlineNow';
+import { useLiveList } from '../../hooks/useLiveList';
+import { useSession } from '../../hooks/useSession';
+
+const COLLECTION_NAMES = ['payments', 'refunds', 'taxDocuments'];
+
+export default function BillingScreen() {
+  const { t } = useTranslation('billing');
+  const { user } = useSession();
+  const currentMonth = toIstMonth(useDeadlineNow());
+  const [chosenMonth, setChosenMonth] = useState(null);
+  const [collectionName, setCollectionName] = useState('payments');
+  const month = chosenMonth ?? currentMonth;
+  const list = useLiveList(queryBillingMonth(user.id, collectionName, month), { persist: true });
+
+  const header = (
+    <>
+      <MonthSwitcher month={month} maxMonth={currentMonth} onChange={setChosenMonth} />
+      <MonthTotals month={month} />
+      <SegmentedTabs
+        label={t('title')}
+        options={COLLECTION_NAMES.map((value) => ({ value, label: t(`list.${value}.label`) }))}
+        value={collectionName}
+        onChange={setCollectionName}
+      />
+    </>
+  );
+
+  return (
+    <Screen scroll={false} cachedAt={list.cachedAt}>
+      <DataList
+        list={list}
+        header={header}
+        renderItem={({ item }) => (
+          <BillingRecordCard collectionName={collectionName} record={item} />
+        )}
+        empty={{
+          icon: 'receipt-outline',
+          title: t(`list.${collectionName}.emptyTitle`),
+          message: t(`list.${collectionName}.emptyMessage`),
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+
+import CaseFieldsCard from '../../components/wizard/CaseFieldsCard';
+import DraftGuard from '../../components/wizard/DraftGuard';
+import FilingFieldsCard from '../../components/wizard/FilingFieldsCard';
+import ServiceFieldsCard from '../../components/wizard/ServiceFieldsCard';
+import WizardStep from '../../components/wizard/WizardStep';
+import { useCaseForm } from '../../hooks/useCaseForm';
+
+export default function DraftCaseScreen({ navigation }) {
+  return <DraftGuard>{(draft) => <CaseStep draft={draft} navigation={navigation} />}</DraftGuard>;
+}
+
+function CaseStep({ draft, navigation }) {
+  const { t } = useTranslation('wizard');
+  const { form, dateCheck, saveDraft, submit } = useCaseForm(draft, {
+    onSaved: () => navigation.navigate('DraftDocuments', { taskId: draft.id }),
+  });
+  const next = {
+    loading: saveDraft.isPending || dateCheck.isLoading,
+    disabledReason: dateCheck.disabledReason ?? (draft.isSaved ? null : saveDraft.disabledReason),
+    onPress: submit,
+  };
+  const hasFieldError = saveDraft.error?.code === 'court_fee_too_high';
+
+  return (
+    <WizardStep
+      title={t('case.title')}
+      next={next}
+      errorText={hasFieldError ? null : saveDraft.errorText}
+    >
+      <CaseFieldsCard draft={draft} form={form} />
+      <FilingFieldsCard control={form.control} dateCheck={dateCheck} />
+      <ServiceFieldsCard control={form.control} service={draft.values.service} />
+    </WizardStep>
+  );
+}

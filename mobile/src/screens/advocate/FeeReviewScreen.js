@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+
+import FeeReview from '../../components/payment/FeeReview';
+import DataState from '../../components/ui/DataState';
+import EmptyState from '../../components/ui/EmptyState';
+import LoadingState from '../../components/ui/LoadingState';
+import Screen from '../../components/ui/Screen';
+import DraftGuard from '../../components/wizard/DraftGuard';
+import { useBaseFees } from '../../hooks/useBaseFees';
+
+export default function FeeReviewScreen({ navigation }) {
+  return (
+    <DraftGuard>{({ task }) => <PricedDraft task={task} navigation={navigation} />}</DraftGuard>
+  );
+}
+
+/** `task` is null between the first save of a draft and its first snapshot. */
+function PricedDraft({ task, navigation }) {
+  const { t } = useTranslation('payment');
+  const feesQuery = useBaseFees();
+  const baseFeePaise = feesQuery.data?.[task?.service];
+  if (baseFeePaise !== undefined) return <FeeReview task={task} baseFeePaise={baseFeePaise} />;
+
+  const inactiveServiceState = (
+    <EmptyState
+      icon="pricetag-outline"
+      title={t('wizard:service.inactive')}
+      message={t('errors:service_inactive')}
+      action={{
+        title: t('changeService'),
+        onPress: () => navigation.popTo('DraftService', { taskId: task.id }),
+      }}
+    />
+  );
+  return (
+    <Screen>
+      <DataState query={feesQuery}>
+        {() => (task ? inactiveServiceState : <LoadingState />)}
+      </DataState>
+    </Screen>
+  );
+}

@@ -1,0 +1,97 @@
+import { useContext, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import VerificationBanner from '../../components/account/VerificationBanner';
+import DraftsCard from '../../components/advocate/DraftsCard';
+import { NewTaskContext } from '../../components/advocate/NewTaskProvider';
+import TodayCard from '../../components/advocate/TodayCard';
+import TaskCard from '../../components/task/TaskCard';
+import DataList from '../../components/ui/DataList';
+import Screen from '../../components/ui/Screen';
+import SearchField from '../../components/ui/SearchField';
+import SegmentedTabs from '../../components/ui/SegmentedTabs';
+import { useAdvocateTaskSearch } from '../../hooks/useAdvocateTaskSearch';
+import { useAdvocateTasks } from '../../hooks/useAdvocateTasks';
+import { useUnreadNotices } from '../../hooks/useUnreadNotices';
+
+const GROUP_ICONS = {
+  active: 'briefcase-outline',
+  completed: 'checkmark-done-outline',
+  cancelled: 'close-circle-outline',
+};
+
+export default function HomeScreen({ navigation }) {
+  const { t } = useTranslation('advocate');
+  const startTask = useContext(NewTaskContext);
+  const [groupName, setGroupName] = useState('active');
+  const [searchText, setSearchText] = useState('');
+  const groupList = useAdvocateTasks(groupName);
+  const searchList = useAdvocateTaskSearch(searchText);
+  const { unreadThreadTaskIds } = useUnreadNotices();
+  const isSearching = searchText.trim() !== '';
+
+  function renderTask({ item: task }) {
+    return (
+      <TaskCard
+        task={task}
+        hasUnreadMessage={unreadThreadTaskIds.has(task.id)}
+        onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
+      />
+    );
+  }
+
+  const header = (
+    <>
+      <VerificationBanner />
+      <TodayCard />
+      <SearchField
+        label={t('search.label')}
+        placeholder={t('search.placeholder')}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      {!isSearching && (
+        <SegmentedTabs
+          label={t('home.groups')}
+          options={Object.keys(GROUP_ICONS).map((value) => ({
+            value,
+            label: t(`home.group.${value}.label`),
+          }))}
+          value={groupName}
+          onChange={setGroupName}
+        />
+      )}
+      {!isSearching && groupName === 'active' && <DraftsCard />}
+    </>
+  );
+
+  const groupProps = {
+    list: groupList,
+    empty: {
+      icon: GROUP_ICONS[groupName],
+      title: t(`home.group.${groupName}.emptyTitle`),
+      message: t(`home.group.${groupName}.emptyMessage`),
+      action: groupName === 'active' && { title: t('postTask'), icon: 'add', onPress: startTask },
+    },
+  };
+  const searchProps = {
+    list: searchList,
+    // A short list of matches is always at its end, which would page through the whole history.
+    onEndReached: undefined,
+    empty: {
+      icon: 'search-outline',
+      title: t('search.emptyTitle'),
+      message: searchList.hasMore ? t('search.hasOlderTasks') : t('search.emptyMessage'),
+    },
+  };
+
+  return (
+    <Screen scroll={false} cachedAt={groupList.cachedAt}>
+      <DataList
+        header={header}
+        renderItem={renderTask}
+        {...(isSearching ? searchProps : groupProps)}
+      />
+    </Screen>
+  );
+}
