@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 import { colors } from '../constants/theme';
+import NavigationEffects from '../root/NavigationEffects';
 import { createLinking } from './linking';
 
 // Off by default in a browser, where inactive tabs would stay reachable with the Tab key.
@@ -31,6 +32,7 @@ export default function NavigationRoot({ routes, children }) {
     <KeyboardAvoidingView behavior="padding" style={styles.root}>
       <NavigationContainer linking={linking} theme={THEME} documentTitle={{ formatter }}>
         {children}
+        <NavigationEffects />
       </NavigationContainer>
     </KeyboardAvoidingView>
   );

@@ -1,14 +1,12 @@
 import { clearInitialURL, createURL, getLinkingURL } from 'expo-linking';
 
-function buildScreensConfig(routes) {
-  return Object.fromEntries(
-    routes.map((route) => [
-      route.name,
-      route.routes
-        ? { screens: buildScreensConfig(route.routes) }
-        : { path: route.path, parse: route.parse },
-    ]),
-  );
+/** `initialRouteName` puts the home screen under a linked screen, so Back stays in the app. */
+function buildNavigatorConfig(routes) {
+  const entries = routes.map((route) => [
+    route.name,
+    route.routes ? buildNavigatorConfig(route.routes) : { path: route.path, parse: route.parse },
+  ]);
+  return { initialRouteName: routes[0].name, screens: Object.fromEntries(entries) };
 }
 
 /**
@@ -25,7 +23,6 @@ export function createLinking(routes) {
   return {
     prefixes: [createURL('/')],
     getInitialURL: consumeLinkingUrl,
-    // `initialRouteName` puts the home screen under a linked screen, so Back stays in the app.
-    config: { initialRouteName: routes[0].name, screens: buildScreensConfig(routes) },
+    config: buildNavigatorConfig(routes),
   };
 }

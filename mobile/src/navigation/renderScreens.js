@@ -5,6 +5,7 @@ export function renderScreens(navigator, routes, t) {
       key={route.name}
       name={route.name}
       component={route.component}
+      getComponent={route.getComponent}
       getId={route.getId}
       options={{
         title: route.titleKey && t(route.titleKey),

@@ -5,8 +5,9 @@ import Text from './Text';
 
 const MAX_DISPLAYED_COUNT = 99;
 
-export default function CountBadge({ count, style }) {
+export default function CountBadge({ count, hasMore = false, style }) {
   if (!count) return null;
+  const suffix = hasMore || count > MAX_DISPLAYED_COUNT ? '+' : '';
   return (
     <View style={[styles.badge, style]}>
       <Text
@@ -15,7 +16,7 @@ export default function CountBadge({ count, style }) {
         numberOfLines={1}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
       >
-        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : String(count)}
+        {`${Math.min(count, MAX_DISPLAYED_COUNT)}${suffix}`}
       </Text>
     </View>
   );

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { getServerNow } from '../../hooks/useServerNow';
+import { getServerNow } from '../../store/serverClock';
 import Button from './Button';
 import Field, { fieldStyles } from './Field';
 import Icon from './Icon';

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { usePerson } from '../../../hooks/operator/usePerson';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useLiveDocument } from '../../../hooks/useLiveDocument';
+import InfoRow from '../../ui/InfoRow';
+import Stack from '../../ui/Stack';
+import Text from '../../ui/Text';
+import { describeAuditDetails } from './describeAuditDetails';
+
+/** With `showsSubject`, the entry names the task or person that it concerns and opens them. */
+export default function AuditEntry({ entry, showsSubject = false }) {
+  const { t } = useTranslation('operator');
+  const { formatInstant } = useFormatters();
+  const navigation = useNavigation();
+  const { taskId, userId } = showsSubject ? entry : {};
+  const operator = usePerson(entry.operatorId).data;
+  const person = usePerson(userId).data;
+  const task = useLiveDocument(taskId ? `tasks/${taskId}` : null).data;
+
+  const summary = [task?.reference, person?.fullName, ...describeAuditDetails(entry.details, t)]
+    .filter(Boolean)
+    .join(' · ');
+  const byline = [operator?.fullName, formatInstant(entry.at)].filter(Boolean).join(' · ');
+  const openSubject = () =>
+    taskId
+      ? navigation.navigate('TaskDetail', { taskId })
+      : navigation.navigate('Person', { userId });
+
+  return (
+    <Stack gap="xs">
+      <InfoRow
+        label={t([`audit.action.${entry.action}`, 'audit.otherAction'])}
+        description={summary}
+        emphasized
+        onPress={taskId || userId ? openSubject : undefined}
+      />
+      {entry.reason && <Text>{`“${entry.reason}”`}</Text>}
+      <Text variant="caption" color="textSecondary">
+        {byline}
+      </Text>
+    </Stack>
+  );
+}

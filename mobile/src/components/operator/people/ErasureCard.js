@@ -1,0 +1,76 @@
+import { formatRupees } from '@dasti/domain/money';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRefreshOnFocus } from '../../../hooks/operator/useRefreshOnFocus';
+import { useCommandQuery } from '../../../hooks/useCommandQuery';
+import Button from '../../ui/Button';
+import Card from '../../ui/Card';
+import DataState from '../../ui/DataState';
+import InfoRow from '../../ui/InfoRow';
+import Text from '../../ui/Text';
+import AgeText from '../AgeText';
+import CommandSheet from '../CommandSheet';
+
+/** Blockers of the other kinds are settled on their task's screen. */
+const SECTION_BY_BLOCKER_KIND = {
+  earning: 'Payouts',
+  payout: 'Payouts',
+  payment: 'NeedsAttention',
+  refund: 'NeedsAttention',
+};
+
+export default function ErasureCard({ person }) {
+  const { t } = useTranslation('operator');
+  const navigation = useNavigation();
+  const query = useCommandQuery('people.getErasureBlockers', { userId: person.id });
+  const [isConfirming, setIsConfirming] = useState(false);
+  useRefreshOnFocus(query.retry);
+
+  function renderBlocker({ kind, id, taskId, reference, amountPaise }) {
+    const section = SECTION_BY_BLOCKER_KIND[kind];
+    return (
+      <InfoRow
+        key={`${kind}/${id}`}
+        icon="alert-circle-outline"
+        tone="warning"
+        label={t(`erasure.blocker.${kind}`)}
+        description={reference}
+        value={amountPaise === null ? undefined : formatRupees(amountPaise)}
+        onPress={() =>
+          section ? navigation.navigate(section) : navigation.navigate('TaskDetail', { taskId })
+        }
+      />
+    );
+  }
+
+  return (
+    <DataState query={query} skeletonCount={1}>
+      {({ blockers }) => (
+        <Card title={t('erasure.title')} action={<AgeText since={person.deletionRequestedAt} />}>
+          {blockers.map(renderBlocker)}
+          {blockers.length === 0 && <Text color="textSecondary">{t('erasure.noBlockers')}</Text>}
+          <Button
+            title={t('erasure.erase')}
+            variant="danger"
+            icon="trash-outline"
+            disabledReason={blockers.length > 0 && t('erasure.settleFirst')}
+            onPress={() => setIsConfirming(true)}
+          />
+          {isConfirming && (
+            <CommandSheet
+              commandName="people.eraseUser"
+              input={{ userId: person.id }}
+              title={t('erasure.erase')}
+              message={t('erasure.message', { name: person.fullName ?? person.email })}
+              confirmTitle={t('erasure.confirm')}
+              destructive
+              onClose={() => setIsConfirming(false)}
+            />
+          )}
+        </Card>
+      )}
+    </DataState>
+  );
+}

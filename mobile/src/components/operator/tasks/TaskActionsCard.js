@@ -1,0 +1,67 @@
+import { OPERATOR_TASK_ACTIONS } from '@dasti/domain/settlement';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useTaskActions } from '../../../hooks/useTaskActions';
+import Button from '../../ui/Button';
+import ButtonRow from '../../ui/ButtonRow';
+import Card from '../../ui/Card';
+import ReasonSheet from '../ReasonSheet';
+import SettlementSheet from './SettlementSheet';
+
+const TASK_ACTIONS = { ...OPERATOR_TASK_ACTIONS, voidReceipt: 'voidReceipt' };
+const BUTTON_VARIANTS = {
+  confirm: 'primary',
+  voidReceipt: 'secondary',
+  refund: 'dangerSoft',
+  cancel: 'dangerSoft',
+};
+
+export default function TaskActionsCard({ task }) {
+  const { t } = useTranslation('operator');
+  const { isAllowed } = useTaskActions(task);
+  const [openAction, setOpenAction] = useState(null);
+  const close = () => setOpenAction(null);
+  const actions = Object.keys(BUTTON_VARIANTS).filter((action) => isAllowed(TASK_ACTIONS[action]));
+
+  return (
+    <>
+      {actions.length > 0 && (
+        <Card title={t('actions.title')}>
+          <ButtonRow>
+            {actions.map((action) => (
+              <Button
+                key={action}
+                title={t(`actions.name.${action}`)}
+                variant={BUTTON_VARIANTS[action]}
+                compact
+                onPress={() => setOpenAction(action)}
+              />
+            ))}
+          </ButtonRow>
+        </Card>
+      )}
+      {openAction in OPERATOR_TASK_ACTIONS && (
+        <SettlementSheet
+          task={task}
+          action={openAction}
+          commandName={`oversight.${openAction}Task`}
+          title={t(`actions.name.${openAction}`)}
+          message={t(`actions.message.${openAction}`)}
+          onClose={close}
+        />
+      )}
+      {openAction === 'voidReceipt' && (
+        <ReasonSheet
+          commandName="oversight.voidReceipt"
+          input={{ taskId: task.id, version: task.version }}
+          title={t('actions.name.voidReceipt')}
+          message={t('actions.message.voidReceipt')}
+          confirmTitle={t('actions.name.voidReceipt')}
+          destructive
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,5 @@
+import { useLiveDocument } from '../useLiveDocument';
+
+export function usePerson(userId) {
+  return useLiveDocument(userId ? `users/${userId}` : null);
+}

@@ -1,0 +1,64 @@
+import { toIstMonth } from '@dasti/domain/istDates';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { buildTaxDocumentsQuery } from '../../api/operator';
+import MonthSummary from '../../components/operator/books/MonthSummary';
+import TaxDocumentCard from '../../components/operator/books/TaxDocumentCard';
+import ExportButton from '../../components/operator/ExportButton';
+import DataList from '../../components/ui/DataList';
+import DataState from '../../components/ui/DataState';
+import MonthSwitcher from '../../components/ui/MonthSwitcher';
+import Row from '../../components/ui/Row';
+import Screen from '../../components/ui/Screen';
+import Text from '../../components/ui/Text';
+import { useRefreshOnFocus } from '../../hooks/operator/useRefreshOnFocus';
+import { useCommandQuery } from '../../hooks/useCommandQuery';
+import { useLiveList } from '../../hooks/useLiveList';
+import { useServerNow } from '../../hooks/useServerNow';
+
+export default function BooksScreen() {
+  const { t } = useTranslation('operator');
+  const currentMonth = toIstMonth(useServerNow());
+  const [month, setMonth] = useState(currentMonth);
+  const books = useCommandQuery('books.getMonth', { month }, { persist: true });
+  const taxDocuments = useLiveList(buildTaxDocumentsQuery(month));
+  useRefreshOnFocus(books.retry);
+
+  function refresh() {
+    books.retry();
+    taxDocuments.refresh();
+  }
+
+  const header = (
+    <>
+      <MonthSwitcher month={month} maxMonth={currentMonth} onChange={setMonth} />
+      <DataState query={books}>{(data) => <MonthSummary books={data} />}</DataState>
+      <Row justify="space-between" wrap>
+        <Text variant="heading" role="heading" aria-level={2}>
+          {t('books.register')}
+        </Text>
+        <ExportButton
+          commandName="paperwork.getStatementLink"
+          input={{ month }}
+          title={t('books.exportRegister')}
+        />
+      </Row>
+    </>
+  );
+
+  return (
+    <Screen scroll={false} cachedAt={books.cachedAt}>
+      <DataList
+        list={{ ...taxDocuments, refresh }}
+        header={header}
+        renderItem={({ item }) => <TaxDocumentCard key={item.id} taxDocument={item} />}
+        empty={{
+          icon: 'document-text-outline',
+          title: t('books.emptyTitle'),
+          message: t('books.emptyMessage'),
+        }}
+      />
+    </Screen>
+  );
+}

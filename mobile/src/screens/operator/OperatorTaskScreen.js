@@ -1,0 +1,60 @@
+import DocumentList from '../../components/files/DocumentList';
+import ReceiptCard from '../../components/files/ReceiptCard';
+import AuditCard from '../../components/operator/audit/AuditCard';
+import Columns from '../../components/operator/Columns';
+import CourtFeeClaimCard from '../../components/operator/tasks/CourtFeeClaimCard';
+import PartiesCard from '../../components/operator/tasks/PartiesCard';
+import ResolveDisputeButton from '../../components/operator/tasks/ResolveDisputeButton';
+import TaskActionsCard from '../../components/operator/tasks/TaskActionsCard';
+import TaskMoneyCard from '../../components/operator/tasks/TaskMoneyCard';
+import BlockerCard from '../../components/task/BlockerCard';
+import CaseDetailsCard from '../../components/task/CaseDetailsCard';
+import DisputesCard from '../../components/task/DisputesCard';
+import MessagesButton from '../../components/task/MessagesButton';
+import TaskHeaderCard from '../../components/task/TaskHeaderCard';
+import TaskTimeline from '../../components/task/TaskTimeline';
+import Card from '../../components/ui/Card';
+import DataState from '../../components/ui/DataState';
+import Screen from '../../components/ui/Screen';
+import { useTask } from '../../hooks/useTask';
+
+function renderTask(task) {
+  const caseColumn = (
+    <>
+      <TaskHeaderCard task={task} />
+      <BlockerCard task={task} />
+      <DisputesCard
+        task={task}
+        renderDisputeActions={(dispute) => <ResolveDisputeButton task={task} dispute={dispute} />}
+      />
+      {task.hasDispute && task.runnerId && (
+        <Card>
+          <MessagesButton task={task} />
+        </Card>
+      )}
+      <CourtFeeClaimCard task={task} />
+      <TaskActionsCard task={task} />
+      <CaseDetailsCard task={task} />
+      <ReceiptCard task={task} />
+      <DocumentList task={task} />
+    </>
+  );
+  const historyColumn = (
+    <>
+      <PartiesCard task={task} />
+      <TaskMoneyCard task={task} />
+      {task.status !== 'draft' && <TaskTimeline task={task} />}
+      <AuditCard subject={{ taskId: task.id }} />
+    </>
+  );
+  return <Columns left={caseColumn} right={historyColumn} />;
+}
+
+export default function OperatorTaskScreen({ route }) {
+  const query = useTask(route.params.taskId);
+  return (
+    <Screen cachedAt={query.cachedAt}>
+      <DataState query={query}>{renderTask}</DataState>
+    </Screen>
+  );
+}

@@ -1,0 +1,88 @@
+import { readFile } from 'node:fs/promises';
+import { createTaskInStatus } from '../../dev/scenarios/tasks.js';
+import { getVisibleText, openSection, submitSheet, test } from './operatorFixtures.js';
+import { checkScreen, expect } from './support/fixtures.js';
+
+async function downloadText(page, buttonName) {
+  const downloadEvent = page.waitForEvent('download');
+  await page.getByRole('button', { name: buttonName }).click();
+  return readFile(await (await downloadEvent).path(), 'utf8');
+}
+
+async function startPayout(page) {
+  await page.getByRole('button', { name: 'Start payout' }).click();
+  await submitSheet(page, 'Reserve ₹200');
+}
+
+test('a payout is started, exported and marked paid', async ({ backend, parties, openDesk }) => {
+  await createTaskInStatus(backend, { ...parties, status: 'done' });
+  const page = await openDesk('/payouts');
+  const runnerCard = page.getByRole('group', { name: 'Ravi Kumar' });
+  await expect(runnerCard).toContainText('ravi@okbank');
+  await checkScreen(page, 'operator-payouts-owed');
+
+  await startPayout(page);
+  expect(await downloadText(page, 'Export my 1 payout as CSV')).toMatch(/ravi@okbank.*200/);
+  await checkScreen(page, 'operator-payouts-started');
+  await page.getByRole('button', { name: 'Mark paid' }).click();
+  await submitSheet(page, 'Mark ₹200 paid', { 'Bank reference': 'UTR123456789' });
+
+  await page.getByRole('tab', { name: 'Paid' }).click();
+  await expect(runnerCard).toContainText('UTR123456789');
+});
+
+test('a released payout is owed again', async ({ backend, parties, openDesk }) => {
+  await createTaskInStatus(backend, { ...parties, status: 'done' });
+  const page = await openDesk('/payouts');
+  await startPayout(page);
+
+  await page.getByRole('button', { name: 'Release' }).click();
+  await submitSheet(page, 'Release', { Reason: 'The bank refused the transfer.' });
+
+  await page.getByRole('tab', { name: 'Owed' }).click();
+  await expect(page.getByRole('group', { name: 'Ravi Kumar' })).toContainText('₹200');
+});
+
+test('Books add up and agree with the invoice register', async ({ backend, parties, openDesk }) => {
+  for (const status of ['done', 'posted', 'cancelled']) {
+    await createTaskInStatus(backend, { ...parties, status });
+  }
+  await backend.runJobs();
+  const page = await openDesk('/books');
+
+  await expect(page.getByRole('group', { name: 'Where it went' })).toContainText(
+    [
+      'Refunded₹389.40',
+      'Held for open tasks₹330.00',
+      'Owed to runners₹200.00',
+      'Paid to runners₹0.00',
+      'GST₹118.80',
+      'Margin₹130.00',
+      'Taken₹1,168.20',
+    ].join(''),
+  );
+  await expect(page.getByRole('img', { name: '11: ₹1,168.20' })).toBeVisible();
+  await checkScreen(page, 'operator-books');
+  const register = await downloadText(page, 'Export CSV');
+  expect(register.match(/-?389\.40/g).sort()).toEqual(['-389.40', '389.40', '389.40', '389.40']);
+  await checkScreen(page, 'operator-invoice-register');
+});
+
+test('a fee change is validated, saved and logged', async ({ openDesk }) => {
+  const page = await openDesk('/fees');
+  const feeRow = page.getByRole('button', { name: 'Certified Copy' });
+  await feeRow.click();
+
+  await page.getByRole('textbox', { name: 'Base fee' }).fill('₹ 300');
+  await page.getByRole('textbox', { name: 'Runner payout' }).fill('301');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText(/payout/i);
+  await checkScreen(page, 'operator-fee-sheet');
+  await submitSheet(page, 'Save', { 'Runner payout': '210' });
+
+  await expect(feeRow).toContainText('Runner gets ₹210₹300');
+  await checkScreen(page, 'operator-fees');
+  await openSection(page, 'Audit Log');
+  await expect(getVisibleText(page, 'Certified Copy · base fee ₹300 · payout ₹210')).toBeVisible();
+  await checkScreen(page, 'operator-audit-log');
+});

@@ -1,0 +1,66 @@
+import { createTaskInStatus, postTask } from '../../dev/scenarios/tasks.js';
+import { getVisibleText, test } from './operatorFixtures.js';
+import { DESKTOP_VIEWPORT, checkScreen, expect, readTexts } from './support/fixtures.js';
+
+const getScreenTitle = (page) => page.getByRole('heading', { level: 1 });
+
+test('Back and reload land on the expected screen beside the open drawer', async ({ openDesk }) => {
+  const page = await openDesk('/', { viewport: DESKTOP_VIEWPORT });
+  await page.getByRole('link', { name: 'Fee Table' }).press('Enter');
+  await expect(page).toHaveURL('/fees');
+  await page.getByRole('link', { name: 'Disputes' }).press('Enter');
+  await expect(page).toHaveURL('/disputes');
+
+  await page.goBack();
+  await expect(getScreenTitle(page)).toHaveText('Fee Table');
+  await page.reload();
+
+  await expect(getScreenTitle(page)).toHaveText('Fee Table');
+  await expect(page.getByRole('link', { name: 'Fee Table' })).toHaveAttribute(
+    'aria-current',
+    'page',
+  );
+  await expect(page).toHaveTitle('Fee Table · Dasti');
+});
+
+test('a crash in one screen shows a way back', async ({
+  backend,
+  parties,
+  openDesk,
+  browserProblems,
+}) => {
+  const task = await postTask(backend, { advocate: parties.advocate });
+  await backend.runJobs();
+  await backend.db.doc(`payments/${task.paymentId}`).update({ 'quote.lines': null });
+  const page = await openDesk(`/tasks/${task.id}`);
+  await expect(getVisibleText(page, 'This screen stopped working')).toBeVisible();
+  await checkScreen(page, 'crash');
+
+  await page.getByRole('button', { name: 'Go back' }).click();
+
+  await expect(getScreenTitle(page)).toHaveText('Needs Attention');
+  expect(browserProblems.splice(0)).toEqual([expect.stringContaining('TypeError')]);
+});
+
+test('every section of the desk fits a phone in Hindi', async ({ backend, parties, openDesk }) => {
+  const task = await createTaskInStatus(backend, { ...parties, status: 'done' });
+  await backend.call(parties.advocate, 'disputes.openDispute', {
+    taskId: task.id,
+    text: 'रसीद पर मुहर नहीं है।',
+  });
+  const texts = readTexts('hi', 'operator');
+  const titles = {
+    ...texts.sections,
+    inbox: readTexts('hi', 'inbox').title,
+    profile: readTexts('hi', 'account').profile.title,
+  };
+  const page = await openDesk('/', { language: 'hi' });
+
+  for (const [section, title] of Object.entries(titles)) {
+    await page.getByRole('button', { name: texts.openMenu }).click();
+    await page.getByRole('link', { name: title }).click();
+    await expect(getScreenTitle(page)).toHaveText(title);
+    await expect(page.getByRole('progressbar')).toHaveCount(0);
+    await checkScreen(page, `operator-hindi-${section}`);
+  }
+});

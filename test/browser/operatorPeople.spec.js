@@ -1,0 +1,120 @@
+import { createAdvocate, createRunner } from '../../dev/scenarios/people.js';
+import { createTaskInStatus, postTask, runTaskCommand } from '../../dev/scenarios/tasks.js';
+import { getVisibleText, openSection, submitSheet, test } from './operatorFixtures.js';
+import { checkScreen, expect } from './support/fixtures.js';
+
+async function readVerificationState(backend, user) {
+  return (await backend.db.doc(`users/${user.id}`).get()).get('verificationState');
+}
+
+test('the operator zooms into an ID and approves it', async ({ backend, openDesk }) => {
+  const runner = await createRunner(backend, { verification: 'pending' });
+  const page = await openDesk('/reviews');
+  await expect(page.getByRole('button', { name: 'Ravi Kumar' })).toBeVisible();
+  await checkScreen(page, 'operator-review-queue');
+
+  await page.getByRole('button', { name: 'Ravi Kumar' }).click();
+  await page.getByRole('button', { name: 'Aadhaar front' }).click();
+  await page.getByRole('button', { name: 'Zoom in' }).click();
+  await page.keyboard.press('Escape');
+  await page.getByRole('button', { name: 'Approve' }).click();
+  await submitSheet(page, 'Approve');
+
+  await expect(page.getByRole('heading', { name: 'No IDs to review' })).toBeVisible();
+  expect(await readVerificationState(backend, runner)).toBe('approved');
+});
+
+test('a duplicate enrolment ID is flagged and rejected', async ({ backend, openDesk }) => {
+  const enrolmentId = 'D/1234/2015';
+  await createAdvocate(backend, { enrolmentId });
+  const applicant = await createAdvocate(backend, {
+    enrolmentId,
+    fullName: 'Farah Khan',
+    verification: 'pending',
+  });
+  const page = await openDesk('/');
+
+  await page.getByRole('button', { name: 'Farah Khan' }).click();
+  await expect(
+    page.getByRole('status').filter({ hasText: 'Another account has this enrolment ID' }),
+  ).toContainText('Anita Sharma');
+  await checkScreen(page, 'operator-review');
+  await page.getByRole('button', { name: 'Reject' }).click();
+  await submitSheet(page, 'Reject', { Reason: 'This enrolment ID belongs to someone else.' });
+
+  expect(await readVerificationState(backend, applicant)).toBe('rejected');
+});
+
+test("a suspended runner's live task needs attention until they are restored", async ({
+  backend,
+  parties,
+  openDesk,
+}) => {
+  const task = await createTaskInStatus(backend, { ...parties, status: 'accepted' });
+  const page = await openDesk(`/people/${parties.runner.id}`);
+  const suspendedGroup = page.getByRole('group', { name: 'Tasks of suspended people' });
+
+  await page.getByRole('button', { name: 'Suspend account' }).click();
+  await submitSheet(page, 'Suspend account', { Reason: 'Asked an advocate for cash.' });
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await expect(suspendedGroup).toContainText(task.reference);
+
+  await openSection(page, 'People');
+  await page.getByRole('tab', { name: 'Suspended' }).click();
+  await page.getByRole('button', { name: 'Ravi Kumar' }).click();
+  await page.getByRole('button', { name: 'Restore account' }).click();
+  await submitSheet(page, 'Restore account');
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await openSection(page, 'Needs Attention');
+  await expect(suspendedGroup).toBeHidden();
+});
+
+test('a search finds a runner and shows how often they gave up', async ({
+  backend,
+  parties,
+  openDesk,
+}) => {
+  const { id: taskId, reference } = await createTaskInStatus(backend, {
+    ...parties,
+    status: 'accepted',
+  });
+  await backend.call(parties.runner, 'tasks.reportBlocker', { taskId, reason: 'cannot_attend' });
+  await runTaskCommand(backend, parties.runner, 'tasks.abandonTask', { taskId });
+  const page = await openDesk('/people');
+  const peopleRows = page.getByRole('button', { name: '@dasti.test' });
+  await expect(peopleRows).toHaveCount(3);
+  await checkScreen(page, 'operator-people');
+
+  await page.getByLabel('Find a person').fill('kumar');
+  await expect(peopleRows).toHaveCount(1);
+  await peopleRows.click();
+
+  await expect(getVisibleText(page, 'Gave up 1 task')).toBeVisible();
+  await expect(page.getByRole('button', { name: reference })).toContainText('Cancelled');
+  await checkScreen(page, 'operator-person');
+});
+
+test('an account is erased once its live task is settled', async ({
+  backend,
+  parties,
+  openDesk,
+}) => {
+  const { advocate } = parties;
+  await postTask(backend, { advocate });
+  await backend.call(advocate, 'account.requestDeletion', {});
+  const page = await openDesk('/');
+  await page.getByRole('group', { name: 'Deletion requests' }).getByRole('button').click();
+  await expect(page.getByRole('button', { name: 'Erase account' })).toBeDisabled();
+  await checkScreen(page, 'operator-erasure');
+
+  await page.getByRole('button', { name: 'Live task' }).click();
+  await page.getByRole('button', { name: 'Cancel task' }).click();
+  await submitSheet(page, 'Cancel and refund ₹389.40', { Reason: 'The account is being deleted.' });
+  await expect(getVisibleText(page, 'Sent')).toBeVisible();
+  await page.goBack();
+  await page.getByRole('button', { name: 'Erase account' }).click();
+  await submitSheet(page, 'Erase permanently');
+
+  await expect(getVisibleText(page, 'Erased')).toBeVisible();
+  await expect(getVisibleText(page, 'Anita Sharma')).toBeHidden();
+});
