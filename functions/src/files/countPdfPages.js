@@ -1,5 +1,16 @@
+// PDF.js runs in a worker thread, so a damaged file can neither block nor crash the instance.
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
+import { SECOND_MS } from '@dasti/domain/durations';
 import { DomainError } from '@dasti/domain/errors';
-import { getResolvedPDFJS } from 'unpdf';
+import pLimit from 'p-limit';
+
+const PARSE_TIMEOUT_MS = 30 * SECOND_MS;
+const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 192 };
+const LIMIT_ERROR_CODES = ['ABORT_ERR', 'ERR_WORKER_OUT_OF_MEMORY'];
+
+const serializeParsing = pLimit(1);
+let worker = null;
 
 /**
  * PDF.js opens some truncated files and shows their lost pages blank. A complete file has no
@@ -10,24 +21,28 @@ function isTruncated(bytes) {
   return trailerOffset === -1 || /\d \d{1,5} obj\b/.test(bytes.toString('latin1', trailerOffset));
 }
 
+async function parseInWorker(bytes) {
+  worker ??= new Worker(new URL('./pdfWorker.js', import.meta.url), {
+    resourceLimits: RESOURCE_LIMITS,
+  });
+  worker.ref();
+  worker.postMessage(bytes);
+  try {
+    const signal = AbortSignal.timeout(PARSE_TIMEOUT_MS);
+    const [result] = await once(worker, 'message', { signal });
+    worker.unref();
+    return result;
+  } catch (error) {
+    await worker.terminate();
+    worker = null;
+    throw LIMIT_ERROR_CODES.includes(error.code) ? new DomainError('pdf_damaged') : error;
+  }
+}
+
 /** Opens the PDF as a viewer does, so owner restrictions pass and a user password does not. */
 export async function countPdfPages(bytes) {
   if (isTruncated(bytes)) throw new DomainError('pdf_damaged');
-  const { getDocument, VerbosityLevel } = await getResolvedPDFJS();
-  // PDF.js detaches the array that it is given, and its warnings quote file content.
-  const loadingTask = getDocument({
-    data: new Uint8Array(bytes),
-    verbosity: VerbosityLevel.ERRORS,
-    isEvalSupported: false,
-  });
-  try {
-    const pdf = await loadingTask.promise;
-    await Promise.all([pdf.getPage(1), pdf.getPage(pdf.numPages)]);
-    return pdf.numPages;
-  } catch (error) {
-    const needsPassword = error.name === 'PasswordException';
-    throw new DomainError(needsPassword ? 'pdf_password_protected' : 'pdf_damaged');
-  } finally {
-    await loadingTask.destroy();
-  }
+  const { pageCount, errorCode } = await serializeParsing(parseInWorker, bytes);
+  if (errorCode) throw new DomainError(errorCode);
+  return pageCount;
 }

@@ -40,6 +40,12 @@ function addSignatureField(document) {
   document.getForm().acroForm.addField(context.register(field));
 }
 
+/** Overwrites the middle of a 12-page PDF, and with it several page objects, with zeros. */
+async function createPdfWithLostPages() {
+  const bytes = await createSamplePdf({ pageCount: 12 });
+  return bytes.fill(0, Math.floor(bytes.length * 0.2), Math.floor(bytes.length * 0.4));
+}
+
 /** Inserts a whole JPEG as an APP1 segment, where cameras store the thumbnail. */
 function embedThumbnail(image, thumbnail) {
   const segmentHeader = Buffer.from([0xff, 0xe1, 0, 0]);
@@ -103,6 +109,7 @@ describe('refuses', () => {
       'pdf_password_protected',
       () => createSamplePdf({ ...password, pdfVersion: '1.7ext3' }),
     ],
+    ['a PDF with lost pages', 'pdf_damaged', createPdfWithLostPages],
     ['a truncated PDF', 'pdf_damaged', () => truncateBytes(pdf)],
     ['a PDF truncated in a later revision', 'pdf_damaged', () => concatBytes(pdf, '40 0 obj\n<<')],
     ['a PDF without objects', 'pdf_damaged', () => concatBytes('%PDF-1.7\nstartxref\n0\n%%EOF')],
