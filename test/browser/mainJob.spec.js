@@ -1,0 +1,146 @@
+import { CANCELLATION_WINDOW_MS } from '@dasti/domain/limits';
+import { createOperator } from '../../dev/scenarios/people.js';
+import { openSection, submitSheet } from './operatorFixtures.js';
+import {
+  chooseFile,
+  createPdfFile,
+  createPhotoFile,
+  downloadBytes,
+  fillFileField,
+  getButton,
+  getCurrentStep,
+  getVisibleText,
+  openTab,
+} from './runnerFixtures.js';
+import { checkScreen, completePaymentSheet, expect, test } from './support/fixtures.js';
+
+async function fillFields(page, valuesByLabel) {
+  for (const [name, value] of Object.entries(valuesByLabel)) {
+    await page.getByRole('textbox', { name }).fill(value);
+  }
+}
+
+async function attachPhoto(page, label) {
+  const field = page.getByRole('group', { name: label });
+  await chooseFile(page, getButton(field, 'Take photo'), await createPhotoFile(label));
+  await expect(field.getByText(/^Ready/)).toBeVisible();
+}
+
+async function sendForReview(page) {
+  await getButton(page, 'Send for review').click();
+  await getButton(page, 'Continue').click();
+}
+
+async function joinAsAdvocate(page) {
+  await getButton(page, /^I am an advocate/).click();
+  await getButton(page, 'Join as an advocate').click();
+  await fillFields(page, { 'Full name': 'Anita Sharma', 'Enrolment ID': 'D/1234/2015' });
+  await attachPhoto(page, 'Bar Council ID card');
+  await sendForReview(page);
+}
+
+async function joinAsRunner(page) {
+  await getButton(page, /^I am a runner/).click();
+  await getButton(page, 'Join as a runner').click();
+  await fillFields(page, {
+    'Full name': 'Ravi Kumar',
+    'Mobile number': '98765 43210',
+    'Last 4 digits of Aadhaar': '0042',
+  });
+  await page.getByRole('checkbox', { name: 'Rohini' }).click();
+  await attachPhoto(page, 'Aadhaar front');
+  await attachPhoto(page, 'Aadhaar back');
+  await page.getByRole('checkbox', { name: /^I agree/ }).click();
+  await sendForReview(page);
+}
+
+async function approvePerson(page, fullName) {
+  await page.getByRole('button', { name: fullName }).click();
+  await getButton(page, 'Approve').click();
+  await submitSheet(page, 'Approve');
+}
+
+async function postCertifiedCopy(page, document) {
+  await getButton(page, 'Post a task').last().click();
+  await page.getByRole('radio', { name: 'Rohini' }).click();
+  await getButton(page, 'Next').click();
+  await page.getByRole('radio', { name: 'Certified Copy' }).click();
+  await getButton(page, 'Next').click();
+  await fillFields(page, { 'Case number': 'CS DJ/123/2024', 'Case title': 'Mehta vs. Kapoor' });
+  await getButton(page, 'Next').click();
+  await chooseFile(page, getButton(page, 'Choose file'), document);
+  await expect(getVisibleText(page, /^1 page/)).toBeVisible();
+  await getButton(page, 'Review fees').click();
+  await getButton(page, 'Pay ₹389.40').click();
+  await completePaymentSheet(page, 'paid');
+}
+
+test('the main job: from empty accounts to a downloaded receipt and a pending earning', async ({
+  backend,
+  openApp,
+  advanceClock,
+}) => {
+  test.slow();
+  const petition = await createPdfFile('Petition');
+  const receipt = await createPdfFile('Receipt');
+  const [operatorPage, advocatePage, runnerPage] = await Promise.all([
+    openApp(await createOperator(backend)),
+    openApp({ email: 'anita@dasti.test' }),
+    openApp({ email: 'ravi@dasti.test' }),
+  ]);
+
+  await test.step('an advocate and a runner join', async () => {
+    await Promise.all([joinAsAdvocate(advocatePage), joinAsRunner(runnerPage)]);
+  });
+
+  await test.step('the operator sets a fee and approves both', async () => {
+    await openSection(operatorPage, 'Fee Table');
+    await getButton(operatorPage, /^Certified Copy/).click();
+    await submitSheet(operatorPage, 'Save', { 'Base fee': '300', 'Runner payout': '200' });
+    await openSection(operatorPage, 'Review Queue');
+    await approvePerson(operatorPage, 'Anita Sharma');
+    await approvePerson(operatorPage, 'Ravi Kumar');
+  });
+
+  await test.step('the advocate posts a task', async () => {
+    await postCertifiedCopy(advocatePage, petition);
+    await getButton(advocatePage, /Mehta vs\. Kapoor/).click();
+    await expect(getCurrentStep(advocatePage)).toContainText('Posted');
+  });
+
+  await test.step('the runner accepts it and gets the document after the window', async () => {
+    await getButton(runnerPage, /^Certified Copy/).click();
+    await getButton(runnerPage, 'Accept').click();
+    await expect(getCurrentStep(advocatePage)).toContainText('Accepted');
+    await advanceClock(CANCELLATION_WINDOW_MS);
+    await expect(runnerPage.getByRole('timer')).toHaveCount(0);
+    expect(await downloadBytes(runnerPage, getButton(runnerPage, /^Petition\.pdf/))).toEqual(
+      petition.buffer,
+    );
+  });
+
+  await test.step('the runner files it while the advocate watches', async () => {
+    await getButton(runnerPage, 'I am on the way').click();
+    await expect(getCurrentStep(advocatePage)).toContainText('On the way');
+    await getButton(runnerPage, 'I am at court').click();
+    await expect(getCurrentStep(advocatePage)).toContainText('At court');
+    await fillFileField(runnerPage, getButton(runnerPage, 'Choose file'), receipt);
+    await getButton(runnerPage, 'Submitted: send receipt').click();
+  });
+
+  await test.step('the advocate downloads the receipt and confirms', async () => {
+    expect(await downloadBytes(advocatePage, getButton(advocatePage, 'Download receipt'))).toEqual(
+      receipt.buffer,
+    );
+    await getButton(advocatePage, 'Confirm filing').click();
+    await getButton(advocatePage, 'Yes, confirm').click();
+    await expect(getCurrentStep(runnerPage)).toContainText('Done');
+    await checkScreen(runnerPage, 'runner-task-done');
+  });
+
+  await test.step('the runner has a pending earning', async () => {
+    await getButton(runnerPage, 'Back').click();
+    await openTab(runnerPage, 'Earnings');
+    await expect(getButton(runnerPage, /^Certified Copy/)).toContainText(/₹200.*Pending/);
+  });
+});

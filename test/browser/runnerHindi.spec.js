@@ -1,0 +1,81 @@
+import { CANCELLATION_WINDOW_MS } from '@dasti/domain/limits';
+import { createAdvocate } from '../../dev/scenarios/people.js';
+import { advanceTask } from '../../dev/scenarios/tasks.js';
+import {
+  fillFileField,
+  createPhotoFile,
+  getButton,
+  getCurrentStep,
+  getTaskCard,
+  getVisibleText,
+  openTab,
+  test,
+} from './runnerFixtures.js';
+import { checkScreen, expect, readTexts } from './support/fixtures.js';
+
+/** Abbreviations and references are upper case, so a lower-case run is untranslated text. */
+const ENGLISH_WORD_PATTERN = /(?<![.\w])[A-Z]?[a-z]{2,}/;
+
+async function checkHindiScreen(page, name) {
+  await checkScreen(page, `hi-${name}`);
+  expect.soft(await page.locator('body').innerText(), name).not.toMatch(ENGLISH_WORD_PATTERN);
+}
+
+test("a runner's whole journey runs in Hindi with no clipped text", async ({
+  backend,
+  runner,
+  createTask,
+  openApp,
+  advanceClock,
+}) => {
+  const advocate = await createAdvocate(backend, { fullName: 'अनीता शर्मा' });
+  const task = await createTask('posted', {
+    advocate,
+    service: 'EF_MISC',
+    caseTitle: 'मेहता ट्रेडर्स बनाम कपूर एंड संस',
+    courtFeePaise: 1250_00,
+    documents: [{ name: 'अर्ज़ी.pdf' }],
+  });
+  const page = await openApp(runner, { language: 'hi' });
+  await expect(getTaskCard(page, task)).toContainText('₹1,250 कोर्ट फीस');
+  await checkHindiScreen(page, 'feed');
+
+  await getTaskCard(page, task).click();
+  await expect(getButton(page, 'काम लें')).toBeEnabled();
+  await checkHindiScreen(page, 'task-open');
+  await getButton(page, 'काम लें').click();
+  await expect(getVisibleText(page, 'समय पूरा होने तक कोई खर्च न करें')).toBeVisible();
+  await checkHindiScreen(page, 'task-accepted');
+
+  await advanceClock(CANCELLATION_WINDOW_MS);
+  await getButton(page, 'मैं रास्ते में हूँ').click();
+  await getButton(page, 'मैं कोर्ट में हूँ').click();
+  await getButton(page, /^काम नहीं हो पा रहा/).click();
+  await expect(getButton(page, 'वकील को बताएँ')).toBeVisible();
+  await checkHindiScreen(page, 'blocker-sheet');
+  await page.keyboard.press('Escape');
+  await fillFileField(
+    page,
+    getButton(page, readTexts('hi', 'files').source.camera),
+    await createPhotoFile('रसीद'),
+  );
+  await expect(page.getByRole('group', { name: 'रसीद' })).toContainText('रसीद.jpg');
+  await checkHindiScreen(page, 'receipt-form');
+  await getButton(page, 'जमा हो गया: रसीद भेजें').click();
+  await expect(getCurrentStep(page)).toContainText('जमा हो गया');
+  await checkHindiScreen(page, 'task-submitted');
+
+  await getButton(page, readTexts('hi', 'ui').back).click();
+  await openTab(page, 'मेरे काम');
+  await expect(page.getByRole('heading', { name: 'कन्फ़र्म होना बाकी' })).toBeVisible();
+  await checkHindiScreen(page, 'my-tasks');
+
+  await advanceTask(backend, { task, status: 'done', advocate });
+  await openTab(page, 'इनबॉक्स');
+  await expect(getTaskCard(page, task)).toContainText('₹1,530');
+  await checkHindiScreen(page, 'inbox');
+  await openTab(page, 'कमाई');
+  await expect(getVisibleText(page, 'जनवरी 2027 की कमाई')).toBeVisible();
+  await expect(getTaskCard(page, task)).toContainText(/₹1,530.*बकाया/);
+  await checkHindiScreen(page, 'earnings');
+});
