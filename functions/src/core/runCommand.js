@@ -9,7 +9,9 @@ import { idSchema } from './schemas.js';
 const envelopeSchema = z.object({ requestId: z.nullish(idSchema) }, 'invalid');
 
 function authorizeCaller(command, { user, actor }) {
-  if (user.state === 'suspended' && !command.allowSuspended) {
+  // `allowSuspended` is for a user's own records, and an operator's requests are for other users'.
+  const isAllowedWhileSuspended = command.allowSuspended && user.role !== 'operator';
+  if (user.state === 'suspended' && !isAllowedWhileSuspended) {
     throw new DomainError('account_suspended');
   }
   if (!command.roles.includes(actor.role)) throw new DomainError('forbidden');
