@@ -5,7 +5,7 @@ import { idSchema, paiseSchema } from '../core/schemas.js';
 import { commitCommand, runTransaction } from '../core/unitOfWork.js';
 import { assertTaskAction, loadTask, updateTaskDetails } from '../tasks/taskStore.js';
 import { hashDraft, loadDocuments } from './draftHash.js';
-import { callGateway } from './gateway.js';
+import { assertGateway, callGateway } from './gateway.js';
 import { toTaskLink } from './taskLink.js';
 
 async function priceDraft(unit, { taskId, expectedTotalPaise }) {
@@ -55,6 +55,7 @@ export const createPayment = {
   roles: ['advocate'],
   input: z.object({ taskId: idSchema, expectedTotalPaise: paiseSchema }),
   async run(context, input) {
+    assertGateway(context.gateway);
     const { taskId, expectedTotalPaise: amountPaise } = input;
     const paymentId = await runTransaction(context, async (unit) => {
       await priceDraft(unit, input);

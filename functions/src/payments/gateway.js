@@ -11,9 +11,13 @@
 import { DomainError } from '@dasti/domain/errors';
 import { describeError } from '../core/describeError.js';
 
+export function assertGateway(gateway) {
+  if (!gateway) throw new DomainError('payments_unavailable');
+}
+
 /** Resolves to the gateway's reply, or to null when the call failed and its effect is unknown. */
 export async function callGateway({ gateway, logger }, { method, request, taskId }) {
-  if (!gateway) throw new DomainError('payments_unavailable');
+  assertGateway(gateway);
   try {
     return await gateway[method](request);
   } catch (error) {
