@@ -1,24 +1,19 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { NavigationRouteContext } from '@react-navigation/native';
+import { useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { pickFiles, recoverPickedPhotos } from '../device/pickers';
-import { accountStorage } from '../store/accountStorage';
-import { logStorageError } from '../store/deviceStorage';
-
-/** Records which field opened the picker, because Android can destroy the app while it is open. */
-const OPEN_PICKER_KEY = 'openPicker';
-
-function saveOpenPicker(request) {
-  return accountStorage.setItem(OPEN_PICKER_KEY, request).catch(logStorageError);
-}
+import { loadOpenPicker, saveOpenPicker } from '../store/openPicker';
 
 /**
  * `pick(source, options)` opens a picker and calls `onPick(files, options)`. When the app was
  * destroyed meanwhile, `onPick` is called once the field `groupKey` is mounted again.
  */
 export function useFilePicker({ groupKey, onPick }) {
+  const route = useContext(NavigationRouteContext);
   const [error, setError] = useState(null);
+  const isOpenRef = useRef(false);
 
   const recoverOpenPicker = useEffectEvent(async () => {
-    const request = await accountStorage.getItem(OPEN_PICKER_KEY);
+    const request = await loadOpenPicker();
     if (request?.groupKey !== groupKey) return;
     const files = await recoverPickedPhotos(request.source);
     await saveOpenPicker(null);
@@ -30,14 +25,17 @@ export function useFilePicker({ groupKey, onPick }) {
   }, [groupKey]);
 
   async function pick(source, options) {
+    if (isOpenRef.current) return;
+    isOpenRef.current = true;
     setError(null);
-    await saveOpenPicker({ groupKey, source, options });
+    await saveOpenPicker({ groupKey, source, options, route });
     try {
       const files = await pickFiles(source, options);
       if (files.length > 0) onPick(files, options);
     } catch (pickError) {
       setError(pickError);
     }
+    isOpenRef.current = false;
     await saveOpenPicker(null);
   }
 
