@@ -15,10 +15,9 @@ export const requestDeletion = {
     commitCommand(context, async (unit) => {
       const user = await loadUser(unit, unit.actor.id);
       // A repeated request keeps its position in the operator's queue.
-      if (user.deletionRequestedAt !== null) return {};
+      if (user.deletionRequestedAt !== null) return;
       await consumeRateLimit(unit, `deletionRequest_${user.id}`, REQUEST_LIMIT);
       updateUser(unit, user, { deletionRequestedAt: unit.now });
       notifyOperators(unit, { kind: 'deletion_requested' });
-      return {};
     }),
 };

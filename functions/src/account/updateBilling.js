@@ -13,7 +13,6 @@ export const updateBilling = {
     }
     return commitCommand(context, async (unit) => {
       await updateCallerAccount(unit, { billing });
-      return {};
     });
   },
 };

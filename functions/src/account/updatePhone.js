@@ -8,6 +8,5 @@ export const updatePhone = {
   run: (context, { phone }) =>
     commitCommand(context, async (unit) => {
       await updateCallerAccount(unit, { phone });
-      return {};
     }),
 };

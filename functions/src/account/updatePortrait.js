@@ -16,7 +16,6 @@ export const updatePortrait = {
     return commitCommand(context, async (unit) => {
       const profile = await loadRunnerProfile(unit, unit.actor.id);
       await replacePortrait(unit, profile, portrait?.fileKey ?? null);
-      return {};
     });
   },
 };

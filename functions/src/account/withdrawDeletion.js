@@ -9,6 +9,5 @@ export const withdrawDeletion = {
   run: (context) =>
     commitCommand(context, async (unit) => {
       await updateCallerAccount(unit, { deletionRequestedAt: null });
-      return {};
     }),
 };

@@ -1,5 +1,8 @@
+import { eraseUser } from './eraseUser.js';
+import { runErasure, runFinalErasurePasses } from './erasure/runErasure.js';
 import { findDuplicates } from './findDuplicates.js';
 import { findPeople } from './findPeople.js';
+import { getErasureBlockers } from './getErasureBlockers.js';
 import { restoreUser } from './restoreUser.js';
 import { reviewVerification } from './reviewVerification.js';
 import { flagTasksOfRecentSuspensions } from './suspendedTasks.js';
@@ -11,6 +14,10 @@ export const commands = {
   findPeople,
   suspendUser,
   restoreUser,
+  getErasureBlockers,
+  eraseUser,
 };
 
-export const sweepSteps = { flagTasksOfRecentSuspensions };
+export const jobs = { runErasure };
+
+export const sweepSteps = { flagTasksOfRecentSuspensions, runFinalErasurePasses };

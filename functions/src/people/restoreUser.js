@@ -12,12 +12,11 @@ export const restoreUser = {
   run: (context, { userId }) =>
     commitCommand(context, async (unit) => {
       const user = await loadUser(unit, userId);
-      if (user.state === 'active') return {};
+      if (user.state === 'active') return;
 
       updateUser(unit, user, { state: 'active', suspendedAt: null });
       await unflagActiveTasks(unit, user);
       recordNotice(unit, { userId, kind: 'account_restored' });
       recordAuditEntry(unit, { action: 'restoreUser', userId });
-      return {};
     }),
 };

@@ -70,6 +70,5 @@ export const reviewVerification = {
         reason,
         details: { verificationId, decision },
       });
-      return {};
     }),
 };

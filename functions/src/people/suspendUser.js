@@ -15,12 +15,11 @@ export const suspendUser = {
     commitCommand(context, async (unit) => {
       if (userId === unit.actor.id) throw new DomainError('own_account');
       const user = await loadUser(unit, userId);
-      if (user.state === 'suspended') return {};
+      if (user.state === 'suspended') return;
 
       updateUser(unit, user, { state: 'suspended', suspendedAt: unit.now });
       await flagActiveTasks(unit, user);
       recordNotice(unit, { userId, kind: 'account_suspended' });
       recordAuditEntry(unit, { action: 'suspendUser', userId, reason });
-      return {};
     }),
 };

@@ -1,0 +1,108 @@
+// `erasure` is the job's context with the erased `user` and `maskText`. Every step is idempotent.
+import pLimit from 'p-limit';
+import { getAccountFilePrefix } from '../../account/accountImages.js';
+import { readPages, readRecords } from '../../core/records.js';
+import { runTransaction } from '../../core/unitOfWork.js';
+import { getPartyIds } from '../../disputes/disputeStore.js';
+import { deleteDraft } from '../../drafts/deleteDraft.js';
+import { deleteFiles } from '../../files/deleteFiles.js';
+import { flagActiveTasks } from '../suspendedTasks.js';
+import { buildUserTasksQuery } from '../userTasks.js';
+import { eraseFromTask } from './eraseFromTask.js';
+import { ERASED_TEXT } from './textMask.js';
+
+const CONCURRENCY = 10;
+
+/** Calls `addWrite(batch, reference, record)` for each match, and commits one batch a page. */
+async function writeMatches(db, { collectionName, filter }, addWrite) {
+  const collection = db.collection(collectionName);
+  for await (const records of readPages(collection.where(...filter))) {
+    const batch = db.batch();
+    records.forEach((record) => addWrite(batch, collection.doc(record.id), record));
+    await batch.commit();
+  }
+}
+
+async function deleteAuthUser({ auth, user }) {
+  try {
+    await auth.deleteUser(user.id);
+  } catch (error) {
+    if (error.code !== 'auth/user-not-found') throw error;
+  }
+}
+
+async function deleteAccountData(erasure) {
+  const { db, user } = erasure;
+  await deleteFiles(erasure, { prefix: getAccountFilePrefix(user.id) });
+  await deleteFiles(erasure, { prefix: `incoming/${user.id}/` });
+  await db.doc(`preferences/${user.id}`).delete();
+  for (const collectionName of ['verifications', 'notices']) {
+    await writeMatches(
+      db,
+      { collectionName, filter: ['userId', '==', user.id] },
+      (batch, reference) => batch.delete(reference),
+    );
+  }
+}
+
+/** Returns the ids of the parties to those tasks. */
+async function eraseFromTasks(erasure) {
+  const partyIds = [];
+  const limit = pLimit(CONCURRENCY);
+  for await (const tasks of readPages(buildUserTasksQuery(erasure.db, erasure.user))) {
+    for (const draft of tasks.filter(({ status }) => status === 'draft')) {
+      await runTransaction(erasure, (unit) => deleteDraft(unit, draft));
+    }
+    const paidTasks = tasks.filter(({ status }) => status !== 'draft');
+    await limit.map(paidTasks, (task) => eraseFromTask(erasure, task));
+    partyIds.push(...paidTasks.flatMap(getPartyIds));
+  }
+  return partyIds;
+}
+
+function eraseFromDisputes({ db, user, maskText }) {
+  const matches = { collectionName: 'disputes', filter: ['partyIds', 'array-contains', user.id] };
+  return writeMatches(db, matches, (batch, reference, { raisedBy, text, resolution }) =>
+    batch.update(reference, {
+      text: raisedBy === user.id ? ERASED_TEXT : maskText(text),
+      resolution: maskText(resolution),
+    }),
+  );
+}
+
+function eraseFromPayouts({ db, user }) {
+  const matches = { collectionName: 'payouts', filter: ['runnerId', '==', user.id] };
+  return writeMatches(db, matches, (batch, reference) =>
+    batch.update(reference, { runnerName: ERASED_TEXT, upiId: ERASED_TEXT }),
+  );
+}
+
+/** The reason of an action on the account is about the user throughout, so all of it is erased. */
+function eraseFromAuditLog({ db, user }) {
+  const matches = { collectionName: 'auditLog', filter: ['userId', '==', user.id] };
+  return writeMatches(db, matches, (batch, reference, { reason }) =>
+    batch.update(reference, { reason: reason && ERASED_TEXT }),
+  );
+}
+
+/** Filing records, statements and payout files that others exported can name the user too. */
+async function deleteExports(erasure, partyIds) {
+  const { db, user } = erasure;
+  const operators = await readRecords(db.collection('users').where('role', '==', 'operator'));
+  const exporterIds = new Set([user.id, ...partyIds, ...operators.map(({ id }) => id)]);
+  await pLimit(CONCURRENCY).map(exporterIds, (exporterId) =>
+    deleteFiles(erasure, { prefix: `exports/${exporterId}/` }),
+  );
+}
+
+export async function eraseUserData(erasure) {
+  await deleteAuthUser(erasure);
+  await deleteAccountData(erasure);
+  // An acceptance that was in flight at the erasure leaves an active task for the operator.
+  await runTransaction(erasure, (unit) => flagActiveTasks(unit, erasure.user));
+  const partyIds = await eraseFromTasks(erasure);
+  await eraseFromDisputes(erasure);
+  await eraseFromPayouts(erasure);
+  await eraseFromAuditLog(erasure);
+  await deleteExports(erasure, partyIds);
+}

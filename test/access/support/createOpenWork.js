@@ -1,0 +1,40 @@
+import { CANCELLATION_WINDOW_MS } from '@dasti/domain/limits';
+import { runTaskCommand } from '../../../dev/scenarios/tasks.js';
+import { claimCourtFee, createBlockedTask, createMarkedTask } from './createHistory.js';
+
+/** Adds to a history the unsettled records on which each command can succeed. */
+export async function createOpenWork(backend, { advocate, runner, formerRunner, operator }) {
+  const createTask = (status, options) =>
+    createMarkedTask(backend, { advocate, runner, status, ...options });
+
+  const atCourtTask = await createTask('at_court');
+  // Only atCourtTask is past its cancellation window.
+  backend.clock.advance(CANCELLATION_WINDOW_MS);
+
+  const claimedTask = await createTask('done');
+  await claimCourtFee(backend, { runner, taskId: claimedTask.id });
+  const { payoutId } = await backend.call(operator, 'payouts.startPayout', { runnerId: runner.id });
+
+  const blockedTask = await createBlockedTask(backend, { advocate, runner });
+  const { disputeId } = await backend.call(advocate, 'disputes.openDispute', {
+    taskId: blockedTask.id,
+    text: advocate.textMarker,
+  });
+
+  const cancelledTaskWithReceipt = await runTaskCommand(backend, operator, 'oversight.cancelTask', {
+    taskId: (await createTask('submitted', { runner: formerRunner })).id,
+    reason: 'Filed in the wrong court.',
+    payRunner: true,
+  });
+  return {
+    postedTask: await createTask('posted'),
+    onTheWayTask: await createTask('on_the_way'),
+    submittedTask: await createTask('submitted'),
+    atCourtTask,
+    claimedTask,
+    blockedTask,
+    cancelledTaskWithReceipt,
+    payoutId,
+    disputeId,
+  };
+}
