@@ -4,7 +4,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 
 const APP_FILES = ['mobile/**/*.js', 'dev/app/**/*.js'];
-const APP_TEST_FILES = ['mobile/**/*.test.js', 'mobile/jest*.js', 'mobile/test/**'];
+const APP_TEST_FILES = ['mobile/**/*.test.js', 'mobile/jest*.js', 'mobile/src/testing/**'];
 const COLOR_PATTERN = String.raw`/^#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})$|^(rgb|hsl)a?\(/i`;
 
 const TOOLING_IMPORTS = {

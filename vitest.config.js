@@ -15,11 +15,14 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['test/**/*.test.js'],
+          exclude: ['test/bundles/**'],
           globalSetup: 'test/support/globalSetup.js',
           testTimeout: SERVER_TEST_TIMEOUT_MS,
           hookTimeout: SERVER_TEST_TIMEOUT_MS,
         },
       },
+      // Reads the output of `npm run build`, which runs it.
+      { test: { name: 'bundles', include: ['test/bundles/*.test.js'] } },
     ],
   },
 });

@@ -22,6 +22,18 @@ export async function clearProjectData(projectId) {
   ]);
 }
 
+/** Resolves to the composite and collection-group indexes that the queries of `projectId` used. */
+export async function fetchUsedIndexes(projectId) {
+  const projectUrl = getProjectUrl(process.env.FIRESTORE_EMULATOR_HOST, projectId);
+  const url = `${projectUrl}:indexUsage?database=projects/${projectId}/databases/(default)`;
+  const { reports = [] } = JSON.parse(await sendRequest('GET', url));
+  return reports.map(({ index: { name, queryScope, fields } }) => ({
+    collectionGroup: name.match(/collectionGroups\/([^/]+)/)[1],
+    queryScope,
+    fields: fields.filter(({ fieldPath }) => fieldPath !== '__name__'),
+  }));
+}
+
 /** The Functions emulator fires no schedule, but serves a scheduled function as `<name>-0`. */
 export async function triggerSweep(stack) {
   await sendRequest('POST', `${getUrls(stack).functions}/sweep-0`);

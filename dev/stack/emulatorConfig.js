@@ -1,7 +1,7 @@
-import { readFile, symlink, writeFile } from 'node:fs/promises';
+import { symlink, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { getPorts, LOOPBACK_HOST } from '../addresses.js';
-import { resolveFromRoot } from './paths.js';
+import { readProjectJson, resolveFromRoot } from './paths.js';
 
 /** A Firebase config cannot name a file above its own directory, so these are linked beside it. */
 const LINKED_PATHS = ['dev', 'firestore.rules', 'node_modules'];
@@ -22,7 +22,7 @@ export function getEmulatorAddresses({ basePort, bindHost }) {
 
 /** Writes `firebase.dev.json`, with one stack's addresses, as the `firebase.json` of `directory`. */
 export async function writeEmulatorConfig(directory, { basePort, bindHost, isWatching }) {
-  const config = JSON.parse(await readFile(resolveFromRoot('firebase.dev.json'), 'utf8'));
+  const config = readProjectJson('firebase.dev.json');
   Object.assign(config.emulators, getEmulatorAddresses({ basePort, bindHost }));
   if (!isWatching) config.functions.ignore = ['*.js'];
   await writeFile(path.join(directory, 'firebase.json'), JSON.stringify(config));

@@ -1,9 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import { execa } from 'execa';
 import express from 'express';
 import { getPorts } from '../addresses.js';
 import { EXPO_ENVIRONMENT } from '../loopback.js';
-import { resolveFromRoot } from './paths.js';
+import { readProjectJson, resolveFromRoot } from './paths.js';
 import { startHttpServer } from './startHttpServer.js';
 
 /** Exports the dev app for the web. The export works with any stack. */
@@ -16,8 +15,8 @@ export async function exportWebApp(outputDirectory) {
 }
 
 /** The production hosting headers, with the stack's servers allowed in place of Google's. */
-async function readHostingHeaders(stack) {
-  const { hosting } = JSON.parse(await readFile(resolveFromRoot('firebase.json'), 'utf8'));
+function readHostingHeaders(stack) {
+  const { hosting } = readProjectJson('firebase.json');
   const { headers } = hosting.headers.find(({ source }) => source === '**');
   return Object.fromEntries(
     headers.map(({ key, value }) => [
@@ -29,7 +28,7 @@ async function readHostingHeaders(stack) {
 
 /** Serves the export in `directory` as Firebase Hosting would, on the app port of `stack`. */
 export async function serveWebApp(stack, directory) {
-  const headers = await readHostingHeaders(stack);
+  const headers = readHostingHeaders(stack);
   const app = express()
     .use(express.static(directory, { setHeaders: (response) => response.set(headers) }))
     .use((_request, response) => response.sendFile('index.html', { root: directory, headers }));

@@ -17,8 +17,8 @@ const DEFAULT_OPTIONS = {
   maxInstances: 20,
 };
 
-/** Every grouped callable can check an upload, which holds a few copies of up to 15 MB in memory. */
-const FILE_CHECKING_OPTIONS = { memory: '2GiB', concurrency: 20, timeoutSeconds: 120 };
+/** Every grouped callable parses uploads of up to 15 MB, two at a time on each instance. */
+const FILE_CHECKING_OPTIONS = { memory: '1GiB', timeoutSeconds: 120 };
 
 /**
  * Defines every deployed function. `createDependencies` returns `{ gateway, notifier, mailer,

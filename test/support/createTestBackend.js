@@ -12,6 +12,7 @@ import { createRecordingNotifier } from '../../dev/stand-ins/createRecordingNoti
 import { createStandInGateway } from '../../dev/stand-ins/gateway/createStandInGateway.js';
 import { createServices } from '../../functions/src/createServices.js';
 import { handleWebhook } from '../../functions/src/payments/handleWebhook.js';
+import { assertIndexesAreDeclared } from './assertIndexesAreDeclared.js';
 import { createRecordingLogger } from './createRecordingLogger.js';
 import { TEST_START_AT } from './testTime.js';
 
@@ -47,6 +48,7 @@ export async function createTestBackend({
 
   async function close() {
     await Promise.all([deleteApp(app), bucketServer.close(), clearProjectData(projectId)]);
+    await assertIndexesAreDeclared(projectId);
   }
   return { ...createBackend(services), logs: logger.entries, projectId, close };
 }

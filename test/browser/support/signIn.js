@@ -1,11 +1,9 @@
-import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
-import { resolveFromRoot } from '../../../dev/stack/paths.js';
+import { readProjectJson } from '../../../dev/stack/paths.js';
 
 /** Returns the app's texts of one i18next namespace. */
 export function readTexts(language, namespace) {
-  const filePath = resolveFromRoot(`mobile/src/locales/${language}/${namespace}.json`);
-  return JSON.parse(readFileSync(filePath, 'utf8'));
+  return readProjectJson(`mobile/src/locales/${language}/${namespace}.json`);
 }
 
 /** Returns the code in the newest sign-in mail that the SMTP server received for `email`. */

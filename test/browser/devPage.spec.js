@@ -1,0 +1,63 @@
+import { HOUR_MS } from '@dasti/domain/durations';
+import { getUrls } from '../../dev/addresses.js';
+import { seedFees } from '../../dev/scenarios/fees.js';
+import { createAdvocate, createRunner, signUp } from '../../dev/scenarios/people.js';
+import {
+  createDraft,
+  createTaskInStatus,
+  readTask,
+  startPayment,
+} from '../../dev/scenarios/tasks.js';
+import { readStack } from '../../dev/stack/stack.js';
+import { checkScreen, expect, readSignInCode, test } from './support/fixtures.js';
+
+function openDevPage(openApp) {
+  return openApp(null, { path: getUrls(readStack()).devPage });
+}
+
+test('the dev page shows the sign-in mail that a function sent', async ({ backend, openApp }) => {
+  const user = await signUp(backend);
+  await openApp(user);
+
+  const page = await openDevPage(openApp);
+
+  const mail = page.getByRole('region', { name: 'Mail' });
+  await expect(mail).toContainText(readSignInCode(backend, user.email));
+});
+
+test('approving an unanswered payment on the dev page posts its task by webhook', async ({
+  backend,
+  openApp,
+}) => {
+  await seedFees(backend);
+  const advocate = await createAdvocate(backend);
+  const task = await createDraft(backend, { advocate });
+  const { gatewayRef } = await startPayment(backend, { advocate, task });
+  await backend.gateway.completePayment(gatewayRef, 'unknown');
+  const page = await openDevPage(openApp);
+  const payments = page.getByRole('region', { name: 'Unanswered payments' });
+  await expect(payments).toContainText('₹389.40');
+  await checkScreen(page, 'dev-page');
+
+  await payments.getByRole('button', { name: 'Approve' }).click();
+
+  await expect.poll(() => readTask(backend, task.id)).toMatchObject({ status: 'posted' });
+});
+
+test('moving the clock on the dev page runs the scheduled sweep at the new time', async ({
+  backend,
+  openApp,
+}) => {
+  await seedFees(backend);
+  const advocate = await createAdvocate(backend);
+  const runner = await createRunner(backend);
+  const task = await createTaskInStatus(backend, { advocate, runner, status: 'submitted' });
+  backend.clock.advance(47 * HOUR_MS);
+  const page = await openDevPage(openApp);
+
+  await page.getByRole('button', { name: '+1 hour' }).click();
+
+  await expect(page.getByText(/Wednesday, 13 January,? 2027/)).toBeVisible();
+  await expect(page.getByRole('button', { name: '+1 hour' })).toBeEnabled();
+  expect(await readTask(backend, task.id)).toMatchObject({ status: 'done' });
+});
