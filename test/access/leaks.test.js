@@ -42,13 +42,15 @@ async function gatherDocuments(user) {
   return documents.filter((_document, index) => permissions[index]);
 }
 
-/** The reply to every command, or its error. */
+/** The reply or error of every command, and the file behind each download link. */
 async function gatherReplies(user) {
   const { call } = routeThroughCallables(rollBackTransactions(backend));
   const replies = [];
   for (const row of COMMAND_ROWS) {
     const input = await prepareInput(backend, row, { user, records });
-    replies.push(toEntry(row.title, await call(user, row.command, input).catch((error) => error)));
+    const reply = await call(user, row.command, input).catch((error) => error);
+    const fileText = reply.url && reply.mime ? await (await fetch(reply.url)).text() : null;
+    replies.push(toEntry(row.title, { reply, fileText }));
   }
   return replies;
 }
@@ -64,7 +66,11 @@ function gatherDeliveries({ id, email }) {
   ];
 }
 
-test.each(['courtRunner', 'pendingRunner'])('%s gets no marker before acceptance', async (name) => {
+test.each([
+  ['courtRunner', 'before acceptance'],
+  ['pendingRunner', 'while under review'],
+  ['formerRunner', 'after cancellation'],
+])('%s gets no marker %s', async (name) => {
   const { advocate, postedTask, [name]: runner } = records;
   const entries = [
     ...(await gatherDocuments(runner)),

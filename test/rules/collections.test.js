@@ -4,12 +4,7 @@ import { createActiveRecords, createCallers } from '../access/support/accessFixt
 import { readAllDocuments } from '../access/support/storedData.js';
 import { createTestBackend } from '../support/createTestBackend.js';
 import { COLLECTION_ROWS } from './collectionTable.js';
-import {
-  buildQuery,
-  createRulesEnvironment,
-  isPermitted,
-  RULES_SOURCE,
-} from './rulesEnvironment.js';
+import { createRulesEnvironment, isPermitted, RULES_SOURCE } from './rulesEnvironment.js';
 
 let backend;
 let records;
@@ -27,6 +22,11 @@ beforeAll(async () => {
   await backend.runSweep();
 });
 afterAll(() => Promise.all([rulesEnvironment.close(), backend.close()]));
+
+/** `db` is the Firestore of either the client SDK or the server SDK. */
+function buildQuery(db, { path, where }) {
+  return where.reduce((query, filter) => query.where(...filter), db.collection(path));
+}
 
 async function findDocument(row, rowRecords) {
   const [path, ...where] = row.select(rowRecords);

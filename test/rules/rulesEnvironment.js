@@ -29,12 +29,3 @@ export async function isPermitted(request) {
     return false;
   }
 }
-
-/** Builds the query of a descriptor, with either the client SDK or the server SDK. */
-export function buildQuery(db, { path, where = [], orderBy = [] }) {
-  const filteredQuery = where.reduce(
-    (query, filter) => query.where(...filter),
-    db.collection(path),
-  );
-  return orderBy.reduce((query, order) => query.orderBy(...order), filteredQuery);
-}

@@ -27,7 +27,7 @@ function saveCodeRecord(unit, codePath, { issuedCode, resendAt }) {
 function issueCode(context, { codePath, counterKeys, codeHash, language }) {
   return runTransaction(context, async (unit) => {
     const record = await unit.get(codePath);
-    if (record && unit.now < record.resendAt) {
+    if (record?.resendAt && unit.now < record.resendAt) {
       throw new DomainError('resend_too_soon', {
         resendAt: record.resendAt,
         expiresAt: record.issuedCode.expiresAt,
@@ -51,7 +51,7 @@ function revokeCode(context, { codePath, counterKeys, codeHash, replacedCode }) 
   return runTransaction(context, async (unit) => {
     const record = await unit.get(codePath);
     if (record?.issuedCode?.codeHash !== codeHash) return;
-    saveCodeRecord(unit, codePath, { issuedCode: replacedCode, resendAt: unit.now });
+    saveCodeRecord(unit, codePath, { issuedCode: replacedCode, resendAt: null });
     const counters = await readSignInCounters(unit, CODE_REQUEST_LIMITS, counterKeys);
     // The source's count stays, so that undeliverable addresses cannot flood the mail server.
     counters.emailAndSource.decrement();

@@ -1,18 +1,21 @@
-async function readDocumentsUnder(parent) {
-  const collections = await parent.listCollections();
-  const snapshots = (await Promise.all(collections.map((collection) => collection.get()))).flatMap(
-    ({ docs }) => docs,
+/**
+ * Every document of the database as `{ path, text }`. Only the REST API can query all collections
+ * at any depth without naming them.
+ */
+export async function readAllDocuments({ projectId }) {
+  const rootPath = `projects/${projectId}/databases/(default)/documents`;
+  const response = await fetch(
+    `http://${process.env.FIRESTORE_EMULATOR_HOST}/v1/${rootPath}:runQuery`,
+    {
+      method: 'POST',
+      headers: { authorization: 'Bearer owner', 'content-type': 'application/json' },
+      body: JSON.stringify({ structuredQuery: { from: [{ allDescendants: true }] } }),
+    },
   );
-  const descendants = await Promise.all(snapshots.map(({ ref }) => readDocumentsUnder(ref)));
-  return [...snapshots, ...descendants.flat()];
-}
-
-/** Every document of the database, in any collection at any depth, as `{ path, text }`. */
-export async function readAllDocuments({ db }) {
-  const snapshots = await readDocumentsUnder(db);
-  return snapshots.map((snapshot) => ({
-    path: snapshot.ref.path,
-    text: JSON.stringify(snapshot.data()),
+  if (!response.ok) throw new Error(`runQuery failed with status ${response.status}.`);
+  return (await response.json()).map(({ document }) => ({
+    path: document.name.slice(rootPath.length + 1),
+    text: JSON.stringify(document.fields),
   }));
 }
 
