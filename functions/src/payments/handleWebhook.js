@@ -22,8 +22,9 @@ export async function handleWebhook(services, { rawBody, headers }) {
       logger.warn('Webhook signature is invalid');
       return { statusCode: 401 };
     }
-    const result = await settleEvent(services, event);
-    if (!result) logger.warn('Webhook matches no payment or refund', { eventType: event.type });
+    const record = await settleEvent(services, event);
+    if (record) logger.info('Webhook applied', { eventType: event.type, taskId: record.taskId });
+    else logger.warn('Webhook matches no payment or refund', { eventType: event.type });
     return { statusCode: 200 };
   } catch (error) {
     logger.error('Webhook failed', { error: describeError(error) });

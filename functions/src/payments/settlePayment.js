@@ -69,7 +69,7 @@ function applyReport(unit, payment, report, { isSheetClosed }) {
 
 /**
  * The one path by which a gateway's PaymentReport changes a payment. A charge is final, so repeated
- * and reordered reports change nothing. Resolves to null when the report matches no payment.
+ * and reordered reports change nothing. Resolves to the payment, or to null when none matches.
  * `isSheetClosed` means that the payer saw the sheet fail or dismissed it.
  */
 export function settlePayment(context, report, { isSheetClosed = false } = {}) {
@@ -77,7 +77,7 @@ export function settlePayment(context, report, { isSheetClosed = false } = {}) {
   return runTransaction({ ...context, actor: SYSTEM_ACTOR }, async (unit) => {
     const payment = await unit.get(path);
     if (!payment || payment.gatewayRef !== report.gatewayRef) return null;
-    if (payment.paidAt !== null) return toResult(payment);
+    if (payment.paidAt !== null) return payment;
 
     const changes = await applyReport(unit, payment, report, { isSheetClosed });
     const settled = { ...payment, ...changes };
@@ -87,7 +87,7 @@ export function settlePayment(context, report, { isSheetClosed = false } = {}) {
         at: settled.state === payment.state ? payment.at : unit.now,
       });
     }
-    return toResult(settled);
+    return settled;
   });
 }
 
@@ -99,5 +99,5 @@ export async function reconcilePayment(context, payment, options) {
   const reply = await callGateway(context, { method: 'getPayment', request, taskId });
   const isAnswer = reply?.paymentId === paymentId && reply.gatewayRef === gatewayRef;
   const report = isAnswer ? reply : { paymentId, gatewayRef, status: 'pending' };
-  return settlePayment(context, report, options);
+  return toResult(await settlePayment(context, report, options));
 }

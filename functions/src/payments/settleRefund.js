@@ -62,28 +62,28 @@ function recordUnconfirmedAttempt(unit, refund, status) {
 
 /**
  * The one path by which a gateway's RefundReport changes a refund. `status` is 'unknown' for a
- * call that got no reply. Resolves to `{ state }`, or to null when the report matches no refund.
+ * call that got no reply. Resolves to the refund in its new state, or to null when none matches.
  */
 export function settleRefund(context, { idempotencyKey, refundRef, status }) {
   return runTransaction(context, async (unit) => {
     const refund = await unit.get(`refunds/${parseRefundId(idempotencyKey)}`);
     if (!refund) return null;
     const isCurrent = refund.state === 'pending' && idempotencyKey === buildIdempotencyKey(refund);
-    if (!isCurrent) return { state: refund.state };
+    if (!isCurrent) return refund;
 
     if (status === 'succeeded') {
       await recordSuccess(unit, refund, refundRef);
-      return { state: 'succeeded' };
+      return { ...refund, state: 'succeeded' };
     }
     recordUnconfirmedAttempt(unit, refund, status);
-    return { state: 'pending' };
+    return refund;
   });
 }
 
 /** Sends `refund` to the gateway, which returns its current status if it was sent before. */
 export async function reconcileRefund(context, refund) {
   const { state, gatewayRef, amountPaise, taskId } = refund;
-  if (state === 'succeeded') return { state };
+  if (state === 'succeeded') return refund;
   const idempotencyKey = buildIdempotencyKey(refund);
   const request = { gatewayRef, amountPaise, idempotencyKey };
   const report = await callGateway(context, { method: 'refund', request, taskId });

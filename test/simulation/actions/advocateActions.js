@@ -49,9 +49,10 @@ const SHEET_RESULTS = [
 export async function payForDraft(simulation, task) {
   const { backend, random } = simulation;
   const advocate = pickUser(simulation, task, 'advocate');
-  const { paymentId, gatewayRef } = await startPayment(backend, { advocate, task });
+  const { paymentId, gatewayRef, amountPaise } = await startPayment(backend, { advocate, task });
   const [gatewayOutcome, sheetOutcome] = random.pickWeighted(SHEET_RESULTS);
-  if (gatewayOutcome) await backend.gateway.completePayment(gatewayRef, gatewayOutcome);
+  const charge = { amountPaise: random.drawBoolean(0.02) ? amountPaise - 1 : amountPaise };
+  if (gatewayOutcome) await backend.gateway.completePayment(gatewayRef, gatewayOutcome, charge);
   const isAppOpen = random.drawBoolean(0.7);
   if (isAppOpen) await backend.call(advocate, 'payments.checkPayment', { paymentId, sheetOutcome });
 }
