@@ -5,13 +5,15 @@ import { readSettings, SECRET_NAMES } from './src/settings/readSettings.js';
 /** docs/integrations.md shows how to replace the null `gateway` and `notifier`. */
 function createDependencies() {
   const { mail, bucketName, settings } = readSettings(process.env);
+  let bucket;
   return {
     gateway: null,
     notifier: null,
     mailer: createSmtpMailer(mail),
     async getBucket() {
-      const { getStorage } = await import('firebase-admin/storage');
-      return getStorage().bucket(bucketName);
+      const { Storage } = await import('@google-cloud/storage');
+      bucket ??= new Storage().bucket(bucketName);
+      return bucket;
     },
     clock: { now: Date.now },
     settings,

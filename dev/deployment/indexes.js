@@ -4,18 +4,20 @@ import { readProjectJson, resolveFromRoot } from '../stack/paths.js';
 export const MISSING_INDEXES_PATH = resolveFromRoot('test-results/missing-indexes.jsonl');
 
 /**
- * No query orders by, takes a range of or sums these fields. An index lists such a field after its
- * equality fields, so one that ends in a field below is for an equality-only query. The emulator
- * reports those too, but Firestore serves them by merging single-field indexes.
+ * The emulator also reports equality-only queries, which Firestore serves by merging single-field
+ * indexes. An ordered, range or summed field comes last in an index, and no query has one of those
+ * at the end of these suffixes of `describeIndex`.
  */
-const EQUALITY_ONLY_FIELDS = [
-  'approved',
-  'month',
-  'reference',
-  'state',
-  'status',
-  'taskId',
-  'userId',
+const EQUALITY_ONLY_SUFFIXES = [
+  '[]',
+  ', month',
+  ', reference',
+  ', state',
+  ', status',
+  ', taskId',
+  ', userId',
+  ': month, runnerId',
+  ': isHeld, payoutId, runnerId',
 ];
 
 /** Returns, for example, `notices: userId, createdAt desc`. */
@@ -26,10 +28,11 @@ export function describeIndex({ collectionGroup, queryScope, fields }) {
   return `${collectionGroup}${scope}: ${fields.map(describeField).join(', ')}`;
 }
 
-function needsDeclaration({ queryScope, fields }) {
-  const { fieldPath, order } = fields.at(-1);
-  const isEqualityOnly = EQUALITY_ONLY_FIELDS.includes(fieldPath) && order === 'ASCENDING';
-  return queryScope === 'COLLECTION_GROUP' || !isEqualityOnly;
+function needsDeclaration(index) {
+  const isEqualityOnly = EQUALITY_ONLY_SUFFIXES.some((suffix) =>
+    describeIndex(index).endsWith(suffix),
+  );
+  return index.queryScope === 'COLLECTION_GROUP' || !isEqualityOnly;
 }
 
 /** Returns those of `usedIndexes` that production needs and `firestore.indexes.json` lacks. */

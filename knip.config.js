@@ -1,0 +1,22 @@
+import { transformSync } from 'esbuild';
+
+/** knip's parser rejects JSX in a `.js` file, and then misses that file's lazy imports. */
+function compileJsx(source, filePath) {
+  if (!/\/(mobile|dev\/app)\//.test(filePath)) return source;
+  return transformSync(source, { loader: 'jsx', jsx: 'automatic' }).code;
+}
+
+export default {
+  compilers: { js: compileJsx },
+  workspaces: {
+    '.': { entry: ['dev/renderBrandAssets.js', 'dev/stand-ins/devPage/main.js'] },
+    // Its Expo plugins are those of the mobile workspace, and are checked there.
+    'dev/app': { entry: ['*.web.js', 'app.config.js'], expo: false },
+    // The Functions emulator requires both in the entry's own package.json.
+    'dev/functions': { ignoreDependencies: ['firebase-admin', 'firebase-functions'] },
+    // The font packages are resolved by computed names.
+    functions: { entry: ['scripts/*.js'], ignoreDependencies: [/^@expo-google-fonts\//] },
+    'functions/domain': { includeEntryExports: true },
+    mobile: { entry: ['src/**/*.web.js'] },
+  },
+};
