@@ -12,17 +12,17 @@ import { getServerNow } from '../store/serverClock';
 const STORAGE_KEY = 'interruptedTask';
 export const RESTORATION_TTL_MS = 30 * MINUTE_MS;
 
-/** Records `taskId` for as long as the app is in the background. */
-export function useRecordInterruptedTask(taskId) {
+/** Records the screen `routeName` of `taskId` for as long as the app is in the background. */
+export function useRecordInterruptedTask(taskId, routeName = 'TaskDetail') {
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined;
     const subscription = AppState.addEventListener('change', (appState) => {
-      const record =
-        appState === 'active' ? null : { taskId, expiresAt: getServerNow() + RESTORATION_TTL_MS };
+      const expiresAt = getServerNow() + RESTORATION_TTL_MS;
+      const record = appState === 'active' ? null : { routeName, taskId, expiresAt };
       accountStorage.setItem(STORAGE_KEY, record).catch(logStorageError);
     });
     return () => subscription.remove();
-  }, [taskId]);
+  }, [routeName, taskId]);
 }
 
 async function restoreTask(navigation) {
@@ -31,7 +31,7 @@ async function restoreTask(navigation) {
   await accountStorage.removeItem(STORAGE_KEY);
   // The home screen is not focused when a deep link started the app.
   if (getServerNow() < record.expiresAt && navigation.isFocused()) {
-    navigation.navigate('TaskDetail', { taskId: record.taskId });
+    navigation.navigate(record.routeName, { taskId: record.taskId });
   }
 }
 
