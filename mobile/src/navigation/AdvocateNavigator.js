@@ -2,6 +2,7 @@ import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import NewTaskProvider, { NewTaskContext } from '../components/advocate/NewTaskProvider';
+import { useRestoreInterruptedTask } from '../hooks/useTaskRestoration';
 import { useUnreadNotices } from '../hooks/useUnreadNotices';
 import { ACCOUNT_ROUTES } from '../screens/account/accountRoutes';
 import HomeScreen from '../screens/advocate/HomeScreen';
@@ -37,6 +38,7 @@ function AdvocateTabs() {
   const { t } = useTranslation('advocate');
   const { unreadCount } = useUnreadNotices();
   const startTask = useContext(NewTaskContext);
+  useRestoreInterruptedTask();
   return (
     <RoleTabs
       routes={TABS}

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCommand } from '../../hooks/useCommand';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useFeeQuote } from '../../hooks/useFeeQuote';
 import { useTaskActions } from '../../hooks/useTaskActions';
+import { useTaskCommand } from '../../hooks/useTaskCommand';
 import Button from '../ui/Button';
 import ConfirmSheet from '../ui/ConfirmSheet';
 
@@ -22,7 +22,7 @@ export default function TaskCommandButton({ task, action }) {
   const { t } = useTranslation('advocate');
   const getErrorText = useErrorText();
   const { commandName, buttonProps, isDestructive } = ACTIONS[action];
-  const command = useCommand(commandName);
+  const command = useTaskCommand(commandName, task);
   const { data: quote, status: quoteStatus, error: quoteError } = useFeeQuote(task.id);
   const refusalText = getErrorText(useTaskActions(task).getRefusal(action));
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -33,7 +33,7 @@ export default function TaskCommandButton({ task, action }) {
   }
 
   async function handleConfirm() {
-    if (await command.run({ taskId: task.id, version: task.version })) closeSheet();
+    if (await command.run()) closeSheet();
   }
 
   return (

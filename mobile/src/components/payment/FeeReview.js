@@ -7,7 +7,6 @@ import { useDocuments } from '../../hooks/useDocuments';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useFilingDateCheck } from '../../hooks/useFilingDateCheck';
 import { usePayment } from '../../hooks/usePayment';
-import { usePaymentSheet } from '../../hooks/usePaymentSheet';
 import { useTaskActions } from '../../hooks/useTaskActions';
 import { getServiceIcon } from '../task/serviceIcons';
 import Banner from '../ui/Banner';
@@ -22,12 +21,12 @@ import InclusiveFeesCard from './InclusiveFeesCard';
 import ItemisedFeesCard from './ItemisedFeesCard';
 import PaymentStatusBanner from './PaymentStatusBanner';
 
-export default function FeeReview({ task, baseFeePaise }) {
+/** `PaymentSheet` is the gateway's component, or null when none is configured. */
+export default function FeeReview({ task, baseFeePaise, PaymentSheet }) {
   const { t } = useTranslation('payment');
   const navigation = useNavigation();
   const getErrorText = useErrorText();
   const scrollRef = useRef(null);
-  const PaymentSheet = usePaymentSheet();
   const payment = usePayment(task.id);
   const dateCheck = useFilingDateCheck(task);
   const documentList = useDocuments(task.id);

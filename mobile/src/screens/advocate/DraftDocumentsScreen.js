@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import DocumentUploader from '../../components/files/DocumentUploader';
 import DraftGuard from '../../components/wizard/DraftGuard';
 import WizardStep from '../../components/wizard/WizardStep';
+import { useRecordInterruptedTask } from '../../hooks/useTaskRestoration';
 
 export default function DraftDocumentsScreen({ navigation }) {
   return (
@@ -14,6 +15,7 @@ export default function DraftDocumentsScreen({ navigation }) {
 function DocumentsStep({ draft, navigation }) {
   const { t } = useTranslation('wizard');
   const [uploadStatus, setUploadStatus] = useState({ documentCount: 0, pendingCount: 0 });
+  useRecordInterruptedTask(draft.id, 'DraftDocuments');
 
   function getDisabledReason() {
     if (uploadStatus.pendingCount > 0) return t('documents.uploading');

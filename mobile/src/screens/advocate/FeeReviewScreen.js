@@ -7,6 +7,7 @@ import LoadingState from '../../components/ui/LoadingState';
 import Screen from '../../components/ui/Screen';
 import DraftGuard from '../../components/wizard/DraftGuard';
 import { useBaseFees } from '../../hooks/useBaseFees';
+import { usePaymentSheet } from '../../hooks/usePaymentSheet';
 
 export default function FeeReviewScreen({ navigation }) {
   return (
@@ -17,9 +18,12 @@ export default function FeeReviewScreen({ navigation }) {
 /** `task` is null between the first save of a draft and its first snapshot. */
 function PricedDraft({ task, navigation }) {
   const { t } = useTranslation('payment');
+  const PaymentSheet = usePaymentSheet();
   const feesQuery = useBaseFees();
   const baseFeePaise = feesQuery.data?.[task?.service];
-  if (baseFeePaise !== undefined) return <FeeReview task={task} baseFeePaise={baseFeePaise} />;
+  if (baseFeePaise !== undefined) {
+    return <FeeReview task={task} baseFeePaise={baseFeePaise} PaymentSheet={PaymentSheet} />;
+  }
 
   const inactiveServiceState = (
     <EmptyState

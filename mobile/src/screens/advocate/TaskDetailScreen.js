@@ -9,11 +9,13 @@ import Button from '../../components/ui/Button';
 import DataState from '../../components/ui/DataState';
 import Screen from '../../components/ui/Screen';
 import { useAdvocateTask } from '../../hooks/useAdvocateTask';
+import { useRecordInterruptedTask } from '../../hooks/useTaskRestoration';
 
 export default function TaskDetailScreen({ route, navigation }) {
   const { t } = useTranslation('advocate');
   const { taskId } = route.params;
   const query = useAdvocateTask(taskId);
+  useRecordInterruptedTask(taskId);
   const task = query.data;
   if (task && task.status !== 'draft') return <PaidTask query={query} />;
 

@@ -1,0 +1,66 @@
+import { readFile } from 'node:fs/promises';
+import { HOUR_MS } from '@dasti/domain/durations';
+import { createTaskInStatus } from '../../dev/scenarios/tasks.js';
+import {
+  getButton,
+  getTaskCard,
+  getVisibleText,
+  readCollection,
+  test,
+} from './advocateFixtures.js';
+import { checkScreen, expect } from './support/fixtures.js';
+
+async function downloadText(page, buttonName) {
+  const download = page.waitForEvent('download');
+  await getButton(page, buttonName).click();
+  return readFile(await (await download).path(), 'utf8');
+}
+
+test('Billing totals the month and leads to the statement, tax documents and filing record', async ({
+  backend,
+  advocate,
+  runner,
+  openApp,
+}) => {
+  const task = await createTaskInStatus(backend, {
+    advocate,
+    runner,
+    status: 'done',
+    courtFeePaise: 50_00,
+  });
+  await createTaskInStatus(backend, { advocate, status: 'cancelled' });
+  const page = await openApp(advocate, { path: '/billing' });
+  await expect(getVisibleText(page, 'Paid ₹828.80 · Refunded ₹389.40')).toBeVisible();
+  await expect(getTaskCard(page, task)).toContainText('₹439.40');
+  await checkScreen(page, 'billing');
+
+  expect(await downloadText(page, /^Statement/)).toMatch(/CS DJ\/123\/2024.*439\.4/);
+  await page.getByRole('tab', { name: 'Invoices' }).click();
+  expect(await downloadText(page, /^Credit note/)).toMatch(/^%PDF/);
+
+  await page.getByRole('tab', { name: 'Payments' }).click();
+  await getTaskCard(page, task).click();
+  expect(await downloadText(page, /^Filing record/)).toMatch(/^%PDF/);
+  expect(await downloadText(page, /^Tax invoice/)).toMatch(/^%PDF/);
+  await checkScreen(page, 'task-paperwork');
+});
+
+test('a refund shows as on its way, and then with its reference', async ({
+  backend,
+  advocate,
+  openApp,
+  advanceClock,
+}) => {
+  backend.gateway.setFaults({ refund: 'timeout' });
+  const task = await createTaskInStatus(backend, { advocate, status: 'cancelled' });
+  const page = await openApp(advocate, { path: '/billing' });
+  await page.getByRole('tab', { name: 'Refunds' }).click();
+  await expect(getTaskCard(page, task)).toContainText('Refund on its way');
+
+  backend.gateway.setFaults({});
+  await advanceClock(HOUR_MS);
+  await backend.runSweep();
+
+  const [{ refundRef }] = await readCollection(backend, 'refunds');
+  await expect(getTaskCard(page, task)).toContainText(refundRef);
+});

@@ -1,0 +1,100 @@
+import { createDraft, createTaskInStatus, readTask } from '../../dev/scenarios/tasks.js';
+import { getButton, getVisibleText, readCollection, test } from './advocateFixtures.js';
+import { completePaymentSheet, expect } from './support/fixtures.js';
+
+/** Fails the next call of `callableName`, after the server has run it when `isDelivered`. */
+function failNextCall(page, callableName, { isDelivered }) {
+  async function failCall(route) {
+    if (isDelivered) await route.fetch();
+    await route.abort();
+  }
+  return page.route(`**/${callableName}`, failCall, { times: 1 });
+}
+
+async function expectDisabledWhileOffline(page, buttonName) {
+  await expect(getButton(page, buttonName)).toBeEnabled();
+  await page.context().setOffline(true);
+  await expect(getButton(page, buttonName)).toBeDisabled();
+  await page.context().setOffline(false);
+}
+
+test('paying charges once when the network fails before, during and after it', async ({
+  backend,
+  advocate,
+  openApp,
+}) => {
+  const draft = await createDraft(backend, { advocate });
+  const page = await openApp(advocate, { path: `/drafts/${draft.id}/review` });
+  const payButton = getButton(page, 'Pay ₹389.40');
+  await expectDisabledWhileOffline(page, 'Pay ₹389.40');
+
+  await failNextCall(page, 'createPayment', { isDelivered: false });
+  await payButton.click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  expect(await readCollection(backend, 'payments')).toEqual([]);
+
+  await failNextCall(page, 'createPayment', { isDelivered: true });
+  await payButton.click();
+  await getButton(page, 'I did not pay').click();
+
+  await payButton.click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.route(
+    '**/money',
+    async (route) => {
+      await page.context().setOffline(true);
+      await route.abort();
+      await page.context().setOffline(false);
+    },
+    { times: 1 },
+  );
+  await completePaymentSheet(page, 'paid');
+
+  await expect(getVisibleText(page, /^Paid\. Runners at Rohini/)).toBeVisible();
+  expect(await readCollection(backend, 'payments')).toMatchObject([
+    { state: 'failed' },
+    { state: 'paid' },
+  ]);
+});
+
+const COMMAND_CASES = [
+  {
+    status: 'posted',
+    buttonName: 'Cancel task',
+    confirmName: 'Cancel and refund ₹389.40',
+    expectedText: 'You cancelled this task.',
+    collectionName: 'refunds',
+  },
+  {
+    status: 'submitted',
+    buttonName: 'Confirm filing',
+    confirmName: 'Yes, confirm',
+    expectedText: 'Filed and confirmed.',
+    collectionName: 'earnings',
+  },
+];
+
+for (const { status, buttonName, confirmName, expectedText, collectionName } of COMMAND_CASES) {
+  test(`"${buttonName}" acts once when the network fails before, during and after it`, async ({
+    backend,
+    advocate,
+    runner,
+    openApp,
+  }) => {
+    const task = await createTaskInStatus(backend, { advocate, runner, status });
+    const page = await openApp(advocate, { path: `/tasks/${task.id}` });
+    await expectDisabledWhileOffline(page, buttonName);
+    await getButton(page, buttonName).click();
+
+    await failNextCall(page, 'task', { isDelivered: false });
+    await getButton(page, confirmName).click();
+    await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
+    expect(await readTask(backend, task.id)).toMatchObject({ status });
+
+    await failNextCall(page, 'task', { isDelivered: true });
+    await getButton(page, confirmName).click();
+    await expect(getVisibleText(page, expectedText)).toBeVisible();
+    await expect(page.getByRole('dialog')).toBeHidden();
+    expect(await readCollection(backend, collectionName)).toHaveLength(1);
+  });
+}

@@ -1,0 +1,150 @@
+import { MINUTE_MS } from '@dasti/domain/durations';
+import { CANCELLATION_WINDOW_MS } from '@dasti/domain/limits';
+import {
+  advanceTask,
+  createTaskInStatus,
+  postTask,
+  readTask,
+  runTaskCommand,
+} from '../../dev/scenarios/tasks.js';
+import {
+  getButton,
+  getTaskCard,
+  getVisibleText,
+  readCollection,
+  test,
+} from './advocateFixtures.js';
+import { checkScreen, completePaymentSheet, expect } from './support/fixtures.js';
+
+test('acceptance 9: cancelling 5 minutes after acceptance refunds and tells the runner', async ({
+  backend,
+  advocate,
+  runner,
+  openApp,
+  advanceClock,
+}) => {
+  const task = await createTaskInStatus(backend, { advocate, runner, status: 'accepted' });
+  await advanceClock(5 * MINUTE_MS);
+  const page = await openApp(advocate, { path: `/tasks/${task.id}` });
+  await expect(page.getByRole('timer').first()).toHaveText(/^[34]:\d\d$/);
+  await checkScreen(page, 'task-accepted');
+
+  await getButton(page, 'Cancel task').click();
+  await checkScreen(page, 'task-cancel-sheet');
+  await getButton(page, 'Cancel and refund ₹389.40').click();
+
+  await expect(getVisibleText(page, 'You cancelled this task.')).toBeVisible();
+  await expect(getVisibleText(page, 'Refunded')).toBeVisible();
+  await backend.runJobs();
+  expect(await readTask(backend, task.id)).toMatchObject({ status: 'cancelled' });
+  expect(await readCollection(backend, 'payments')).toMatchObject([{ state: 'refunded' }]);
+  expect(backend.notifier.calls).toContainEqual(
+    expect.objectContaining({ userId: runner.id, kind: 'task_cancelled', taskId: task.id }),
+  );
+  await checkScreen(page, 'task-cancelled');
+});
+
+test("acceptance 11: confirming a submitted task creates the runner's pending earning", async ({
+  backend,
+  advocate,
+  runner,
+  openApp,
+}) => {
+  const task = await createTaskInStatus(backend, {
+    advocate,
+    runner,
+    status: 'submitted',
+    receipt: { filingNumber: 'CA/7781/2027' },
+  });
+  const page = await openApp(advocate, { path: `/tasks/${task.id}` });
+  await expect(getVisibleText(page, 'CA/7781/2027')).toBeVisible();
+  await checkScreen(page, 'task-submitted');
+
+  await getButton(page, 'Confirm filing').click();
+  await expect(page.getByRole('dialog')).toContainText('₹389.40');
+  await getButton(page, 'Yes, confirm').click();
+
+  await expect(getVisibleText(page, 'Filed and confirmed.')).toBeVisible();
+  expect(await readTask(backend, task.id)).toMatchObject({ status: 'done' });
+  const runnerPage = await openApp(runner, { path: '/earnings' });
+  await expect(getTaskCard(runnerPage, task)).toContainText('Pending');
+  await expect(getTaskCard(runnerPage, task)).toContainText('₹200');
+});
+
+test('the task follows the runner live, and Cancel ends with the window', async ({
+  backend,
+  advocate,
+  runner,
+  openApp,
+  advanceClock,
+}) => {
+  const task = await postTask(backend, { advocate });
+  const page = await openApp(advocate, { path: `/tasks/${task.id}` });
+  await expect(getButton(page, 'Cancel task')).toBeEnabled();
+
+  await advanceTask(backend, { task, runner, status: 'at_court' });
+  await expect(getVisibleText(page, /^Ravi has reached Rohini/)).toBeVisible();
+  await expect(page.getByText('Kumar')).toHaveCount(0);
+  await expect(getButton(page, 'Cancel task')).toBeEnabled();
+
+  await advanceClock(CANCELLATION_WINDOW_MS);
+  await expect(getButton(page, 'Cancel task')).toBeHidden();
+  await expect(getButton(page, 'Report a problem')).toBeEnabled();
+  await expect(
+    runTaskCommand(backend, advocate, 'tasks.cancelTask', { taskId: task.id }),
+  ).rejects.toMatchObject({ code: 'cancellation_window_closed' });
+});
+
+test("the advocate sees a runner's objection and message, and mends it", async ({
+  backend,
+  advocate,
+  runner,
+  openApp,
+}) => {
+  const task = await createTaskInStatus(backend, { advocate, runner, status: 'at_court' });
+  const page = await openApp(advocate);
+  await backend.call(runner, 'tasks.reportBlocker', {
+    taskId: task.id,
+    reason: 'registry_objection',
+    note: 'Page 4 is unsigned.',
+  });
+  await backend.call(runner, 'tasks.sendMessage', { taskId: task.id, text: 'Can you resend it?' });
+  await expect(getTaskCard(page, task)).toContainText(/Held up.*New message/);
+  await checkScreen(page, 'home-active');
+
+  await getTaskCard(page, task).click();
+  await expect(getVisibleText(page, 'Page 4 is unsigned.')).toBeVisible();
+  await checkScreen(page, 'task-blocked');
+  await getButton(page, /^Messages/).click();
+  await expect(getVisibleText(page, 'Can you resend it?')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Mended/).click();
+  await expect(getVisibleText(page, /^Ravi has reached Rohini/)).toBeVisible();
+
+  await getButton(page, 'Back').click();
+  await expect(getTaskCard(page, task)).not.toContainText(/Held up|New message/);
+});
+
+test('Post again reaches the payment sheet in 4 taps, with the documents copied', async ({
+  backend,
+  advocate,
+  openApp,
+}) => {
+  const task = await createTaskInStatus(backend, { advocate, status: 'cancelled' });
+  const page = await openApp(advocate);
+  await page.getByRole('tab', { name: 'Cancelled' }).click();
+
+  await getTaskCard(page, task).click();
+  await getButton(page, 'Post again').click();
+  await checkScreen(page, 'post-again');
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Pay ₹389.40').click();
+  await completePaymentSheet(page, 'paid');
+
+  await expect(getVisibleText(page, /^Paid\. Runners at Rohini/)).toBeVisible();
+  await expect(getButton(page, /^Petition\.pdf/)).toBeVisible();
+  expect(await readCollection(backend, 'taskDetails')).toMatchObject([
+    { id: task.id, status: 'cancelled' },
+    { caseNumber: task.caseNumber, status: 'posted' },
+  ]);
+});
