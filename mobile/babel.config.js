@@ -1,4 +1,5 @@
-module.exports = function configureBabel(api) {
-  api.cache(true);
-  return { presets: ['babel-preset-expo'] };
+module.exports = {
+  presets: ['babel-preset-expo'],
+  // Metro implements `import()` itself. Jest needs it compiled to `require`.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };

@@ -6,6 +6,7 @@ import { useNetworkStore } from '../store/network';
 import { flushPromises } from '../testing/flushPromises';
 import { readStoredText } from '../testing/readStoredText';
 import { resetMemory, setUpTestApp } from '../testing/setUpTestApp';
+import { useLiveDocument } from './useLiveDocument';
 import { useLiveList } from './useLiveList';
 
 const TASKS = [
@@ -75,6 +76,13 @@ test('a local write that the server has not confirmed is shown but not saved', a
   await flushPromises(() => onData({ data: TASKS, hasPendingWrites: true }));
   expect(result.current.items).toEqual(TASKS);
   expect(await readStoredText()).not.toContain('Mehta');
+});
+
+test('a listed document is shown before its own listener answers', async () => {
+  await renderLoadedList();
+  const { result } = renderHook(() => useLiveDocument('tasks/b', { persist: true }));
+  await flushPromises();
+  expect(result.current).toMatchObject({ status: 'ready', data: TASKS[1], isLive: false });
 });
 
 test('equal queries share one listener', async () => {

@@ -3,12 +3,15 @@ export const SIGNED_IN_RESOURCES = {
   en: {
     account: require('../locales/en/account.json'),
     advocate: require('../locales/en/advocate.json'),
+    billing: require('../locales/en/billing.json'),
     earnings: require('../locales/en/earnings.json'),
     files: require('../locales/en/files.json'),
     inbox: require('../locales/en/inbox.json'),
     operator: require('../locales/en/operator.json'),
+    payment: require('../locales/en/payment.json'),
     runner: require('../locales/en/runner.json'),
     task: require('../locales/en/task.json'),
+    wizard: require('../locales/en/wizard.json'),
     terms: require('@dasti/domain/locales/en/terms').default,
     notices: require('@dasti/domain/locales/en/notices').default,
     errors: {
@@ -21,12 +24,15 @@ export const SIGNED_IN_RESOURCES = {
   hi: {
     account: require('../locales/hi/account.json'),
     advocate: require('../locales/hi/advocate.json'),
+    billing: require('../locales/hi/billing.json'),
     earnings: require('../locales/hi/earnings.json'),
     files: require('../locales/hi/files.json'),
     inbox: require('../locales/hi/inbox.json'),
     operator: require('../locales/hi/operator.json'),
+    payment: require('../locales/hi/payment.json'),
     runner: require('../locales/hi/runner.json'),
     task: require('../locales/hi/task.json'),
+    wizard: require('../locales/hi/wizard.json'),
     terms: require('@dasti/domain/locales/hi/terms').default,
     notices: require('@dasti/domain/locales/hi/notices').default,
     errors: {

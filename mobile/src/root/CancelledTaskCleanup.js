@@ -1,11 +1,8 @@
-import { MAX_PAGE_SIZE } from '@dasti/domain/limits';
-import { ASSIGNED_STATUSES } from '@dasti/domain/taskStatuses';
 import { useCallback, useEffect } from 'react';
 import { getFeedTaskPath } from '../api/tasks';
 import { useAccountStorage } from '../hooks/useAccountStorage';
+import { useAssignedTasks } from '../hooks/useAssignedTasks';
 import { useLiveDocument } from '../hooks/useLiveDocument';
-import { useLiveList } from '../hooks/useLiveList';
-import { useSession } from '../hooks/useSession';
 import { logStorageError } from '../store/deviceStorage';
 import { wipeTaskData } from '../store/wipe';
 
@@ -28,17 +25,7 @@ function RemovedTaskCheck({ taskId, onChecked }) {
  * saved, so a cancellation that happened while the app was closed is noticed at the next start.
  */
 export default function CancelledTaskCleanup() {
-  const { user } = useSession();
-  const { items: assignedTasks, isLive } = useLiveList(
-    {
-      path: 'taskDetails',
-      where: [
-        ['runnerId', '==', user.id],
-        ['status', 'in', ASSIGNED_STATUSES],
-      ],
-    },
-    { pageSize: MAX_PAGE_SIZE },
-  );
+  const { items: assignedTasks, isLive } = useAssignedTasks();
   const {
     value: trackedIds,
     isLoaded,

@@ -1,3 +1,4 @@
+import PickerRedirect from '../components/files/PickerRedirect';
 import { useSession } from '../hooks/useSession';
 import NoticeAlerts from './NoticeAlerts';
 import VerificationRedirect from './VerificationRedirect';
@@ -10,7 +11,8 @@ export default function NavigationEffects() {
   return (
     <>
       <NoticeAlerts />
-      {user.role !== 'operator' && <VerificationRedirect user={user} />}
+      {user.role !== 'operator' && user.verificationState === null && <VerificationRedirect />}
+      <PickerRedirect />
     </>
   );
 }

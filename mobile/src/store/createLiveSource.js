@@ -31,11 +31,16 @@ export function createLiveSource(watch) {
     if (cacheKey) writeCacheEntry(cacheKey, { data, hasMore, cachedAt });
   }
 
+  /** Shows `copy` unless the source has newer data, or may not be read. */
+  function offerCopy(copy) {
+    const { cachedAt, isLive, status } = store.getState();
+    if (!copy || isLive || status === 'denied') return;
+    if (cachedAt === null || copy.cachedAt > cachedAt) store.setState({ ...copy, status: 'ready' });
+  }
+
   async function restoreCopy() {
-    const entry = cacheKey ? await readCacheEntry(cacheKey) : null;
-    const { cachedAt, status } = store.getState();
-    const isUsable = entry !== null && cachedAt === null && status !== 'denied';
-    store.setState({ isCacheChecked: true, ...(isUsable && { ...entry, status: 'ready' }) });
+    if (cacheKey) offerCopy(await readCacheEntry(cacheKey));
+    store.setState({ isCacheChecked: true });
   }
 
   function handleData({ data, hasMore = false, hasPendingWrites }) {
@@ -84,6 +89,7 @@ export function createLiveSource(watch) {
     store,
     start,
     stop,
+    offerCopy,
     loadMore: () => currentRun?.watcher?.loadMore(),
 
     enableCache(key) {

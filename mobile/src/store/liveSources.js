@@ -25,6 +25,18 @@ function scheduleRemoval(key) {
   if (idleKeys.length > MAX_IDLE_SOURCE_COUNT) removeEntry(idleKeys[0]);
 }
 
+/** Lets a row of a loaded list open at once, also offline and if it was never opened before. */
+function findCopyInLists(documentPath) {
+  for (const [key, { source }] of entries) {
+    const { data, cachedAt } = source.store.getState();
+    if (!Array.isArray(data)) continue;
+    const [collectionPath] = key.split('?');
+    const record = data.find(({ id }) => `${collectionPath}/${id}` === documentPath);
+    if (record) return { data: record, cachedAt };
+  }
+  return null;
+}
+
 export function findLiveSource(key) {
   return entries.get(key)?.source;
 }
@@ -40,6 +52,7 @@ export function subscribeToLiveSource({ key, cacheKey, watch }, onChange) {
   entry.subscriberCount += 1;
   const unsubscribe = source.store.subscribe(onChange);
   if (cacheKey) source.enableCache(cacheKey);
+  if (cacheKey && isNew) source.offerCopy(findCopyInLists(key));
   if (isNew || source.store.getState().error) source.start();
 
   return () => {

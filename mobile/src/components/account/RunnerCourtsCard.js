@@ -40,7 +40,7 @@ export default function RunnerCourtsCard({ user, courts }) {
   const [courtToDrop, setCourtToDrop] = useState(null);
 
   function startNewReview() {
-    saveDraft(draft?.values ?? {});
+    saveDraft(draft ?? {});
     navigation.navigate('Verification');
   }
 

@@ -64,7 +64,7 @@ export default function VerificationForm({
     phone: user.phone,
     courts: actor.courts,
   };
-  const { control, formState, handleSubmit, subscribe, getValues } = useSchemaForm(schema, {
+  const { control, formState, handleSubmit, subscribe } = useSchemaForm(schema, {
     defaultValues: {
       ...getInitialValues({ ...previousSubmission, ...profileValues }),
       ...draftValues,
@@ -76,17 +76,14 @@ export default function VerificationForm({
   const isUploading = Object.values(busyImages).includes(true);
   const hasFieldErrors = Object.keys(formState.errors).length > 0;
 
-  useEffect(() => {
-    let savedJson = JSON.stringify(getStorableValues(getValues()));
-    return subscribe({
-      formState: { values: true },
-      callback({ values }) {
-        const storableValues = getStorableValues(values);
-        if (JSON.stringify(storableValues) !== savedJson) onChange(storableValues);
-        savedJson = JSON.stringify(storableValues);
-      },
-    });
-  }, [subscribe, getValues, onChange]);
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => onChange(getStorableValues(values)),
+      }),
+    [subscribe, onChange],
+  );
 
   const handleBusyChange = useCallback(
     (name, isBusy) => setBusyImages((images) => ({ ...images, [name]: isBusy })),

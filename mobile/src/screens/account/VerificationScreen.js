@@ -49,7 +49,7 @@ export default function VerificationScreen({ navigation }) {
       <VerificationForm
         key={storageKey}
         storageKey={storageKey}
-        draftValues={draft?.values}
+        draftValues={draft}
         previousSubmission={verificationQuery.data}
         onChange={saveDraft}
         onCancel={needsSubmission ? null : () => discardDraft(storageKey)}

@@ -1,0 +1,95 @@
+import { SIGN_IN_CODE_TTL_MS } from '@dasti/domain/limits';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+import { AppError } from '../../api/AppError';
+import { useServerClockStore } from '../../store/serverClock';
+import { useSessionStore } from '../../store/session';
+import { restoreCodeRequest, useSignInStore } from '../../store/signIn';
+import { flushPromises } from '../../testing/flushPromises';
+import { setUpTestApp } from '../../testing/setUpTestApp';
+import SignInScreen from './SignInScreen';
+
+jest.mock('expo-linking', () => ({ getLinkingURL: () => null }));
+
+let firebaseClient;
+
+const getCodeTimes = () => ({ resendAt: Date.now(), expiresAt: Date.now() + SIGN_IN_CODE_TTL_MS });
+const pressButton = (name) =>
+  flushPromises(() => fireEvent.press(screen.getByRole('button', { name })));
+const typeText = (label, text) =>
+  flushPromises(() => fireEvent.changeText(screen.getByLabelText(label), text));
+const countVerifications = () =>
+  firebaseClient.callFunction.mock.calls.filter(([name]) => name === 'verifyCode').length;
+
+async function startScreen() {
+  useSignInStore.setState({ codeRequest: null });
+  await restoreCodeRequest();
+  render(<SignInScreen />);
+  await flushPromises();
+}
+
+async function requestCode() {
+  await startScreen();
+  await typeText('E-mail address', 'meera@example.com');
+  await pressButton('Send code');
+}
+
+beforeEach(() => {
+  ({ firebaseClient } = setUpTestApp({ user: null }));
+  firebaseClient.signIn.mockResolvedValue('user-1');
+  firebaseClient.callFunction.mockImplementation(async (name) => ({
+    ...(name === 'requestCode' ? getCodeTimes() : { token: 'custom-token' }),
+    serverTime: Date.now(),
+  }));
+});
+
+test('returns to the code field when the app was killed while the user read their mail', async () => {
+  await requestCode();
+  screen.unmount();
+  await startScreen();
+  expect(screen.getByLabelText('6-digit code')).toBeVisible();
+});
+
+test('starts at the address when the saved request has expired', async () => {
+  await requestCode();
+  screen.unmount();
+  useServerClockStore.setState({ offsetMs: SIGN_IN_CODE_TTL_MS });
+  await startScreen();
+  expect(screen.getByLabelText('E-mail address')).toBeVisible();
+});
+
+test('goes on to the code field when a code was already sent', async () => {
+  firebaseClient.callFunction.mockRejectedValueOnce(
+    new AppError('resend_too_soon', { details: getCodeTimes() }),
+  );
+  await requestCode();
+  expect(screen.getByLabelText('6-digit code')).toBeVisible();
+});
+
+test('a retry after the code was accepted does not verify the used code again', async () => {
+  await requestCode();
+  firebaseClient.signIn.mockRejectedValueOnce(new AppError('unreachable'));
+  await typeText('6-digit code', '012345');
+  await pressButton('Try again');
+  expect(useSessionStore.getState().userId).toBe('user-1');
+  expect(countVerifications()).toBe(1);
+});
+
+test('a space after a wrong code spends no second attempt', async () => {
+  await requestCode();
+  firebaseClient.callFunction.mockRejectedValue(
+    new AppError('code_incorrect', { details: { attemptsLeft: 4 } }),
+  );
+  await typeText('6-digit code', '012345');
+  await typeText('6-digit code', '012345 ');
+  expect(countVerifications()).toBe(1);
+});
+
+if (Platform.OS === 'android') {
+  test('Back returns from the code to the typed address', async () => {
+    jest.spyOn(BackHandler, 'addEventListener');
+    await requestCode();
+    await flushPromises(BackHandler.addEventListener.mock.lastCall[1]);
+    expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('meera@example.com');
+  });
+}
