@@ -1,6 +1,9 @@
 import * as z from 'zod/mini';
 import { COURT_CODES } from './courts.js';
-import { fields } from './fields.js';
+import { calendarDate as calendarDateField } from './fields/calendarDate.js';
+import { cnr as cnrField } from './fields/cnr.js';
+import { copyCount as copyCountField } from './fields/copyCount.js';
+import * as textFields from './fields/freeText.js';
 import { makeOptional } from './fields/optional.js';
 import { getDetailFields, SERVICE_CATEGORIES, SERVICE_CODES } from './services.js';
 
@@ -10,21 +13,21 @@ export const COPY_URGENCIES = ['ordinary', 'urgent'];
 export const draftContentShape = {
   court: z.enum(COURT_CODES, 'required'),
   service: z.enum(SERVICE_CODES, 'required'),
-  caseNumber: fields.caseNumber,
+  caseNumber: textFields.caseNumber,
   isCaseNumberPending: z.pipe(z.nullish(z.boolean('invalid')), z.transform(Boolean)),
-  caseTitle: fields.caseTitle,
-  courtRoom: makeOptional(fields.courtRoom),
-  instructions: makeOptional(fields.instructions),
-  cnr: makeOptional(fields.cnr),
-  filingDate: fields.calendarDate,
+  caseTitle: textFields.caseTitle,
+  courtRoom: makeOptional(textFields.courtRoom),
+  instructions: makeOptional(textFields.instructions),
+  cnr: makeOptional(cnrField),
+  filingDate: calendarDateField,
   courtFeePaise: z.pipe(
     z.nullish(z.int('invalid').check(z.nonnegative('invalid'))),
     z.transform((paise) => paise ?? 0),
   ),
-  partyToServe: makeOptional(fields.partyToServe),
-  nextHearingDate: makeOptional(fields.calendarDate),
-  papersToCopy: makeOptional(fields.papersToCopy),
-  copyCount: makeOptional(fields.copyCount),
+  partyToServe: makeOptional(textFields.partyToServe),
+  nextHearingDate: makeOptional(calendarDateField),
+  papersToCopy: makeOptional(textFields.papersToCopy),
+  copyCount: makeOptional(copyCountField),
   copyUrgency: makeOptional(z.enum(COPY_URGENCIES, 'invalid')),
 };
 

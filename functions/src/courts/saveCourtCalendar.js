@@ -1,5 +1,7 @@
 import { COURT_CODES } from '@dasti/domain/courts';
-import { fields } from '@dasti/domain/fields';
+import { calendarDate as calendarDateField } from '@dasti/domain/fields/calendarDate';
+import { timeOfDay as timeOfDayField } from '@dasti/domain/fields/timeOfDay';
+import * as textFields from '@dasti/domain/fields/freeText';
 import { makeOptional } from '@dasti/domain/fields/optional';
 import { toIstDate } from '@dasti/domain/istDates';
 import * as z from 'zod/mini';
@@ -17,10 +19,10 @@ export const saveCourtCalendar = {
   input: z.object({
     court: z.enum(COURT_CODES, 'required'),
     closures: createDateListSchema(
-      z.object({ date: fields.calendarDate, note: makeOptional(fields.courtRoom) }, 'invalid'),
+      z.object({ date: calendarDateField, note: makeOptional(textFields.courtRoom) }, 'invalid'),
     ),
-    workingDays: createDateListSchema(fields.calendarDate),
-    cutoffTime: makeOptional(fields.timeOfDay),
+    workingDays: createDateListSchema(calendarDateField),
+    cutoffTime: makeOptional(timeOfDayField),
   }),
   run: (context, { court, closures, workingDays, cutoffTime }) =>
     commitCommand(context, async (unit) => {

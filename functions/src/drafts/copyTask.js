@@ -1,5 +1,5 @@
 import { pickDraftContent } from '@dasti/domain/draftContent';
-import { fields } from '@dasti/domain/fields';
+import { calendarDate as calendarDateField } from '@dasti/domain/fields/calendarDate';
 import { isCurrentDocument } from '@dasti/domain/fileRules';
 import * as z from 'zod/mini';
 import { readRecords } from '../core/records.js';
@@ -46,7 +46,7 @@ export const copyTask = {
   input: z.object({
     sourceTaskId: idSchema,
     taskId: idSchema,
-    filingDate: fields.calendarDate,
+    filingDate: calendarDateField,
     withDocuments: z.boolean('required'),
   }),
   async run(context, { sourceTaskId, taskId, filingDate, withDocuments }) {

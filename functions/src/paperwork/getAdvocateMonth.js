@@ -1,4 +1,4 @@
-import { fields } from '@dasti/domain/fields';
+import { month as monthField } from '@dasti/domain/fields/month';
 import * as z from 'zod/mini';
 import { sumField } from '../books/sumFields.js';
 import { queryAdvocateMonth } from './advocateStatement.js';
@@ -7,7 +7,7 @@ import { queryAdvocateMonth } from './advocateStatement.js';
 export const getAdvocateMonth = {
   roles: ['advocate'],
   allowSuspended: true,
-  input: z.object({ month: fields.month }),
+  input: z.object({ month: monthField }),
   async run(context, { month }) {
     const [paidPaise, refundedPaise] = await Promise.all([
       sumField(queryAdvocateMonth(context, 'payments', month), 'amountPaise'),

@@ -1,4 +1,4 @@
-import { fields } from '@dasti/domain/fields';
+import { month as monthField } from '@dasti/domain/fields/month';
 import * as z from 'zod/mini';
 import { readRunnerStatement } from '../earnings/statement.js';
 import { getTranslator } from '../notices/translate.js';
@@ -16,7 +16,7 @@ const STATEMENTS_BY_ROLE = {
 export const getStatementLink = {
   roles: Object.keys(STATEMENTS_BY_ROLE),
   allowSuspended: true,
-  input: z.object({ month: fields.month }),
+  input: z.object({ month: monthField }),
   async run(context, { month }) {
     await recordExport(context, { action: 'exportInvoiceRegister', details: { month } });
     const { title, readStatement } = STATEMENTS_BY_ROLE[context.actor.role];

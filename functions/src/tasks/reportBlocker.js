@@ -1,6 +1,6 @@
 import { BLOCKER_REASONS } from '@dasti/domain/blockerReasons';
 import { DAY_MS } from '@dasti/domain/durations';
-import { fields } from '@dasti/domain/fields';
+import * as textFields from '@dasti/domain/fields/freeText';
 import { makeOptional } from '@dasti/domain/fields/optional';
 import * as z from 'zod/mini';
 import { consumeRateLimit } from '../core/rateLimits.js';
@@ -25,7 +25,7 @@ export const reportBlocker = {
   input: z.object({
     taskId: idSchema,
     reason: z.enum(BLOCKER_REASONS, 'required'),
-    note: makeOptional(fields.reason),
+    note: makeOptional(textFields.reason),
     slipUploadId: z.nullish(idSchema),
   }),
   async run(context, input) {

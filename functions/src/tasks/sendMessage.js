@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@dasti/domain/durations';
-import { fields } from '@dasti/domain/fields';
+import * as textFields from '@dasti/domain/fields/freeText';
 import * as z from 'zod/mini';
 import { consumeRateLimit } from '../core/rateLimits.js';
 import { idSchema } from '../core/schemas.js';
@@ -11,7 +11,7 @@ const MESSAGE_RATE_LIMIT = { maxCount: 300, windowMs: HOUR_MS };
 
 export const sendMessage = {
   roles: ['advocate', 'runner'],
-  input: z.object({ taskId: idSchema, text: fields.message }),
+  input: z.object({ taskId: idSchema, text: textFields.message }),
   run: (context, { taskId, text }) =>
     commitCommand(context, async (unit) => {
       const senderId = unit.actor.id;

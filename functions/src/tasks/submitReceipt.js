@@ -1,5 +1,6 @@
 import { DomainError } from '@dasti/domain/errors';
-import { fields } from '@dasti/domain/fields';
+import { calendarDate as calendarDateField } from '@dasti/domain/fields/calendarDate';
+import * as textFields from '@dasti/domain/fields/freeText';
 import { makeOptional } from '@dasti/domain/fields/optional';
 import { ensureFileExtension } from '@dasti/domain/fileRules';
 import { getIstInstant, toIstDate, toIstMonth } from '@dasti/domain/istDates';
@@ -52,8 +53,8 @@ export const submitReceipt = {
   input: z.object({
     ...taskVersionShape,
     uploadId: idSchema,
-    filingNumber: makeOptional(fields.filingNumber),
-    copyReadyDate: makeOptional(fields.calendarDate),
+    filingNumber: makeOptional(textFields.filingNumber),
+    copyReadyDate: makeOptional(calendarDateField),
   }),
   async run(context, input) {
     const { actor, clock } = context;
