@@ -19,9 +19,13 @@ export const test = baseTest.extend({
   },
 });
 
+export function getMenuItem(page, name) {
+  return page.getByRole('navigation').getByRole('button', { name });
+}
+
 export async function openSection(page, name) {
   await page.getByRole('button', { name: 'Open menu' }).click();
-  await page.getByRole('link', { name }).click();
+  await getMenuItem(page, name).click();
   await expect(page.getByRole('heading', { name, level: 1 })).toBeVisible();
 }
 

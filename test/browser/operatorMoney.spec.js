@@ -22,7 +22,7 @@ test('a payout is started, exported and marked paid', async ({ backend, parties,
   await checkScreen(page, 'operator-payouts-owed');
 
   await startPayout(page);
-  expect(await downloadText(page, 'Export my 1 payout as CSV')).toMatch(/ravi@okbank.*200/);
+  expect(await downloadText(page, 'Export 1 payout as CSV')).toMatch(/ravi@okbank.*200/);
   await checkScreen(page, 'operator-payouts-started');
   await page.getByRole('button', { name: 'Mark paid' }).click();
   await submitSheet(page, 'Mark ₹200 paid', { 'Bank reference': 'UTR123456789' });

@@ -1,14 +1,27 @@
 import { createTaskInStatus, postTask } from '../../dev/scenarios/tasks.js';
-import { getVisibleText, test } from './operatorFixtures.js';
+import { getMenuItem, getVisibleText, test } from './operatorFixtures.js';
 import { DESKTOP_VIEWPORT, checkScreen, expect, readTexts } from './support/fixtures.js';
 
 const getScreenTitle = (page) => page.getByRole('heading', { level: 1 });
 
+/** Imitates a phone's 200% text setting, which scales text and leaves the layout's sizes alone. */
+function doubleTextSize(page) {
+  return page.evaluate(() => {
+    const rules = [...document.styleSheets].flatMap((styleSheet) => [...styleSheet.cssRules]);
+    for (const { style } of rules) {
+      for (const property of ['fontSize', 'lineHeight']) {
+        if (style?.[property]?.endsWith('px'))
+          style[property] = `${parseFloat(style[property]) * 2}px`;
+      }
+    }
+  });
+}
+
 test('Back and reload land on the expected screen beside the open drawer', async ({ openDesk }) => {
   const page = await openDesk('/', { viewport: DESKTOP_VIEWPORT });
-  await page.getByRole('link', { name: 'Fee Table' }).press('Enter');
+  await getMenuItem(page, 'Fee Table').press('Enter');
   await expect(page).toHaveURL('/fees');
-  await page.getByRole('link', { name: 'Disputes' }).press('Enter');
+  await getMenuItem(page, 'Disputes').press('Enter');
   await expect(page).toHaveURL('/disputes');
 
   await page.goBack();
@@ -16,10 +29,7 @@ test('Back and reload land on the expected screen beside the open drawer', async
   await page.reload();
 
   await expect(getScreenTitle(page)).toHaveText('Fee Table');
-  await expect(page.getByRole('link', { name: 'Fee Table' })).toHaveAttribute(
-    'aria-current',
-    'page',
-  );
+  await expect(getMenuItem(page, 'Fee Table')).toHaveAttribute('aria-current', 'page');
   await expect(page).toHaveTitle('Fee Table · Dasti');
 });
 
@@ -58,9 +68,29 @@ test('every section of the desk fits a phone in Hindi', async ({ backend, partie
 
   for (const [section, title] of Object.entries(titles)) {
     await page.getByRole('button', { name: texts.openMenu }).click();
-    await page.getByRole('link', { name: title }).click();
+    await getMenuItem(page, title).click();
     await expect(getScreenTitle(page)).toHaveText(title);
     await expect(page.getByRole('progressbar')).toHaveCount(0);
     await checkScreen(page, `operator-hindi-${section}`);
   }
+});
+
+test('a task with a long title fits a phone at 200% text', async ({
+  backend,
+  parties,
+  openDesk,
+}) => {
+  const caseTitle = 'Shree Balaji Infrastructure Private Limited vs. Union of India '.repeat(4);
+  const task = await createTaskInStatus(backend, { ...parties, status: 'submitted', caseTitle });
+  const page = await openDesk(`/tasks/${task.id}`);
+  await expect(page.getByRole('group', { name: 'Money', exact: true })).toBeVisible();
+
+  await doubleTextSize(page);
+
+  await checkScreen(page, 'operator-large-text-task');
+  await page.getByRole('button', { name: 'Cancel task' }).click();
+  await expect(page.getByRole('button', { name: 'Cancel and refund' })).toBeInViewport({
+    ratio: 1,
+  });
+  await checkScreen(page, 'operator-large-text-sheet');
 });

@@ -13,7 +13,6 @@ export default function DrawerItem({ label, icon, badge, isCurrent, onPress }) {
   const { t } = useTranslation('ui');
   return (
     <Touchable
-      role="link"
       aria-label={badge?.count ? t('labelWithBadge', { label, badgeCount: badge.count }) : label}
       aria-current={isCurrent ? 'page' : undefined}
       accessibilityState={{ selected: isCurrent }}

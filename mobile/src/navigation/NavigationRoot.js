@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 import { colors } from '../constants/theme';
@@ -9,7 +9,7 @@ import NavigationEffects from '../root/NavigationEffects';
 import { createLinking } from './linking';
 
 // Off by default in a browser, where inactive tabs would stay reachable with the Tab key.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const THEME = {
   ...DefaultTheme,

@@ -37,7 +37,6 @@ export default function CalendarDay({ date: { dateString, day } }) {
         variant={isDisabled ? 'body' : 'strong'}
         color={isSelected ? 'onDark' : unselectedColor}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-        style={isMarked && styles.markedText}
       >
         {String(day)}
       </Text>
@@ -47,8 +46,11 @@ export default function CalendarDay({ date: { dateString, day } }) {
 
 const styles = StyleSheet.create({
   day: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.tile },
-  marked: { backgroundColor: tones.danger.backgroundColor },
-  markedText: { textDecorationLine: 'line-through' },
+  marked: {
+    backgroundColor: tones.danger.backgroundColor,
+    borderWidth: 1,
+    borderColor: tones.danger.borderColor,
+  },
   selected: { backgroundColor: colors.action },
   disabled: { opacity: 0.35 },
 });

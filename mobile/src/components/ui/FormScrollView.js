@@ -1,7 +1,7 @@
 import { createContext, useImperativeHandle, useRef } from 'react';
 import { Keyboard, ScrollView } from 'react-native';
 
-/** A TextField calls this with its container on focus, and with null on blur. */
+/** A TextField calls this with its container and whether it now has focus. */
 export const FocusedFieldContext = createContext(() => {});
 
 /** Keeps the focused field, with its label and error, centred in the area above the keyboard. */
@@ -19,9 +19,13 @@ export default function FormScrollView({ ref, children, ...props }) {
     });
   }
 
-  function setFocusedField(field) {
-    focusedFieldRef.current = field;
-    scrollToFocusedField();
+  function setFieldFocus(field, isFocused) {
+    if (isFocused) {
+      focusedFieldRef.current = field;
+      scrollToFocusedField();
+    } else if (focusedFieldRef.current === field) {
+      focusedFieldRef.current = null;
+    }
   }
 
   function handleLayout(event) {
@@ -38,7 +42,7 @@ export default function FormScrollView({ ref, children, ...props }) {
       tabIndex={0}
       {...props}
     >
-      <FocusedFieldContext value={setFocusedField}>{children}</FocusedFieldContext>
+      <FocusedFieldContext value={setFieldFocus}>{children}</FocusedFieldContext>
     </ScrollView>
   );
 }

@@ -55,7 +55,9 @@ export default function MonthCalendar({ initialDate, ...dayProps }) {
           />
         </Suspense>
       </CalendarContext>
-      {dayProps.markedLabel && <Chip tone="danger" icon="remove" label={dayProps.markedLabel} />}
+      {dayProps.markedLabel && (
+        <Chip tone="danger" icon="square-outline" label={dayProps.markedLabel} />
+      )}
     </Stack>
   );
 }

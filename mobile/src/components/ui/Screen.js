@@ -18,10 +18,9 @@ export default function Screen({
   scrollRef,
   cachedAt,
   background = 'page',
-  wide = false,
   centered = false,
 }) {
-  const { isInNavigator, hasHeader, hasTabBar } = useContext(ScreenContext);
+  const { isInNavigator, hasHeader, hasTabBar, isWide } = useContext(ScreenContext);
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
   const bottomInset = hasTabBar || isKeyboardVisible ? 0 : insets.bottom;
@@ -32,7 +31,7 @@ export default function Screen({
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
-  const column = [styles.column, wide && styles.wideColumn];
+  const column = [styles.column, isWide && styles.wideColumn];
 
   return (
     <KeyboardAvoidingView behavior="padding" enabled={!isInNavigator} style={styles.fill}>

@@ -1,8 +1,9 @@
 import { createContext } from 'react';
 
-/** Tells Screen which insets and keyboard handling the surrounding navigator already provides. */
+/** Tells Screen its width, and which insets and keyboard handling its navigator provides. */
 export const ScreenContext = createContext({
   isInNavigator: false,
   hasHeader: false,
   hasTabBar: false,
+  isWide: false,
 });

@@ -28,18 +28,18 @@ export default function TextField({
   ...inputProps
 }) {
   const [isFocused, setIsFocused] = useState(false);
-  const setFocusedField = useContext(FocusedFieldContext);
+  const setFieldFocus = useContext(FocusedFieldContext);
   const fieldRef = useRef(null);
 
   function handleFocus(event) {
     setIsFocused(true);
-    setFocusedField(fieldRef.current);
+    setFieldFocus(fieldRef.current, true);
     onFocus?.(event);
   }
 
   function handleBlur(event) {
     setIsFocused(false);
-    setFocusedField(null);
+    setFieldFocus(fieldRef.current, false);
     onBlur?.(event);
   }
 

@@ -1,3 +1,4 @@
+import { toIstDate } from '@dasti/domain/istDates';
 import { formatRupees } from '@dasti/domain/money';
 import { useTranslation } from 'react-i18next';
 
@@ -11,14 +12,14 @@ import InfoRow from '../../ui/InfoRow';
 /** Holds download state, so a recycling list must give it a `key`. */
 export default function TaxDocumentCard({ taxDocument }) {
   const { t } = useTranslation('operator');
-  const { formatInstant } = useFormatters();
+  const { formatDate } = useFormatters();
   const file = useOpenFile('paperwork.getTaxDocumentLink');
   const { id, kind, serial, totalPaise, issuedAt } = taxDocument;
   return (
     <Card onPress={() => file.open({ taxDocumentId: id })} aria-busy={file.isPending}>
       <InfoRow
         label={serial}
-        description={`${t(`books.documentKind.${kind}`)} · ${formatInstant(issuedAt)}`}
+        description={`${t(`books.documentKind.${kind}`)} · ${formatDate(toIstDate(issuedAt))}`}
         value={formatRupees(kind === 'invoice' ? totalPaise : -totalPaise, {
           alwaysShowPaise: true,
         })}
