@@ -60,7 +60,7 @@ export async function createMarkedTask(backend, options) {
   return { ...task, documentId: document.id };
 }
 
-export async function uploadMarkedFile(backend, user) {
+async function uploadMarkedFile(backend, user) {
   return uploadFile(backend, user, await createMarkedPdf(user.textMarker));
 }
 

@@ -115,6 +115,14 @@ describe('resubmission', () => {
     expect((await readUser(backend, advocate)).verificationState).toBe('pending');
   });
 
+  test('is limited to twenty a day', async () => {
+    const advocate = await signUp(backend, { role: 'advocate' });
+    for (let count = 0; count < 20; count += 1) await submitAdvocateForm(backend, advocate);
+    await expect(submitAdvocateForm(backend, advocate)).rejects.toMatchObject({
+      code: 'rate_limited',
+    });
+  });
+
   test('deletes the images that it replaces', async () => {
     const runner = await createRunner(backend, { verification: 'rejected' });
     await submitRunnerForm(backend, runner);

@@ -40,6 +40,17 @@ test('a user who withdrew the request cannot be erased', async () => {
   await expect(eraseUser(user)).rejects.toMatchObject({ code: 'deletion_not_requested' });
 });
 
+test('requests are limited to ten a day', async () => {
+  const user = await signUp(backend);
+  for (let count = 0; count < 10; count += 1) {
+    await backend.call(user, 'account.requestDeletion');
+    await backend.call(user, 'account.withdrawDeletion');
+  }
+  await expect(backend.call(user, 'account.requestDeletion')).rejects.toMatchObject({
+    code: 'rate_limited',
+  });
+});
+
 test('erasure removes the request from the queue', async () => {
   const user = await signUp(backend);
   await backend.call(user, 'account.requestDeletion');
