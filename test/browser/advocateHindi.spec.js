@@ -34,7 +34,7 @@ test('an advocate posts a task with a long title in Hindi, with no clipped text'
 
   await expect(getVisibleText(page, /^पेमेंट हो गया/)).toBeVisible();
   await checkScreen(page, 'hindi-task');
-  await page.goBack();
+  await getButton(page, readTexts('hi', 'ui').back).click();
   await expect(getVisibleText(page, 'आज 1 फाइलिंग है')).toBeVisible();
   await checkScreen(page, 'hindi-home');
 });

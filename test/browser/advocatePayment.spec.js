@@ -31,7 +31,7 @@ test('acceptance 3: a payment posts the task, and a runner sees it within 5 s', 
   await expect(getVisibleText(page, POSTED_TEXT)).toBeVisible();
   await expect(getButton(runnerPage, /Certified Copy/)).toBeVisible({ timeout: 5000 });
   await checkScreen(page, 'task-posted');
-  await getButton(page, 'Back').click();
+  await page.goBack();
   await expect(page.getByRole('tab', { name: 'Active', selected: true })).toBeVisible();
   await expect(getTaskCard(page, draft)).toContainText('Posted');
 });
@@ -117,4 +117,23 @@ test('a changed price is shown before any charge', async ({ backend, advocate, o
   ).toBeInViewport();
   await expect(getButton(page, 'Pay ₹569.20')).toBeEnabled();
   await checkScreen(page, 'price-changed');
+});
+
+test('a fee change does not alter a payment that is being confirmed', async ({
+  backend,
+  advocate,
+  openApp,
+}) => {
+  const draft = await createDraft(backend, { advocate });
+  await startPayment(backend, { advocate, task: draft });
+  await backend.call(await ensureOperator(backend), 'fees.setServiceFee', {
+    code: 'CC',
+    baseFeePaise: 400_00,
+    runnerPayoutPaise: 200_00,
+    active: false,
+  });
+
+  const page = await openApp(advocate, { path: `/drafts/${draft.id}/review` });
+
+  await expect(page.getByRole('list', { name: 'Itemised fees' })).toContainText('Total₹389.40');
 });

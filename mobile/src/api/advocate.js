@@ -4,6 +4,7 @@ const TASK_GROUPS = {
   active: { statuses: ACTIVE_STATUSES, order: ['filingDate', 'asc'] },
   completed: { statuses: ['done'], order: ['updatedAt', 'desc'] },
   cancelled: { statuses: ['cancelled'], order: ['updatedAt', 'desc'] },
+  ended: { statuses: ['done', 'cancelled'], order: ['updatedAt', 'desc'] },
   drafts: { statuses: ['draft'], order: ['updatedAt', 'desc'] },
 };
 
@@ -47,6 +48,10 @@ export function queryActiveServiceTypes() {
 
 export function getFeeQuotePath(taskId) {
   return `feeQuotes/${taskId}`;
+}
+
+export function getPaymentPath(paymentId) {
+  return `payments/${paymentId}`;
 }
 
 export function getCourtCalendarPath(court) {

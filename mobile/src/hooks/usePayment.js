@@ -17,7 +17,9 @@ export function usePayment(taskId) {
 
   async function startPayment(expectedTotalPaise) {
     setCheckInput(null);
-    const payment = await createPayment.run({ taskId, expectedTotalPaise });
+    // Not replayed after a lost reply, since that payment may have been released meanwhile. The
+    // server refuses a second payment while one is being confirmed.
+    const payment = await createPayment.run({ taskId, expectedTotalPaise, requestId: uuid.v4() });
     if (payment) setSheetPayment(payment);
   }
 

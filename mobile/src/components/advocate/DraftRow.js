@@ -52,5 +52,5 @@ export default function DraftRow({ draft, onDiscard }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { flex: 1, justifyContent: 'center' },
+  summary: { flex: 1, justifyContent: 'center', gap: 2 },
 });

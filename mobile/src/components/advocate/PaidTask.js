@@ -14,6 +14,7 @@ import TaskHeaderCard from '../task/TaskHeaderCard';
 import TaskTimeline from '../task/TaskTimeline';
 import DataState from '../ui/DataState';
 import Screen from '../ui/Screen';
+import Text from '../ui/Text';
 import CancellationCard from './CancellationCard';
 import PostAgainButton from './PostAgainButton';
 import RunnerCard from './RunnerCard';
@@ -38,18 +39,23 @@ export default function PaidTask({ query }) {
       <DataState query={query}>
         {() => (
           <TaskHeaderCard task={task}>
+            <Text variant="strong" color="onDark" numberOfLines={2}>
+              {task.caseTitle}
+            </Text>
             <TaskStatusText task={task} />
           </TaskHeaderCard>
         )}
       </DataState>
       <BlockerCard task={task} />
-      <CancellationCard task={task} />
+      {/* A blocker is usually mended with a corrected document, so the list moves up beside it. */}
+      {task.blocker && <DocumentList task={task} />}
       <RefundsCard taskId={task.id} />
       <ReceiptCard task={task} />
+      <CancellationCard task={task} />
       <RunnerCard task={task} />
       <TaskTimeline task={task} />
       <CaseDetailsCard task={task} />
-      <DocumentList task={task} />
+      {!task.blocker && <DocumentList task={task} />}
       {quote && <ItemisedFeesCard title={t('task.paid')} quote={quote} />}
       <PaperworkCard task={task} />
       {canPostAgain && !hasEnded && <PostAgainButton task={task} variant="secondary" />}

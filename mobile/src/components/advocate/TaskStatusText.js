@@ -15,7 +15,7 @@ export default function TaskStatusText({ task }) {
   const { runnerFirstName, autoConfirmAt } = task;
   const court = t(`terms:court.${task.court}`);
   return (
-    <Text color="onDark" aria-live="polite">
+    <Text color="onDarkMuted" aria-live="polite">
       {t(getTextKey(task), { court, runnerFirstName, autoConfirmAt })}
     </Text>
   );

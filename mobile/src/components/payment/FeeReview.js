@@ -51,7 +51,7 @@ export default function FeeReview({ task, baseFeePaise, PaymentSheet }) {
 
   const footer = (
     <>
-      {totalPaise !== firstTotalPaise && !payment.error && (
+      {totalPaise !== firstTotalPaise && !payment.error && !refusalCode && (
         <Banner tone="warning" message={t('priceChanged', { firstTotalPaise, totalPaise })} />
       )}
       {!payment.disabledReason && <ErrorBanner message={getErrorText(payment.error)} />}
@@ -78,6 +78,7 @@ export default function FeeReview({ task, baseFeePaise, PaymentSheet }) {
         />
       )}
       <HeroCard
+        label={task.isCaseNumberPending ? null : task.caseNumber}
         title={t(`terms:service.${task.service}`)}
         subtitle={t('summary.courtAndDate', {
           court: t(`terms:court.${task.court}`),

@@ -2,14 +2,17 @@ import { PAYMENT_CONFIRMATION_TIMEOUT_MS } from '@dasti/domain/limits';
 import { isPaymentConfirming } from '@dasti/domain/taskGuards';
 import { useTranslation } from 'react-i18next';
 
+import { useFormatters } from '../../hooks/useFormatters';
 import { useTaskActions } from '../../hooks/useTaskActions';
 import Banner from '../ui/Banner';
 import Button from '../ui/Button';
 import Stack from '../ui/Stack';
+import Text from '../ui/Text';
 
 /** The state of the draft's latest payment. `payment` is a usePayment result. */
 export default function PaymentStatusBanner({ task, payment }) {
   const { t } = useTranslation('payment');
+  const { formatTime } = useFormatters();
   const { now } = useTaskActions(task);
   const { pendingPayment } = task;
   const { result, isPaying, isChecking, disabledReason, checkPayment } = payment;
@@ -28,12 +31,12 @@ export default function PaymentStatusBanner({ task, payment }) {
     );
   }
 
-  const retryAt = pendingPayment.startedAt + PAYMENT_CONFIRMATION_TIMEOUT_MS;
+  const retryTime = formatTime(pendingPayment.startedAt + PAYMENT_CONFIRMATION_TIMEOUT_MS);
   return (
     <Banner
       icon="hourglass"
       title={t('confirming.title')}
-      message={t('confirming.message', { retryAt })}
+      message={t('confirming.message', { retryTime })}
     >
       {!disabledReason && (
         <Stack gap="xs">
@@ -52,6 +55,11 @@ export default function PaymentStatusBanner({ task, payment }) {
             onPress={() => checkPayment(pendingPayment.id, 'failed')}
           />
         </Stack>
+      )}
+      {result?.outcome === 'unknown' && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {t('confirming.noAnswer')}
+        </Text>
       )}
     </Banner>
   );

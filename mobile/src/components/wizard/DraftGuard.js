@@ -19,9 +19,11 @@ function resolveRoute(draft, routeName) {
   return canOpenRoute(draft, routeName) ? routeName : getResumeRoute(draft);
 }
 
-function replaceWizard(navigation, route) {
-  const [homeRoute] = navigation.getState().routes;
-  navigation.reset({ index: 1, routes: [homeRoute, route] });
+/** Keeps the state's `key`. With a new one, the browser's history would keep the wizard's entries. */
+function replaceWizard(navigation, routeName, taskId) {
+  const state = navigation.getState();
+  const route = { key: `${routeName}-${taskId}`, name: routeName, params: { taskId } };
+  navigation.reset({ ...state, index: 1, routes: [state.routes[0], route] });
 }
 
 /** Renders `children(draft)` for the route's draft, or redirects to the screen that its state needs. */
@@ -37,7 +39,7 @@ export default function DraftGuard({ children }) {
 
   useEffect(() => {
     if (!isFocused || targetName === routeName) return;
-    replaceWizard(navigation, { name: targetName, params: { taskId } });
+    replaceWizard(navigation, targetName, taskId);
   }, [isFocused, targetName, routeName, navigation, taskId]);
 
   if (!actor.isApproved) {

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import CaseFieldsCard from '../../components/wizard/CaseFieldsCard';
 import DraftGuard from '../../components/wizard/DraftGuard';
-import FilingFieldsCard from '../../components/wizard/FilingFieldsCard';
+import FeeAndInstructionsCard from '../../components/wizard/FeeAndInstructionsCard';
+import FilingDateCard from '../../components/wizard/FilingDateCard';
 import ServiceFieldsCard from '../../components/wizard/ServiceFieldsCard';
 import WizardStep from '../../components/wizard/WizardStep';
 import { useCaseForm } from '../../hooks/useCaseForm';
@@ -29,9 +30,10 @@ function CaseStep({ draft, navigation }) {
       next={next}
       errorText={hasFieldError ? null : saveDraft.errorText}
     >
+      <FilingDateCard control={form.control} dateCheck={dateCheck} />
       <CaseFieldsCard draft={draft} form={form} />
-      <FilingFieldsCard control={form.control} dateCheck={dateCheck} />
       <ServiceFieldsCard control={form.control} service={draft.values.service} />
+      <FeeAndInstructionsCard control={form.control} />
     </WizardStep>
   );
 }

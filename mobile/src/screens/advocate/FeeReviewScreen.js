@@ -7,20 +7,27 @@ import LoadingState from '../../components/ui/LoadingState';
 import Screen from '../../components/ui/Screen';
 import DraftGuard from '../../components/wizard/DraftGuard';
 import { useBaseFees } from '../../hooks/useBaseFees';
+import { useFrozenBaseFee } from '../../hooks/useFrozenBaseFee';
 import { usePaymentSheet } from '../../hooks/usePaymentSheet';
 
 export default function FeeReviewScreen({ navigation }) {
-  return (
-    <DraftGuard>{({ task }) => <PricedDraft task={task} navigation={navigation} />}</DraftGuard>
-  );
+  function renderDraft({ task }) {
+    if (task) return <PricedDraft task={task} navigation={navigation} />;
+    // The draft was just saved for the first time, and its snapshot has not arrived.
+    return (
+      <Screen>
+        <LoadingState />
+      </Screen>
+    );
+  }
+  return <DraftGuard>{renderDraft}</DraftGuard>;
 }
 
-/** `task` is null between the first save of a draft and its first snapshot. */
 function PricedDraft({ task, navigation }) {
   const { t } = useTranslation('payment');
   const PaymentSheet = usePaymentSheet();
   const feesQuery = useBaseFees();
-  const baseFeePaise = feesQuery.data?.[task?.service];
+  const baseFeePaise = useFrozenBaseFee(task) ?? feesQuery.data?.[task.service];
   if (baseFeePaise !== undefined) {
     return <FeeReview task={task} baseFeePaise={baseFeePaise} PaymentSheet={PaymentSheet} />;
   }
@@ -38,9 +45,7 @@ function PricedDraft({ task, navigation }) {
   );
   return (
     <Screen>
-      <DataState query={feesQuery}>
-        {() => (task ? inactiveServiceState : <LoadingState />)}
-      </DataState>
+      <DataState query={feesQuery}>{() => inactiveServiceState}</DataState>
     </Screen>
   );
 }

@@ -1,9 +1,9 @@
-import { useContext, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import VerificationBanner from '../../components/account/VerificationBanner';
 import DraftsCard from '../../components/advocate/DraftsCard';
-import { NewTaskContext } from '../../components/advocate/NewTaskProvider';
+import NoActiveTasks from '../../components/advocate/NoActiveTasks';
 import TodayCard from '../../components/advocate/TodayCard';
 import TaskCard from '../../components/task/TaskCard';
 import DataList from '../../components/ui/DataList';
@@ -14,15 +14,10 @@ import { useAdvocateTaskSearch } from '../../hooks/useAdvocateTaskSearch';
 import { useAdvocateTasks } from '../../hooks/useAdvocateTasks';
 import { useUnreadNotices } from '../../hooks/useUnreadNotices';
 
-const GROUP_ICONS = {
-  active: 'briefcase-outline',
-  completed: 'checkmark-done-outline',
-  cancelled: 'close-circle-outline',
-};
+const GROUP_NAMES = ['active', 'completed', 'cancelled'];
 
 export default function HomeScreen({ navigation }) {
   const { t } = useTranslation('advocate');
-  const startTask = useContext(NewTaskContext);
   const [groupName, setGroupName] = useState('active');
   const [searchText, setSearchText] = useState('');
   const groupList = useAdvocateTasks(groupName);
@@ -53,7 +48,7 @@ export default function HomeScreen({ navigation }) {
       {!isSearching && (
         <SegmentedTabs
           label={t('home.groups')}
-          options={Object.keys(GROUP_ICONS).map((value) => ({
+          options={GROUP_NAMES.map((value) => ({
             value,
             label: t(`home.group.${value}.label`),
           }))}
@@ -65,33 +60,24 @@ export default function HomeScreen({ navigation }) {
     </>
   );
 
-  const groupProps = {
-    list: groupList,
-    empty: {
-      icon: GROUP_ICONS[groupName],
-      title: t(`home.group.${groupName}.emptyTitle`),
-      message: t(`home.group.${groupName}.emptyMessage`),
-      action: groupName === 'active' && { title: t('postTask'), icon: 'add', onPress: startTask },
-    },
-  };
-  const searchProps = {
-    list: searchList,
-    // A short list of matches is always at its end, which would page through the whole history.
-    onEndReached: undefined,
-    empty: {
-      icon: 'search-outline',
-      title: t('search.emptyTitle'),
-      message: searchList.hasMore ? t('search.hasOlderTasks') : t('search.emptyMessage'),
-    },
-  };
+  function getListProps() {
+    if (isSearching) {
+      const message = searchList.hasMore ? t('search.hasOlderTasks') : t('search.emptyMessage');
+      const empty = { icon: 'search-outline', title: t('search.emptyTitle'), message };
+      // A short list of matches is always at its end, which would page through the whole history.
+      return { list: searchList, empty, onEndReached: undefined };
+    }
+    if (groupList.status !== 'ready') return { list: groupList };
+    if (groupName === 'active') return { list: groupList, ListEmptyComponent: NoActiveTasks };
+
+    const title = t(`home.group.${groupName}.emptyTitle`);
+    const message = t(`home.group.${groupName}.emptyMessage`);
+    return { list: groupList, empty: { title, message } };
+  }
 
   return (
     <Screen scroll={false} cachedAt={groupList.cachedAt}>
-      <DataList
-        header={header}
-        renderItem={renderTask}
-        {...(isSearching ? searchProps : groupProps)}
-      />
+      <DataList header={header} renderItem={renderTask} {...getListProps()} />
     </Screen>
   );
 }

@@ -1,0 +1,28 @@
+import { useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { queryTaskGroup } from '../../api/advocate';
+import { useDraftList } from '../../hooks/useDraftList';
+import { useLiveList } from '../../hooks/useLiveList';
+import { useSession } from '../../hooks/useSession';
+import EmptyState from '../ui/EmptyState';
+import { NewTaskContext } from './NewTaskProvider';
+
+/** The empty state of the Active list. Drafts take its place when there are any. */
+export default function NoActiveTasks() {
+  const { t } = useTranslation('advocate');
+  const { user } = useSession();
+  const startTask = useContext(NewTaskContext);
+  const { drafts } = useDraftList();
+  const endedList = useLiveList(queryTaskGroup(user.id, 'ended'), { pageSize: 1, persist: true });
+  if (drafts.length > 0) return null;
+
+  return (
+    <EmptyState
+      icon="briefcase-outline"
+      title={endedList.items.length > 0 ? t('home.noActiveTasks') : t('home.noTasks')}
+      message={t('home.postHint')}
+      action={{ title: t('postTask'), icon: 'add', onPress: startTask }}
+    />
+  );
+}
