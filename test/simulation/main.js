@@ -30,11 +30,7 @@ function readOptions() {
 
 async function runSeed(seed, operationCount) {
   const startedAt = performance.now();
-  const result = await runSimulation({ seed, operationCount }).catch((error) => ({
-    operationCount: 0,
-    commandNames: [],
-    violations: [error.stack],
-  }));
+  const result = await runSimulation({ seed, operationCount });
   const seconds = Math.round((performance.now() - startedAt) / 1000);
   const { violations } = result;
   console.log(

@@ -47,15 +47,16 @@ export async function runSimulation({ seed, operationCount }) {
     while (simulation.operationCount < operationCount) await runRandomAction(simulation);
   }
 
+  const { violations, history } = simulation;
+  const recordError = (error) => violations.push(error.stack);
   try {
     await Promise.all(Array.from({ length: WORKER_COUNT }, runWorker));
     await recoverFromFaults(simulation);
-    return {
-      operationCount: simulation.operationCount,
-      commandNames: simulation.history.map(({ commandName }) => commandName),
-      violations: [...simulation.violations, ...(await findViolations(simulation))],
-    };
-  } finally {
-    await backend.close();
+    violations.push(...(await findViolations(simulation)));
+  } catch (error) {
+    recordError(error);
   }
+  await backend.close().catch(recordError);
+  const commandNames = history.map(({ commandName }) => commandName);
+  return { operationCount: simulation.operationCount, commandNames, violations };
 }
