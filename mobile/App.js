@@ -1,5 +1,7 @@
 import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
+import { colors } from './src/constants/theme';
 import Root from './src/root/Root';
 import { startApp } from './src/root/startApp';
 
@@ -14,8 +16,13 @@ export default function App({ connection, PaymentSheet, settings }) {
   useEffect(() => startApp(environment, () => setIsStarted(true)), [environment]);
 
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.root}>
       {isStarted && <Root />}
     </SafeAreaProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  // The splash screen's colour, so that nothing flashes before the first screen.
+  root: { backgroundColor: colors.navy },
+});

@@ -2,6 +2,7 @@ import { HOUR_MS } from '@dasti/domain/durations';
 import { seedFees } from '../../dev/scenarios/fees.js';
 import { createAdvocate, createRunner, ensureOperator } from '../../dev/scenarios/people.js';
 import { createTaskInStatus, runTaskCommand } from '../../dev/scenarios/tasks.js';
+import { blockBackend } from './runnerFixtures.js';
 import { checkScreen, expect, signIn, test } from './support/fixtures.js';
 
 const CASE_TITLE = 'Mehta Traders vs. Kapoor & Sons';
@@ -23,12 +24,6 @@ async function createTask(backend, status) {
   return { advocate, runner, task };
 }
 
-/** Applies `handleRoute` to every server but the one that serves the app, which a phone has installed. */
-function interceptBackend(page, handleRoute) {
-  const appOrigin = new URL(page.url()).origin;
-  return page.route((url) => url.origin !== appOrigin, handleRoute);
-}
-
 async function waitForSavedCopy(page, text = CASE_TITLE) {
   await expect.poll(() => readStoredText(page)).toContain(text);
 }
@@ -41,7 +36,7 @@ test('acceptance 12: offline, Home shows the cached tasks and Cancel is disabled
   const page = await openApp(advocate);
   await waitForSavedCopy(page);
 
-  await interceptBackend(page, (route) => route.abort('internetdisconnected'));
+  await blockBackend(page, page.url());
   await page.reload();
   await expect(getCaseTitle(page)).toBeVisible();
   await expect(getOfflineBanner(page)).toContainText(/Saved copy from 11 Jan 2027, 9:0\d am/);
@@ -65,8 +60,10 @@ test('a cold start shows the cached tasks while every request hangs', async ({
   const page = await openApp(advocate);
   await waitForSavedCopy(page);
 
-  await interceptBackend(page, () => {});
-  await page.route('**/createFire*Client-*.js', () => {});
+  const appOrigin = new URL(page.url()).origin;
+  const leaveUnanswered = () => {};
+  await page.route((url) => url.origin !== appOrigin, leaveUnanswered);
+  await page.route('**/createFire*Client-*.js', leaveUnanswered);
   await page.reload({ waitUntil: 'commit' });
   await expect(getCaseTitle(page)).toBeVisible();
 });

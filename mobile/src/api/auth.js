@@ -1,4 +1,5 @@
 import { getConnection } from '../store/environment';
+import { waitForCacheReads } from '../store/offlineCache';
 
 /** Resolves to the user's ID. */
 export async function signInWithToken(customToken) {
@@ -8,8 +9,8 @@ export async function signInWithToken(customToken) {
 
 /** Calls `onChange` with the ID that Firebase Auth holds credentials for, or with null. */
 export function watchAuthUserId(onChange) {
-  const subscription = getConnection()
-    .loadFirebaseClient()
+  const subscription = waitForCacheReads()
+    .then(getConnection().loadFirebaseClient)
     .then(
       (client) => client.watchUserId(onChange),
       // Without the client there is nothing to watch, and every request reports the failure.

@@ -1,13 +1,20 @@
 import { AppError } from './AppError';
 
+/** On a phone `import()` evaluates a module at once. Yielding first lets a pending frame draw. */
+function yieldToEventLoop() {
+  return new Promise((resolve) => setTimeout(resolve));
+}
+
 /** A failure is not memoized, because in a browser it means that a script did not download. */
 function memoizeLoader(load) {
   let promise = null;
   return () => {
-    promise ??= load().catch((cause) => {
-      promise = null;
-      throw new AppError('unreachable', { cause });
-    });
+    promise ??= yieldToEventLoop()
+      .then(load)
+      .catch((cause) => {
+        promise = null;
+        throw new AppError('unreachable', { cause });
+      });
     return promise;
   };
 }

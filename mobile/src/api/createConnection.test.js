@@ -1,6 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 import { initializeAuth } from 'firebase/auth';
-import { onSnapshot } from 'firebase/firestore';
+import { enableNetwork, onSnapshot } from 'firebase/firestore';
 import { httpsCallableFromURL } from 'firebase/functions';
 import { createConnection } from './createConnection';
 
@@ -22,6 +22,8 @@ jest.mock('firebase/firestore', () => ({
   getFirestore: jest.fn(),
   doc: jest.fn(),
   onSnapshot: jest.fn(),
+  enableNetwork: jest.fn(),
+  disableNetwork: jest.fn(),
 }));
 
 let connection;
@@ -91,4 +93,10 @@ test('a denied listener is forbidden', async () => {
   const { emitError, onError } = await watchDocument();
   emitError({ code: 'permission-denied' });
   expect(onError.mock.lastCall[0].code).toBe('forbidden');
+});
+
+test("Firestore's network is enabled only after it was disabled", async () => {
+  const client = await connection.loadFirestoreClient();
+  for (const isEnabled of [true, false, true, true]) await client.setNetworkEnabled(isEnabled);
+  expect(enableNetwork).toHaveBeenCalledTimes(1);
 });

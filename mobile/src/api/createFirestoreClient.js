@@ -41,6 +41,7 @@ export function createFirestoreClient({ app, configureFirestore }) {
   sdk.setLogLevel('silent');
   const db = sdk.getFirestore(app);
   configureFirestore?.(db, sdk);
+  let isNetworkEnabled = true;
 
   function buildQuery({ path, where = [], orderBy = [] }, rangeConstraints = []) {
     return sdk.query(
@@ -76,6 +77,11 @@ export function createFirestoreClient({ app, configureFirestore }) {
     mergeDocument: (path, fields) =>
       sdk.setDoc(sdk.doc(db, path), fields, { merge: true }).catch(throwAppError),
 
-    setNetworkEnabled: (isEnabled) => (isEnabled ? sdk.enableNetwork(db) : sdk.disableNetwork(db)),
+    /** Enabling an enabled network opens a second stream, which corrupts the SDK's state. */
+    async setNetworkEnabled(isEnabled) {
+      if (isEnabled === isNetworkEnabled) return;
+      isNetworkEnabled = isEnabled;
+      await (isEnabled ? sdk.enableNetwork(db) : sdk.disableNetwork(db));
+    },
   };
 }

@@ -1,5 +1,14 @@
 import { useEffect, useState } from 'react';
 import StartupScreen from '../screens/account/StartupScreen';
+import { getConnection } from '../store/environment';
+import { useNetworkStore } from '../store/network';
+
+const loadRootModule = async () => import('./SignedInRoot');
+
+/** A failure is ignored here, and reported when the code is needed. */
+export function preloadSignedInCode() {
+  Promise.allSettled([loadRootModule(), getConnection().loadFirestoreClient()]);
+}
 
 /**
  * Loads all signed-in code as one chunk. With a chunk for each role, Expo would move the modules
@@ -11,8 +20,16 @@ export default function LazySignedInRoot() {
   const [error, setError] = useState(null);
 
   useEffect(() => {
-    if (!error) import('./SignedInRoot').then(setRootModule, setError);
+    if (!error) loadRootModule().then(setRootModule, setError);
   }, [error]);
+
+  useEffect(
+    () =>
+      useNetworkStore.subscribe(({ isOnline }) => {
+        if (isOnline) setError(null);
+      }),
+    [],
+  );
 
   if (error && error.name !== 'AsyncRequireError') throw error;
   if (error) return <StartupScreen error="unreachable" onRetry={() => setError(null)} />;

@@ -4,21 +4,23 @@ import { AppState } from 'react-native';
 import { getConnection } from '../store/environment';
 import { restartFailedLiveSources } from '../store/liveSources';
 import { useNetworkStore } from '../store/network';
+import { waitForCacheReads } from '../store/offlineCache';
 import { queryClient } from '../store/queryClient';
 
 /** Firestore would otherwise wait out a retry delay of up to a minute after the network returns. */
-async function setFirestoreNetworkEnabled(isEnabled) {
+async function syncFirestoreNetwork() {
+  await waitForCacheReads();
   // A client that failed to load has no connection to switch, and its listeners report the failure.
   const client = await getConnection()
     .loadFirestoreClient()
     .catch(() => null);
-  await client?.setNetworkEnabled(isEnabled);
+  await client?.setNetworkEnabled(useNetworkStore.getState().isOnline);
 }
 
 function handleNetworkChange({ isOnline }, previous) {
   if (isOnline === previous.isOnline) return;
   onlineManager.setOnline(isOnline);
-  setFirestoreNetworkEnabled(isOnline);
+  syncFirestoreNetwork();
   if (isOnline) restartFailedLiveSources();
 }
 
@@ -31,6 +33,7 @@ function handleAppStateChange(appState) {
 export function useConnectionRecovery() {
   useEffect(() => {
     onlineManager.setOnline(useNetworkStore.getState().isOnline);
+    syncFirestoreNetwork();
     queryClient.mount();
     const unsubscribeFromNetwork = useNetworkStore.subscribe(handleNetworkChange);
     const appStateSubscription = AppState.addEventListener('change', handleAppStateChange);
@@ -38,8 +41,6 @@ export function useConnectionRecovery() {
       queryClient.unmount();
       unsubscribeFromNetwork();
       appStateSubscription.remove();
-      // After an offline sign-out, the next session must not inherit a disabled client.
-      setFirestoreNetworkEnabled(true);
     };
   }, []);
 }

@@ -1,7 +1,12 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore } from 'zustand';
 import { getConnection } from './environment';
-import { readCacheEntry, removeCacheEntry, writeCacheEntry } from './offlineCache';
+import {
+  readCacheEntry,
+  removeCacheEntry,
+  waitForCacheReads,
+  writeCacheEntry,
+} from './offlineCache';
 import { getServerNow } from './serverClock';
 
 export const INITIAL_SOURCE_STATE = {
@@ -77,6 +82,7 @@ export function createLiveSource(watch) {
     currentRun = run;
     try {
       await restoreCopy();
+      await waitForCacheReads();
       const client = await getConnection().loadFirestoreClient();
       if (currentRun !== run) return;
       run.watcher = watch(client, { onData: handleData, onError: handleError });

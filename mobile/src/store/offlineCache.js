@@ -10,6 +10,7 @@ export const MAX_ENTRY_COUNT = 400;
 
 const INDEX_KEY = 'cacheIndex';
 const enqueueWrite = pLimit(1);
+const pendingReads = new Set();
 
 const getStorageKey = (key) => `cache/${key}`;
 
@@ -41,7 +42,14 @@ function truncateEntry(entry) {
 
 /** Resolves to `{ data, cachedAt, hasMore? }`, or to null when nothing is cached under `key`. */
 export function readCacheEntry(key) {
-  return accountStorage.getItem(getStorageKey(key));
+  const read = accountStorage.getItem(getStorageKey(key));
+  pendingReads.add(read);
+  return read.finally(() => pendingReads.delete(read));
+}
+
+/** Evaluating Firebase blocks the JavaScript thread, so it waits for the first screen's copies. */
+export function waitForCacheReads() {
+  return Promise.all(pendingReads);
 }
 
 export function writeCacheEntry(key, entry) {

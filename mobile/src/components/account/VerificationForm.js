@@ -80,7 +80,9 @@ export default function VerificationForm({
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ values }) => onChange(getStorableValues(values)),
+        callback({ name: editedField, values }) {
+          if (editedField) onChange(getStorableValues(values));
+        },
       }),
     [subscribe, onChange],
   );
