@@ -97,8 +97,11 @@ test('every kind of notice has a title and a body', () => {
 
 test('every key that the app names exists', () => {
   const missingKeys = appSources.flatMap(({ name, text }) => {
-    const namespaces = [...findMatches(text, /useTranslation\('(\w+)'/g)];
-    const prefixes = ['', ...(namespaces.length ? namespaces : ['ui']).map((ns) => `${ns}:`)];
+    const ownNamespaces = findMatches(text, /useTranslation\('(\w+)'/g);
+    // A file without a namespace of its own is handed `t` by its caller.
+    const namespaces =
+      ownNamespaces.length > 0 ? ownNamespaces : Object.keys(i18n.getDataByLanguage('en'));
+    const prefixes = ['', ...namespaces.map((namespace) => `${namespace}:`)];
     const exists = (key) =>
       prefixes
         .map((prefix) => toKeyPattern(prefix + key))
