@@ -8,6 +8,8 @@ import { AppError, isRetryableError, OFFLINE_ERROR } from './AppError';
 import { callCommand } from './commands';
 
 const RETRY_OPTIONS = { retries: 3, minTimeout: SECOND_MS, factor: 2 };
+
+/** Multiplied by the attempt number: a slow link reports no progress while its buffer drains. */
 const STALL_TIMEOUT_MS = 30 * SECOND_MS;
 
 /** 412 means that an earlier attempt stored the object and its reply was lost. */
@@ -21,17 +23,17 @@ const serializeLinkRequests = pLimit(1);
 const serializeAttachRequests = pLimit(1);
 
 /** Resolves to the HTTP status, or to null when the request failed, stalled or was aborted. */
-async function putWithStallTimeout(uri, link, { signal, onProgress }) {
+async function putWithStallTimeout(uri, link, { signal, onProgress, timeoutMs }) {
   const controller = new AbortController();
   const abortRequest = () => controller.abort();
-  let stallTimer = setTimeout(abortRequest, STALL_TIMEOUT_MS);
+  let stallTimer = setTimeout(abortRequest, timeoutMs);
   signal.addEventListener('abort', abortRequest);
   try {
     return await putFile(uri, link, {
       signal: controller.signal,
       onProgress(bytesSent) {
         clearTimeout(stallTimer);
-        stallTimer = setTimeout(abortRequest, STALL_TIMEOUT_MS);
+        stallTimer = setTimeout(abortRequest, timeoutMs);
         onProgress(bytesSent);
       },
     });
@@ -52,7 +54,7 @@ export function isTransientUploadError(error) {
  * Stores `upload` in the bucket and, when it has an `attachment`, attaches it to that task. A retry
  * repeats only the step that failed. Rejects with `OFFLINE_ERROR` when the network is down.
  */
-export function uploadFile(upload, { signal, onProgress, onStored }) {
+export function uploadFile(upload, { signal, onProgress, beforeAttach }) {
   const { id: uploadId, uri, name, sizeBytes, attachment } = upload;
   let link = null;
   let isStored = false;
@@ -62,25 +64,25 @@ export function uploadFile(upload, { signal, onProgress, onStored }) {
     if (signal.aborted) throw new Error(`Upload ${uploadId} was aborted.`);
   }
 
-  async function storeFile() {
+  async function storeFile(timeoutMs) {
     if (!link || getServerNow() >= link.expiresAt) {
       const input = { uploadId, sizeBytes };
       link = await serializeLinkRequests(callCommand, 'files.requestUpload', input);
     }
     assertNotAborted();
-    const status = await putWithStallTimeout(uri, link, { signal, onProgress });
+    const status = await putWithStallTimeout(uri, link, { signal, onProgress, timeoutMs });
     if (LINK_REFUSED_STATUSES.includes(status)) link = null;
     if (!STORED_STATUSES.includes(status)) throw new AppError('unreachable');
   }
 
-  async function runAttempt() {
+  async function runAttempt(attemptNumber) {
     assertNotAborted();
     if (!useNetworkStore.getState().isOnline) throw OFFLINE_ERROR;
-    if (!isStored) await storeFile();
+    if (!isStored) await storeFile(attemptNumber * STALL_TIMEOUT_MS);
     isStored = true;
     if (!attachment) return;
+    await beforeAttach();
     assertNotAborted();
-    onStored();
     const input = { ...attachment, uploadId, name };
     await serializeAttachRequests(callCommand, 'files.attachDocument', input);
   }

@@ -5,7 +5,7 @@ import { FILE_ERRORS } from '@dasti/domain/errorCodes/file';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { OFFLINE_ERROR } from '../api/AppError';
-import { uploadFile } from '../api/uploadFile';
+import { isTransientUploadError, uploadFile } from '../api/uploadFile';
 import { useNetworkStore } from './network';
 import { getServerNow } from './serverClock';
 import { deleteKeptFile, saveUploadList } from './uploadStorage';
@@ -14,8 +14,8 @@ const MAX_CONCURRENT_UPLOADS = 3;
 
 export const useUploadStore = create(() => ({ uploads: [] }));
 
-/** Maps the ID of each running upload to its AbortController. */
-const controllers = new Map();
+/** Maps the ID of each running upload to its `{ controller, completion }`. */
+const runs = new Map();
 
 export function findUploads(isMatch) {
   return useUploadStore.getState().uploads.filter(isMatch);
@@ -36,10 +36,23 @@ export function saveUploadGroup(groupKey) {
   return saveUploadList(groupKey, keptUploads);
 }
 
-export async function refuseUpload(upload, error) {
-  updateUpload(upload.id, { status: 'refused', error, uri: null });
+/** Applies `changes` to an upload that no longer needs its file on the device. */
+async function finishUpload(upload, changes) {
+  updateUpload(upload.id, { ...changes, uri: null });
   await saveUploadGroup(upload.groupKey);
   await deleteKeptFile(upload);
+}
+
+export function refuseUpload(upload, error) {
+  return finishUpload(upload, { status: 'refused', error });
+}
+
+/** A form's file stays on the device until the form is submitted. An attached document does not. */
+function handleUploadSuccess(upload) {
+  const changes = { status: 'uploaded', uploadedAt: getServerNow() };
+  if (upload.attachment) return finishUpload(upload, changes);
+  updateUpload(upload.id, changes);
+  return saveUploadGroup(upload.groupKey);
 }
 
 async function handleUploadError(upload, error) {
@@ -49,32 +62,40 @@ async function handleUploadError(upload, error) {
   else updateUpload(upload.id, { status: 'failed', error });
 }
 
-async function runUpload(upload) {
-  const { id, groupKey, sizeBytes } = upload;
-  const controller = new AbortController();
-  controllers.set(id, controller);
+async function runUpload(upload, { signal, earlierRuns }) {
+  const { id, sizeBytes } = upload;
   updateUpload(id, { status: 'uploading', percent: 0, error: null });
   try {
     await uploadFile(upload, {
-      signal: controller.signal,
+      signal,
       onProgress: (bytesSent) =>
         updateUpload(id, { percent: Math.floor((100 * bytesSent) / sizeBytes) }),
-      onStored: () => updateUpload(id, { status: 'checking' }),
+      // Documents are attached in the order in which they were picked, since pages print in it.
+      async beforeAttach() {
+        await Promise.all(earlierRuns.map(({ completion }) => completion));
+        updateUpload(id, { status: 'checking' });
+      },
     });
-    updateUpload(id, { status: 'uploaded', uploadedAt: getServerNow() });
-    await saveUploadGroup(groupKey);
+    await handleUploadSuccess(upload);
   } catch (error) {
     await handleUploadError(upload, error);
   }
-  controllers.delete(id);
+  runs.delete(id);
   startQueuedUploads();
+}
+
+function startUpload(upload) {
+  const controller = new AbortController();
+  const earlierRuns = [...runs.values()];
+  const completion = runUpload(upload, { signal: controller.signal, earlierRuns });
+  runs.set(upload.id, { controller, completion });
 }
 
 export function startQueuedUploads() {
   if (!useNetworkStore.getState().isOnline) return;
-  findUploads(({ id, status }) => status === 'queued' && !controllers.has(id))
-    .slice(0, MAX_CONCURRENT_UPLOADS - controllers.size)
-    .forEach(runUpload);
+  findUploads(({ id, status }) => status === 'queued' && !runs.has(id))
+    .slice(0, MAX_CONCURRENT_UPLOADS - runs.size)
+    .forEach(startUpload);
 }
 
 export function retryUpload(uploadId) {
@@ -88,8 +109,8 @@ export async function removeUploads(isMatch) {
   if (removedUploads.length === 0) return;
   useUploadStore.setState({ uploads: findUploads((upload) => !isMatch(upload)) });
   for (const { id } of removedUploads) {
-    controllers.get(id)?.abort();
-    controllers.delete(id);
+    runs.get(id)?.controller.abort();
+    runs.delete(id);
   }
   startQueuedUploads();
   await Promise.all(removedUploads.map(({ groupKey }) => saveUploadGroup(groupKey)));
@@ -97,7 +118,8 @@ export async function removeUploads(isMatch) {
 }
 
 function resumeUploads() {
-  findUploads(({ status }) => status === 'failed').forEach(({ id }) => retryUpload(id));
+  const isResumable = ({ status, error }) => status === 'failed' && isTransientUploadError(error);
+  findUploads(isResumable).forEach(({ id }) => retryUpload(id));
   startQueuedUploads();
 }
 

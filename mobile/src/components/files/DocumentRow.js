@@ -26,6 +26,12 @@ function DocumentRow({ document, lockNotice, onRemove }) {
     if (!lockNotice && !disabledReason) open({ kind: 'document', taskId, documentId });
   }
 
+  function renderTrailing() {
+    if (isPending) return <ActivityIndicator aria-hidden color={colors.action} />;
+    // An empty element suppresses the row's chevron, which leaves the width to the name.
+    return lockNotice || onRemove ? <></> : <Icon name="download-outline" />;
+  }
+
   return (
     <Stack gap="sm">
       <Row gap="sm">
@@ -37,19 +43,13 @@ function DocumentRow({ document, lockNotice, onRemove }) {
             description={describeFile(t, document)}
             aria-busy={isPending}
             onPress={handlePress}
-            trailing={
-              isPending ? (
-                <ActivityIndicator aria-hidden color={colors.action} />
-              ) : (
-                <Icon name="download-outline" color={lockNotice ? 'controlBorder' : 'action'} />
-              )
-            }
+            trailing={renderTrailing()}
           />
         </Stack>
         {onRemove && (
           <IconButton
             icon="trash-outline"
-            tone="danger"
+            tone="neutral"
             label={t('removeFile', { name })}
             onPress={() => onRemove(document)}
           />

@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useFilePicker } from '../../hooks/useFilePicker';
+import { useKeptFile } from '../../hooks/useKeptFile';
 import { useUploads } from '../../hooks/useUploads';
 import { addUploads, discardKeptFile } from '../../store/uploadStore';
 import Field from '../ui/Field';
@@ -39,8 +40,7 @@ export default function FileField({
     },
   });
 
-  const hasFile = upload !== undefined && upload.status !== 'refused';
-  const uploadId = upload?.status === 'uploaded' ? upload.id : null;
+  const { hasFile, uploadId } = useKeptFile(storageKey);
   useReportChange(uploadId, null, onChange);
   useReportChange(hasFile && uploadId === null, false, onBusyChange);
 

@@ -12,6 +12,8 @@ import ReceiptCard from './ReceiptCard';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 
+jest.useFakeTimers();
+
 const RECEIPT_KEY = 'tasks/task-1/receipts/receipt-1';
 const LINK = {
   url: 'http://127.0.0.1/receipt',
@@ -26,7 +28,11 @@ async function pressButton(name) {
   await act(async () => fireEvent.press(button));
 }
 
-const goOffline = () => act(async () => useNetworkStore.setState({ isOnline: false }));
+async function goOffline() {
+  await act(async () => useNetworkStore.setState({ isOnline: false }));
+  await act(() => jest.advanceTimersByTimeAsync(0));
+}
+
 const getSharedFile = () => new File(shareAsync.mock.lastCall[0]);
 
 beforeEach(async () => {
