@@ -9,14 +9,21 @@ function compileJsx(source, filePath) {
 export default {
   compilers: { js: compileJsx },
   workspaces: {
-    '.': { entry: ['dev/renderBrandAssets.js', 'dev/stand-ins/devPage/main.js'] },
+    '.': {
+      entry: [
+        'bench/{functionHost,listenerWorker}.js',
+        'dev/renderBrandAssets.js',
+        'dev/stand-ins/devPage/main.js',
+      ],
+    },
     // Its Expo plugins are those of the mobile workspace, and are checked there.
     'dev/app': { entry: ['*.web.js', 'app.config.js'], expo: false },
     // The Functions emulator requires both in the entry's own package.json.
-    'dev/functions': { ignoreDependencies: ['firebase-admin', 'firebase-functions'] },
+    '{bench,dev}/functions': { ignoreDependencies: ['firebase-admin', 'firebase-functions'] },
     // The font packages are resolved by computed names.
     functions: { entry: ['scripts/*.js'], ignoreDependencies: [/^@expo-google-fonts\//] },
     'functions/domain': { includeEntryExports: true },
-    mobile: { entry: ['src/**/*.web.js'] },
+    // expo-font and expo-linking need these native modules, which the app never imports.
+    mobile: { entry: ['src/**/*.web.js'], ignoreDependencies: ['expo-asset', 'expo-constants'] },
   },
 };

@@ -9,7 +9,31 @@ export const EXPO_ENVIRONMENT = {
   EXPO_UNSTABLE_HEADLESS: '1',
 };
 
+const DISABLED_CHROMIUM_FEATURES = [
+  // These start two more renderer processes for each browser context.
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+  // Chromium reads only the last --disable-features flag, so Playwright's entries are repeated.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'SuppressFullscreenFromUnfocusedView',
+  'ThirdPartyStoragePartitioning',
+];
+
 export const CHROMIUM_ARGUMENTS = [
+  `--disable-features=${DISABLED_CHROMIUM_FEATURES.join()}`,
   '--disable-background-networking',
   '--disable-component-update',
   '--no-proxy-server',

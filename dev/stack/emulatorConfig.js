@@ -4,7 +4,7 @@ import { getPorts, LOOPBACK_HOST } from '../addresses.js';
 import { readProjectJson, resolveFromRoot } from './paths.js';
 
 /** A Firebase config cannot name a file above its own directory, so these are linked beside it. */
-const LINKED_PATHS = ['dev', 'firestore.rules', 'node_modules'];
+const LINKED_PATHS = ['bench', 'dev', 'firestore.rules', 'node_modules'];
 
 /** Only the emulators that the app calls bind to `bindHost`. */
 export function getEmulatorAddresses({ basePort, bindHost }) {
@@ -21,9 +21,13 @@ export function getEmulatorAddresses({ basePort, bindHost }) {
 }
 
 /** Writes `firebase.dev.json`, with one stack's addresses, as the `firebase.json` of `directory`. */
-export async function writeEmulatorConfig(directory, { basePort, bindHost, isWatching }) {
+export async function writeEmulatorConfig(
+  directory,
+  { basePort, bindHost, functionsSource, isWatching },
+) {
   const config = readProjectJson('firebase.dev.json');
   Object.assign(config.emulators, getEmulatorAddresses({ basePort, bindHost }));
+  if (functionsSource) config.functions.source = functionsSource;
   if (!isWatching) config.functions.ignore = ['*.js'];
   await writeFile(path.join(directory, 'firebase.json'), JSON.stringify(config));
   for (const name of LINKED_PATHS) await symlink(resolveFromRoot(name), path.join(directory, name));

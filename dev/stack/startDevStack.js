@@ -13,7 +13,7 @@ import { openDataDirectory } from './openDataDirectory.js';
 import { resolveFromRoot } from './paths.js';
 import { findBusyPort } from './ports.js';
 import { exportStack } from './stack.js';
-import { startEmulators } from './startEmulators.js';
+import { LIGHT_LOAD_ENVIRONMENT, startEmulators } from './startEmulators.js';
 import { startProcess } from './startProcess.js';
 import { StartupError } from './StartupError.js';
 
@@ -81,6 +81,7 @@ export async function startDevStack(options, onStop) {
     bindHost,
     extraArguments: data.emulatorArguments,
     isWatching: true,
+    environment: LIGHT_LOAD_ENVIRONMENT,
     onLine: printFunctionProblem,
   });
   onStop(emulators.stop);

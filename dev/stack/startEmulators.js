@@ -14,6 +14,9 @@ const FUNCTIONS_EMULATOR_ENVIRONMENT = {
   FUNCTIONS_DISCOVERY_TIMEOUT: '180',
 };
 
+/** Turns off the JVM's optimizing compiler, which costs more than it saves under a light load. */
+export const LIGHT_LOAD_ENVIRONMENT = { JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1' };
+
 /** Points the Admin SDK of this process and of its child processes at the emulators. */
 function exportEmulatorHosts(basePort) {
   const ports = getPorts(basePort);
@@ -25,20 +28,22 @@ function exportEmulatorHosts(basePort) {
 /**
  * Starts the emulators in `names` and resolves to `{ ready, exited, stop }`. The CLI gets a working
  * and temporary directory of its own, so concurrent stacks share no log and no hub locator.
- * Functions reload on a change only with `isWatching`.
+ * `functionsSource` replaces `dev/functions`, and reloads on a change only with `isWatching`.
  */
 export async function startEmulators({
   names = ['auth', 'firestore', 'functions'],
   basePort,
   bindHost = LOOPBACK_HOST,
+  functionsSource,
   extraArguments = [],
+  environment = {},
   isWatching = false,
   onLine,
 }) {
   const firebasePath = findPrerequisite('firebase');
   findPrerequisite('java');
   const directory = await mkdtemp(path.join(os.tmpdir(), 'dasti-'));
-  await writeEmulatorConfig(directory, { basePort, bindHost, isWatching });
+  await writeEmulatorConfig(directory, { basePort, bindHost, functionsSource, isWatching });
   exportEmulatorHosts(basePort);
 
   const cli = startProcess(
@@ -49,6 +54,7 @@ export async function startEmulators({
       env: {
         ...(await prepareOfflineFirebaseCli(directory)),
         ...FUNCTIONS_EMULATOR_ENVIRONMENT,
+        ...environment,
         TMPDIR: directory,
       },
       readyPattern: /All emulators ready/,

@@ -6,7 +6,7 @@ import { warmUpFunctions } from './emulatorApi.js';
 import { printFunctionProblem } from './emulatorOutput.js';
 import { reservePortBlock } from './ports.js';
 import { exportStack } from './stack.js';
-import { startEmulators } from './startEmulators.js';
+import { LIGHT_LOAD_ENVIRONMENT, startEmulators } from './startEmulators.js';
 import { exportWebApp, serveWebApp } from './webApp.js';
 
 const SIGN_IN_FUNCTION_NAMES = ['health', 'requestCode', 'verifyCode'];
@@ -27,6 +27,7 @@ export async function startTemporaryStack() {
   exportStack(stack);
   const emulators = await startEmulators({
     basePort: stack.basePort,
+    environment: LIGHT_LOAD_ENVIRONMENT,
     onLine: printFunctionProblem,
   });
   const webServer = await serveWebApp(stack, exportDirectory);
