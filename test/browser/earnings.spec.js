@@ -12,8 +12,7 @@ import {
 } from './runnerFixtures.js';
 import { checkScreen, expect } from './support/fixtures.js';
 
-/** Tall enough for the list to mount the lines below the chart. */
-const EARNINGS_PAGE = { path: '/earnings', viewport: { width: 360, height: 1200 } };
+const EARNINGS_PAGE = { path: '/earnings' };
 
 test('an amount awaits confirmation, then becomes a pending line that is kept offline', async ({
   backend,
@@ -68,12 +67,13 @@ test('a runner gives a UPI ID and sees the payout in Earnings and in the stateme
     bankReference: 'UTR701122334455',
   });
 
-  await expect(getTaskCard(page, task)).toContainText(/₹200.*Paid.*UTR701122334455/);
-  await openTab(page, 'Payouts');
   await expect(getVisibleText(page, 'To ravi.kumar@okbank')).toBeVisible();
   await checkScreen(page, 'earnings-payouts');
   const statement = String(await downloadBytes(page, getButton(page, 'Statement (CSV)')));
   expect(statement).toMatch(new RegExp(`${task.reference}.*200.*UTR701122334455`));
+  await openTab(page, 'By task');
+  await expect(getTaskCard(page, task)).toContainText(/₹200.*Paid.*UTR701122334455/);
+  await checkScreen(page, 'earnings');
 });
 
 test('each month has its own total, and a reversal counts in the month when it is made', async ({
@@ -96,7 +96,8 @@ test('each month has its own total, and a reversal counts in the month when it i
 
   await expect(getButton(page, 'Feb: ₹400')).toBeVisible();
   await expect(getTaskCard(page, januaryTask)).toContainText(/Taken back after a refund.*−₹200/);
-  await checkScreen(page, 'earnings');
+  await getTaskCard(page, januaryTask).scrollIntoViewIfNeeded();
+  await checkScreen(page, 'earnings-lines');
 
   await getButton(page, 'Jan: ₹200').click();
   await expect(getVisibleText(page, 'Earned in January 2027')).toBeVisible();

@@ -1,4 +1,4 @@
-import { createRunner } from '../../dev/scenarios/people.js';
+import { createRunner, signUp } from '../../dev/scenarios/people.js';
 import { readTask, runTaskCommand } from '../../dev/scenarios/tasks.js';
 import {
   getButton,
@@ -164,4 +164,16 @@ test('an urgent task does not move the card under a finger', async ({
   expect(await getTaskCard(page, tomorrowTask).boundingBox()).toEqual(box);
   await session.send('Input.dispatchTouchEvent', { type: 'touchCancel', touchPoints: [] });
   await expectFeed(page, [todayTask, tomorrowTask]);
+});
+
+test('a runner who has not sent the verification form is told why the feed is empty', async ({
+  backend,
+  openApp,
+}) => {
+  const page = await openApp(await signUp(backend, { role: 'runner' }));
+
+  await getButton(page, 'Back').click();
+
+  await expect(getVisibleText(page, 'No courts chosen yet')).toBeVisible();
+  await checkScreen(page, 'feed-no-courts');
 });

@@ -1,3 +1,4 @@
+import { CANCELLATION_WINDOW_MS } from '@dasti/domain/limits';
 import { readTask } from '../../dev/scenarios/tasks.js';
 import {
   blockBackend,
@@ -100,4 +101,24 @@ test('a receipt photographed offline survives a restart and is sent with one tap
 
   await expect(getCurrentStep(page)).toContainText('Submitted');
   expect((await readTask(backend, task.id)).filingNumber).toBe('CA/4471/2027');
+});
+
+test('a receipt can be kept when the signal was lost before "At court"', async ({
+  runner,
+  createTask,
+  openTask,
+  advanceClock,
+}) => {
+  const task = await createTask('on_the_way');
+  await advanceClock(CANCELLATION_WINDOW_MS);
+  const page = await openTask(runner, task);
+  await expect(getButton(page, 'I am at court')).toBeEnabled();
+
+  await page.context().setOffline(true);
+  await fillFileField(page, getButton(page, 'Take photo'), await createPhotoFile('Receipt'));
+  await page.context().setOffline(false);
+  await getButton(page, 'I am at court').click();
+  await getButton(page, 'Submitted: send receipt').click();
+
+  await expect(getCurrentStep(page)).toContainText('Submitted');
 });

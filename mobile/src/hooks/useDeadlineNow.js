@@ -1,8 +1,6 @@
 import { addDaysToDate, getIstInstant, toIstDate } from '@dasti/domain/istDates';
-import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
-import { getServerNow, useServerClockStore } from '../store/serverClock';
+import { useScheduledNow } from './useScheduledNow';
 
 function findNextDeadline(deadlines, now) {
   const midnight = getIstInstant(addDaysToDate(toIstDate(now), 1));
@@ -14,22 +12,5 @@ function findNextDeadline(deadlines, now) {
  * IST. Unlike `useServerNow`, it causes no render between those instants.
  */
 export function useDeadlineNow(deadlines = []) {
-  const [now, setNow] = useState(getServerNow);
-  const nextDeadline = findNextDeadline(deadlines, now);
-
-  useEffect(() => {
-    const updateNow = () => setNow(getServerNow());
-    const passDeadline = () => setNow(Math.max(nextDeadline, getServerNow()));
-    const timer = setTimeout(passDeadline, nextDeadline - Math.max(now, getServerNow()));
-    const unsubscribeFromClock = useServerClockStore.subscribe(updateNow);
-    // Timers do not run while the app is in the background.
-    const appStateSubscription = AppState.addEventListener('change', updateNow);
-    return () => {
-      clearTimeout(timer);
-      unsubscribeFromClock();
-      appStateSubscription.remove();
-    };
-  }, [now, nextDeadline]);
-
-  return now;
+  return useScheduledNow((now) => findNextDeadline(deadlines, now));
 }

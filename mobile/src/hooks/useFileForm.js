@@ -6,7 +6,7 @@ import { useStoredForm } from './useStoredForm';
 
 /**
  * A form with one FileField of the same `storageKey`. The values and the file stay on the device
- * until `discard`. `submit(onValid)` calls `onValid(values, uploadId)` when the form is valid.
+ * until `discard`. `submit` calls either `onValid(values, uploadId)` or the optional `onInvalid`.
  */
 export function useFileForm(schema, { storageKey, defaultValues, isFileRequired }) {
   const {
@@ -23,12 +23,11 @@ export function useFileForm(schema, { storageKey, defaultValues, isFileRequired 
     discardKeptFile(storageKey);
   }, [discardValues, storageKey]);
 
-  function submit(onValid) {
+  function submit(onValid, onInvalid) {
     setWasSubmittedEmpty(isFileMissing);
-    const validateAndSubmit = handleSubmit(async (values) => {
-      if (!isFileMissing) await onValid(values, uploadId);
-    });
-    return validateAndSubmit();
+    const handleValidValues = (values) =>
+      isFileMissing ? onInvalid?.() : onValid(values, uploadId);
+    return handleSubmit(handleValidValues, onInvalid)();
   }
 
   return {

@@ -19,7 +19,6 @@ function mergeInPlace(rows, items) {
  */
 export function useStableRows(items) {
   const [frozen, setFrozen] = useState(null);
-  const [isScrolled, setIsScrolled] = useState(false);
   const timerRef = useRef(null);
   const isTouchingRef = useRef(false);
 
@@ -48,11 +47,6 @@ export function useStableRows(items) {
     freeze();
   }
 
-  function handleScroll({ nativeEvent }) {
-    setIsScrolled(nativeEvent.contentOffset.y > 0);
-    freeze();
-  }
-
   return {
     rows: frozen?.rows ?? items,
     unfreeze,
@@ -64,9 +58,7 @@ export function useStableRows(items) {
       // Android cancels a touch when it becomes a scroll, so the drag events continue it.
       onScrollBeginDrag: startTouch,
       onScrollEndDrag: endTouch,
-      onScroll: handleScroll,
-      // At the top a new row must come into view; further down it must not shift the visible rows.
-      maintainVisibleContentPosition: { disabled: !isScrolled },
+      onScroll: freeze,
     },
   };
 }

@@ -8,7 +8,6 @@ import BarChart from '../ui/BarChart';
 import Card from '../ui/Card';
 import MonthSwitcher from '../ui/MonthSwitcher';
 import Skeleton from '../ui/Skeleton';
-import StatementButton from './StatementButton';
 
 const CHART_MONTH_COUNT = 6;
 const CHART_HEIGHT = 120;
@@ -36,7 +35,6 @@ export default function EarningsChartCard({ month, currentMonth, onChangeMonth }
       {bars && (
         <BarChart label={t('chart')} bars={bars} selectedKey={month} onSelect={onChangeMonth} />
       )}
-      <StatementButton month={month} />
     </Card>
   );
 }

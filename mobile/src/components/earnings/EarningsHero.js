@@ -3,23 +3,35 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import HeroAmounts from '../runner/HeroAmounts';
+import DataState from '../ui/DataState';
 import HeroCard from '../ui/HeroCard';
+import Skeleton from '../ui/Skeleton';
 
-export default function EarningsHero({ summary }) {
+const HERO_HEIGHT = 166;
+
+/** `query` is the useEarningsSummary result. */
+export default function EarningsHero({ query }) {
   const { t } = useTranslation('earnings');
   const { formatMonth } = useFormatters();
-  const amounts = [
-    { label: t('state.pending'), amountPaise: summary.pendingPaise },
-    { label: t('state.paid'), amountPaise: summary.paidPaise },
-  ];
+  if (query.status === 'loading') return <Skeleton count={1} height={HERO_HEIGHT} />;
+
   return (
-    <HeroCard
-      label={t('earnedIn', { month: formatMonth(summary.month) })}
-      title={formatRupees(summary.earnedPaise)}
-      titleVariant="display"
-      icon="wallet-outline"
-    >
-      <HeroAmounts amounts={amounts} />
-    </HeroCard>
+    <DataState query={query}>
+      {({ month, earnedPaise, pendingPaise, paidPaise }) => (
+        <HeroCard
+          label={t('earnedIn', { month: formatMonth(month) })}
+          title={formatRupees(earnedPaise)}
+          titleVariant="display"
+          icon="wallet-outline"
+        >
+          <HeroAmounts
+            amounts={[
+              { label: t('state.pending'), amountPaise: pendingPaise },
+              { label: t('state.paid'), amountPaise: paidPaise },
+            ]}
+          />
+        </HeroCard>
+      )}
+    </DataState>
   );
 }

@@ -8,12 +8,17 @@ import Divider from '../ui/Divider';
 import InfoRow from '../ui/InfoRow';
 import UpiIdSheet from './UpiIdSheet';
 
-/** Where payouts go, and what is owed over all months. `summary` is null until it has loaded. */
-export default function PayoutAccountCard({ summary }) {
+/** Where payouts go and, when `summary` is given, what is owed over all months. */
+export default function PayoutAccountCard({ summary, onEdit }) {
   const { t } = useTranslation('earnings');
   const { runnerProfile } = useSession();
   const [isEditing, setIsEditing] = useState(false);
   if (!runnerProfile) return null;
+
+  function startEditing() {
+    setIsEditing(true);
+    onEdit();
+  }
 
   const { upiId } = runnerProfile;
   return (
@@ -23,7 +28,7 @@ export default function PayoutAccountCard({ summary }) {
         tone={upiId ? 'brand' : 'warning'}
         label={t(upiId ? 'upi.label' : 'upi.add')}
         description={upiId ?? t('upi.missing')}
-        onPress={() => setIsEditing(true)}
+        onPress={startEditing}
       />
       {summary && (
         <>

@@ -1,3 +1,7 @@
+import { isCancellationWindowOpen } from '@dasti/domain/taskGuards';
+import { useEffect, useRef } from 'react';
+
+import { spacing } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useReceiptForm } from '../../hooks/useReceiptForm';
 import { useTaskActions } from '../../hooks/useTaskActions';
@@ -30,17 +34,34 @@ export default function AssignedTaskView({ task, cachedAt, children }) {
   const travelAction = TRAVEL_ACTIONS.find(actions.isAllowed);
   const receiptAction = RECEIPT_ACTIONS.find(actions.isAllowed);
   // A runner who lost the signal before marking "At court" can still keep the receipt.
-  const isReceiptEarly = Boolean(travelAction) && (!isOnline || receiptForm.hasFile);
+  const mayFileOffline = !isOnline && !isCancellationWindowOpen(task, actions.now);
+  const isReceiptEarly = Boolean(travelAction) && (mayFileOffline || receiptForm.hasFile);
+
+  const scrollRef = useRef(null);
+  const receiptCardRef = useRef(null);
+  // Each of these changes puts the next thing to do at the top of the screen.
+  useEffect(() => {
+    scrollRef.current.scrollTo({ y: 0, animated: false });
+  }, [task.status, task.blockedAt, task.receiptId]);
+
+  function scrollToReceipt() {
+    receiptCardRef.current.measure((x, y) => scrollRef.current.scrollTo({ y: y - spacing.lg }));
+  }
 
   function renderFooter() {
     if (travelAction) return <StepButton key={travelAction} task={task} action={travelAction} />;
     return receiptAction ? (
-      <SubmitReceiptButton task={task} form={receiptForm} action={receiptAction} />
+      <SubmitReceiptButton
+        task={task}
+        form={receiptForm}
+        action={receiptAction}
+        onInvalid={scrollToReceipt}
+      />
     ) : null;
   }
 
   return (
-    <Screen cachedAt={cachedAt} footer={renderFooter()}>
+    <Screen cachedAt={cachedAt} footer={renderFooter()} scrollRef={scrollRef}>
       {children}
       <RunnerTaskHeader task={task} />
       <TaskAlerts task={task} actions={actions} />
@@ -48,7 +69,7 @@ export default function AssignedTaskView({ task, cachedAt, children }) {
         {actions.isAllowed('abandon') && <GiveUpButton task={task} />}
       </BlockerCard>
       {(Boolean(receiptAction) || isReceiptEarly) && (
-        <ReceiptFormCard task={task} form={receiptForm} />
+        <ReceiptFormCard ref={receiptCardRef} task={task} form={receiptForm} />
       )}
       {isAwaitingConfirmation(task) && <AwaitingLineCard task={task} />}
       {task.status === 'done' && <TaskEarnings task={task} />}

@@ -9,12 +9,12 @@ import DateField from '../ui/DateField';
 import FormTextField from '../ui/FormTextField';
 
 /** `form` is the useReceiptForm result. */
-export default function ReceiptFormCard({ task, form }) {
+export default function ReceiptFormCard({ ref, task, form }) {
   const { t } = useTranslation('runner');
   const { control, storageKey } = form;
   const { field: copyReadyDate } = useController({ control, name: 'copyReadyDate' });
   return (
-    <Card>
+    <Card ref={ref}>
       <FileField label={t('receipt.label')} hint={t('receipt.hint')} storageKey={storageKey} />
       <FormTextField
         control={control}

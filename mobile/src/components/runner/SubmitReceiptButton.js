@@ -4,8 +4,8 @@ import { useTaskCommand } from '../../hooks/useTaskCommand';
 import Button from '../ui/Button';
 import ErrorBanner from '../ui/ErrorBanner';
 
-/** `form` is the useReceiptForm result. The file error shows here, as the form can be out of view. */
-export default function SubmitReceiptButton({ task, form, action }) {
+/** `form` is the useReceiptForm result. */
+export default function SubmitReceiptButton({ task, form, action, onInvalid }) {
   const { t } = useTranslation('runner');
   const command = useTaskCommand('tasks.submitReceipt', task);
   const sendReceipt = (values, uploadId) => command.run({ ...values, uploadId });
@@ -17,7 +17,7 @@ export default function SubmitReceiptButton({ task, form, action }) {
         icon="receipt"
         loading={command.isPending}
         disabledReason={command.disabledReason ?? (form.isUploading ? t('waitForUpload') : null)}
-        onPress={() => form.submit(sendReceipt)}
+        onPress={() => form.submit(sendReceipt, onInvalid)}
       />
     </>
   );

@@ -19,7 +19,7 @@ export default function MessageComposer({ taskId }) {
   return (
     <>
       <ErrorBanner message={issue && !isEmpty ? getFieldErrorText(issue) : command.errorText} />
-      <Row gap="sm" align="flex-end">
+      <Row gap="sm">
         <TextField
           label={t('messages.inputLabel')}
           placeholder={t('messages.inputLabel')}

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../hooks/useSession';
@@ -12,6 +12,7 @@ const ANCHORED_TO_BOTTOM = { startRenderingFromBottom: true, autoscrollToBottomT
 export default function MessageThread({ task, messages, canSend }) {
   const { t } = useTranslation('task');
   const { actor } = useSession();
+  const listRef = useRef(null);
   const oldestFirst = useMemo(() => [...messages.items].reverse(), [messages.items]);
   // The operator is not a party, and reads the thread from the advocate's side.
   const outgoingSenderId = actor.role === 'operator' ? task.advocateId : actor.id;
@@ -39,6 +40,7 @@ export default function MessageThread({ task, messages, canSend }) {
   );
   return (
     <DataList
+      ref={listRef}
       list={messages}
       items={oldestFirst}
       renderItem={renderMessage}
@@ -49,6 +51,7 @@ export default function MessageThread({ task, messages, canSend }) {
         message: canSend ? t('messages.emptyMessage') : null,
       }}
       maintainVisibleContentPosition={ANCHORED_TO_BOTTOM}
+      onKeyboardDidShow={() => listRef.current.scrollToEnd()}
       onEndReached={undefined}
       ListFooterComponent={null}
     />

@@ -8,28 +8,29 @@ import EarningsChartCard from '../../components/earnings/EarningsChartCard';
 import EarningsHero from '../../components/earnings/EarningsHero';
 import PayoutAccountCard from '../../components/earnings/PayoutAccountCard';
 import RunnerPayoutCard from '../../components/earnings/RunnerPayoutCard';
+import StatementCard from '../../components/earnings/StatementCard';
 import { isAwaitingConfirmation } from '../../components/runner/agenda';
 import DataList from '../../components/ui/DataList';
-import DataState from '../../components/ui/DataState';
 import Screen from '../../components/ui/Screen';
 import SegmentedTabs from '../../components/ui/SegmentedTabs';
-import Skeleton from '../../components/ui/Skeleton';
 import { useAssignedTasks } from '../../hooks/useAssignedTasks';
 import { useDeadlineNow } from '../../hooks/useDeadlineNow';
 import { useEarnings } from '../../hooks/useEarnings';
+import { useSession } from '../../hooks/useSession';
 
 const TABS = ['lines', 'payouts'];
-const HERO_HEIGHT = 166;
 
 function toRows(type, records) {
   return records.map((record) => ({ id: `${type}/${record.id}`, type, record }));
 }
 
-export default function EarningsScreen({ navigation }) {
+export default function EarningsScreen({ navigation, route }) {
   const { t } = useTranslation('earnings');
   const currentMonth = toIstMonth(useDeadlineNow());
   const [chosenMonth, setChosenMonth] = useState(null);
-  const [tab, setTab] = useState('lines');
+  const { runnerProfile } = useSession();
+  const tab = route.params?.tab === 'payouts' ? 'payouts' : 'lines';
+  const setTab = (nextTab) => navigation.setParams({ tab: nextTab });
   const month = chosenMonth ?? currentMonth;
   const { summary, earnings, adjustments, payouts } = useEarnings(month);
   const awaitingTasks = useAssignedTasks().items.filter(isAwaitingConfirmation);
@@ -57,21 +58,25 @@ export default function EarningsScreen({ navigation }) {
     list.refresh();
   }
 
+  const monthProps = { month, currentMonth, onChangeMonth: setChosenMonth };
+  const tabOptions = TABS.map((value) => ({ value, label: t(`tabs.${value}`) }));
   const header = (
     <>
-      {summary.status === 'loading' ? (
-        <Skeleton count={1} height={HERO_HEIGHT} />
-      ) : (
-        <DataState query={summary}>{(data) => <EarningsHero summary={data} />}</DataState>
+      <SegmentedTabs label={t('title')} options={tabOptions} value={tab} onChange={setTab} />
+      {(tab === 'payouts' || !runnerProfile?.upiId) && (
+        <PayoutAccountCard
+          summary={tab === 'payouts' ? summary.data : null}
+          onEdit={() => setTab('payouts')}
+        />
       )}
-      <EarningsChartCard month={month} currentMonth={currentMonth} onChangeMonth={setChosenMonth} />
-      <PayoutAccountCard summary={summary.data} />
-      <SegmentedTabs
-        label={t('title')}
-        options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
-        value={tab}
-        onChange={setTab}
-      />
+      {tab === 'lines' ? (
+        <>
+          <EarningsHero query={summary} />
+          <EarningsChartCard {...monthProps} />
+        </>
+      ) : (
+        <StatementCard {...monthProps} />
+      )}
     </>
   );
   return (

@@ -6,6 +6,7 @@ import FeedCard from '../../components/runner/FeedCard';
 import FeedFilterSheet from '../../components/runner/FeedFilterSheet';
 import FeedHeader from '../../components/runner/FeedHeader';
 import DataList from '../../components/ui/DataList';
+import EmptyState from '../../components/ui/EmptyState';
 import Screen from '../../components/ui/Screen';
 import { NO_FEED_FILTER, useFeed } from '../../hooks/useFeed';
 import { useSession } from '../../hooks/useSession';
@@ -38,6 +39,20 @@ export default function FeedScreen({ navigation }) {
   function changeFilter(nextFilter) {
     unfreeze();
     setChosenFilter(nextFilter);
+  }
+
+  // A runner has no courts until they submit the verification form.
+  if (courts.length === 0) {
+    return (
+      <Screen>
+        <VerificationBanner />
+        <EmptyState
+          icon="business-outline"
+          title={t('feed.noCourtsTitle')}
+          message={t('feed.noCourtsMessage')}
+        />
+      </Screen>
+    );
   }
 
   const filterProps = { filter, today, onChangeFilter: changeFilter };
