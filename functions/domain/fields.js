@@ -16,10 +16,7 @@ import { timeOfDay } from './fields/timeOfDay.js';
 import { upiId } from './fields/upiId.js';
 import { wholeRupees } from './fields/wholeRupees.js';
 
-/**
- * One zod schema per field, from typed text to stored value, for both the app and the server.
- * Code on a start-up path imports single schemas from ./fields/, which avoids the phone metadata.
- */
+/** One zod schema per field, from typed text to stored value, for both the app and the server. */
 export const fields = {
   ...freeTextFields,
   aadhaarLast4,

@@ -1,4 +1,4 @@
-import { toFormValues } from '../components/wizard/draftForm';
+import { toFormValues } from '../components/wizard/draftValues';
 import { useLocalDrafts } from './useLocalDrafts';
 import { useTask } from './useTask';
 

@@ -1,4 +1,4 @@
-import { toFormValues } from '../components/wizard/draftForm';
+import { toFormValues } from '../components/wizard/draftValues';
 import { useAdvocateTasks } from './useAdvocateTasks';
 import { hasUnsavedInput, useLocalDrafts } from './useLocalDrafts';
 

@@ -2,7 +2,7 @@ import { toIstDate } from '@dasti/domain/istDates';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
-import { EMPTY_FORM_VALUES } from '../components/wizard/draftForm';
+import { EMPTY_FORM_VALUES } from '../components/wizard/draftValues';
 import { accountStorage, clearAccountStorage } from '../store/accountStorage';
 import { setUpTestApp, TEST_USER } from '../testing/setUpTestApp';
 import AdvocateNavigator from './AdvocateNavigator';

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { useCommand } from '../../hooks/useCommand';
-import { discardDocumentUploads } from '../../hooks/useDocumentUploads';
 import { useLocalDrafts } from '../../hooks/useLocalDrafts';
 import ConfirmSheet from '../ui/ConfirmSheet';
 
@@ -15,7 +14,8 @@ export default function DiscardDraftSheet({ draft, onClose }) {
     if (isOnServer && !(await discardDraft.run({ taskId: draft.id }))) return;
     deleteLocalDraft(draft.id);
     onClose();
-    await discardDocumentUploads(draft.id);
+    // Required here so that Home does not evaluate the picker and upload modules at start.
+    await require('../../hooks/useDocumentUploads').discardDocumentUploads(draft.id);
   }
 
   return (

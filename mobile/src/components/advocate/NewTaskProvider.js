@@ -6,7 +6,7 @@ import uuid from 'react-native-uuid';
 import { useLocalDrafts } from '../../hooks/useLocalDrafts';
 import { useSession } from '../../hooks/useSession';
 import ConfirmSheet from '../ui/ConfirmSheet';
-import { EMPTY_FORM_VALUES } from '../wizard/draftForm';
+import { EMPTY_FORM_VALUES } from '../wizard/draftValues';
 
 /** Holds the handler of every "Post a task" button. */
 export const NewTaskContext = createContext(null);

@@ -1,4 +1,5 @@
-import { draftFormSchema, toDraftContent, toFormValues } from './draftForm';
+import { draftFormSchema, toDraftContent } from './draftForm';
+import { toFormValues } from './draftValues';
 
 test("a saved draft's content survives a round trip through the form", () => {
   const content = {

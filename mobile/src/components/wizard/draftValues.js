@@ -1,0 +1,32 @@
+import { formatRupees } from '@dasti/domain/money';
+
+/** A text field holds the text as typed. A choice is null until it is made. */
+export const EMPTY_FORM_VALUES = {
+  court: null,
+  service: null,
+  caseNumber: '',
+  isCaseNumberPending: false,
+  caseTitle: '',
+  courtRoom: '',
+  cnr: '',
+  filingDate: null,
+  instructions: '',
+  courtFee: '',
+  partyToServe: '',
+  nextHearingDate: null,
+  papersToCopy: '',
+  copyCount: '',
+  copyUrgency: null,
+};
+
+export function toFormValues(task) {
+  const entries = Object.entries(EMPTY_FORM_VALUES).map(([name, emptyValue]) => [
+    name,
+    task[name] ?? emptyValue,
+  ]);
+  return {
+    ...Object.fromEntries(entries),
+    copyCount: String(task.copyCount ?? ''),
+    courtFee: task.courtFeePaise > 0 ? formatRupees(task.courtFeePaise).replace(/[₹,]/g, '') : '',
+  };
+}
