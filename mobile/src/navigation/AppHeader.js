@@ -6,7 +6,7 @@ import Stack from '../components/ui/Stack';
 import Text from '../components/ui/Text';
 import { COMPACT_FONT_SCALE_LIMIT, colors, sizes, spacing } from '../constants/theme';
 
-/** Reads `title`, `headerLeft`, `headerRight` and `wide` from the screen's options. */
+/** Reads `title`, `headerLeft` and `wide` from the screen's options. */
 export default function AppHeader({ options, eyebrow, leading }) {
   const insets = useSafeAreaInsets();
   return (
@@ -38,7 +38,6 @@ export default function AppHeader({ options, eyebrow, leading }) {
             {options.title}
           </Text>
         </Stack>
-        {options.headerRight?.()}
       </Row>
     </View>
   );

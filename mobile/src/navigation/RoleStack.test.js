@@ -12,6 +12,8 @@ jest.mock('expo-linking', () => ({
   clearInitialURL: jest.fn(),
 }));
 
+jest.useFakeTimers();
+
 const HomeScreen = () => <Text>Home screen</Text>;
 const TaskScreen = ({ route }) => <Text>{route.params.taskId}</Text>;
 

@@ -4,7 +4,7 @@ import { clearInitialURL, createURL, getLinkingURL } from 'expo-linking';
 function buildNavigatorConfig(routes) {
   const entries = routes.map((route) => [
     route.name,
-    route.routes ? buildNavigatorConfig(route.routes) : { path: route.path, parse: route.parse },
+    route.routes ? buildNavigatorConfig(route.routes) : { path: route.path },
   ]);
   return { initialRouteName: routes[0].name, screens: Object.fromEntries(entries) };
 }

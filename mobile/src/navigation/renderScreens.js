@@ -6,7 +6,6 @@ export function renderScreens(navigator, routes, t) {
       name={route.name}
       component={route.component}
       getComponent={route.getComponent}
-      getId={route.getId}
       options={{
         title: route.titleKey && t(route.titleKey),
         headerShown: !route.routes,

@@ -4,14 +4,7 @@ import { StyleSheet } from 'react-native';
 import IconButton from './IconButton';
 import TextField from './TextField';
 
-export default function SearchField({
-  label,
-  placeholder = label,
-  value,
-  onChangeText,
-  onSubmit,
-  ...props
-}) {
+export default function SearchField({ label, placeholder = label, value, onChangeText, ...props }) {
   const { t } = useTranslation('ui');
   const clearButton = (
     <IconButton
@@ -31,7 +24,6 @@ export default function SearchField({
       icon="search-outline"
       value={value}
       onChangeText={onChangeText}
-      onSubmitEditing={onSubmit}
       trailing={value !== '' && clearButton}
       {...props}
     />
