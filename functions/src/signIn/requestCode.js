@@ -39,7 +39,13 @@ function issueCode(context, { codePath, counterKeys, codeHash, language }) {
     const resendAt = unit.now + SIGN_IN_RESEND_DELAY_MS;
     const expiresAt = unit.now + SIGN_IN_CODE_TTL_MS;
     saveCodeRecord(unit, codePath, {
-      issuedCode: { codeHash, language, expiresAt, attemptsLeft: MAX_SIGN_IN_ATTEMPTS },
+      issuedCode: {
+        codeHash,
+        language,
+        expiresAt,
+        attemptsLeft: MAX_SIGN_IN_ATTEMPTS,
+        redemptionHash: null,
+      },
       resendAt,
     });
     return { resendAt, expiresAt, replacedCode: record?.issuedCode ?? null };

@@ -18,6 +18,10 @@ export function hashCode(settings, { email, code }) {
   return computeKeyedHash(settings, email, code);
 }
 
-export function matchesCodeHash(settings, { email, code }, codeHash) {
-  return timingSafeEqual(Buffer.from(hashCode(settings, { email, code })), Buffer.from(codeHash));
+export function hashRedemption(settings, { email, code, requestId }) {
+  return computeKeyedHash(settings, email, code, requestId);
+}
+
+export function areHashesEqual(leftHash, rightHash) {
+  return timingSafeEqual(Buffer.from(leftHash), Buffer.from(rightHash));
 }

@@ -13,7 +13,7 @@ export function createSignInClient(backend, options = {}) {
     listMessages,
     readCode,
     requestCode: (input) => callCommand('requestCode', input),
-    verifyCode: (code = readCode()) => callCommand('verifyCode', { code }),
+    verifyCode: (code = readCode(), input) => callCommand('verifyCode', { code, ...input }),
     /** Resolves to the error code of the refusal. */
     submitIncorrectCode: () =>
       callCommand('verifyCode', { code: readCode() === '000000' ? '111111' : '000000' }).catch(

@@ -177,6 +177,43 @@ describe('verifyCode', () => {
   });
 });
 
+describe('a redeemed code', () => {
+  const sendRequest = (requestId, code) => client.verifyCode(code, { requestId });
+  let userId;
+
+  beforeEach(async () => {
+    await client.requestCode();
+    userId = readTokenUserId((await sendRequest('first')).token);
+  });
+
+  test('signs in a repeat of its request, as after a lost reply', async () => {
+    expect(readTokenUserId((await sendRequest('first')).token)).toBe(userId);
+  });
+
+  test('refuses its requestId with another code', async () => {
+    const otherCode = client.readCode() === '000000' ? '111111' : '000000';
+    await expect(sendRequest('first', otherCode)).rejects.toMatchObject({ code: 'code_expired' });
+  });
+
+  test('refuses the repeat once the code has expired', async () => {
+    backend.clock.advance(10 * MINUTE_MS);
+    await expect(sendRequest('first')).rejects.toMatchObject({ code: 'code_expired' });
+  });
+
+  test('allows five guesses at its requestId', async () => {
+    for (let index = 0; index < 5; index += 1) {
+      await expect(sendRequest(`guess-${index}`)).rejects.toMatchObject({ code: 'code_expired' });
+    }
+    await expect(sendRequest('first')).rejects.toMatchObject({ code: 'code_expired' });
+  });
+
+  test('cannot be repeated when its request had no requestId', async () => {
+    await client.requestCode();
+    await sendRequest(null);
+    await expect(sendRequest(null)).rejects.toMatchObject({ code: 'code_expired' });
+  });
+});
+
 test('replies are the same for an address with an account and one without', async () => {
   const toRefusal = ({ code, details }) => ({ code, details });
   const collectReplies = async (signInClient) => [
