@@ -2,11 +2,16 @@ import { pickDraftContent } from '@dasti/domain/draftContent';
 import { calendarDate as calendarDateField } from '@dasti/domain/fields/calendarDate';
 import { isCurrentDocument } from '@dasti/domain/fileRules';
 import * as z from 'zod/mini';
-import { readRecords } from '../core/records.js';
 import { idSchema } from '../core/schemas.js';
 import { commitCommand, runTransaction } from '../core/unitOfWork.js';
+import {
+  generateDocumentKey,
+  getDocumentsPath,
+  loadDocuments,
+  readDocuments,
+} from '../files/documentStore.js';
 import { copyFile } from '../files/fileStore.js';
-import { assertTaskAction, loadTask, readTaskForAction } from '../tasks/taskStore.js';
+import { assertTaskAction, readTaskForAction, reloadTask } from '../tasks/taskStore.js';
 import { assertDraftContent } from './assertDraftContent.js';
 import { createDraft, toDraftResult } from './createDraft.js';
 
@@ -21,22 +26,33 @@ function ensureDraft(context, taskId, content) {
   return runTransaction(context, async (unit) => {
     await assertDraftContent(unit, content);
     const draft = await unit.get(`taskDetails/${taskId}`);
-    if (draft) assertTaskAction(unit, draft, 'editDraft');
-    else await createDraft(unit, { taskId, user: context.user, content });
+    if (!draft) return createDraft(unit, { taskId, user: context.user, content });
+    assertTaskAction(unit, draft, 'editDraft');
+    return draft;
   });
 }
 
-async function copyDocumentFiles(context, sourceTaskId, taskId) {
-  const documents = await readRecords(
-    context.db.collection(`tasks/${sourceTaskId}/documents`).orderBy('uploadedAt'),
-  );
-  const currentDocuments = documents.filter(isCurrentDocument);
+async function copyDocumentFiles(context, source, draft) {
+  const documents = await readDocuments(context, source.id);
   return Promise.all(
-    currentDocuments.map(async (document) => {
-      const fileKey = `tasks/${taskId}/documents/${document.id}`;
+    documents.filter(isCurrentDocument).map(async (document) => {
+      const fileKey = generateDocumentKey(draft);
       await copyFile(context, document.fileKey, fileKey);
-      return { ...document, taskId, fileKey, replacesDocumentId: null };
+      return { ...document, taskId: draft.id, fileKey, replacesDocumentId: null };
     }),
+  );
+}
+
+/** The later of two concurrent requests finds documents attached, and deletes its own copies. */
+async function attachCopies(unit, taskId, copies) {
+  if ((await loadDocuments(unit, taskId)).length > 0) {
+    const fileKeys = copies.map(({ fileKey }) => fileKey);
+    unit.enqueueJob('files.deleteFiles', { taskId, fileKeys });
+    return;
+  }
+  // Lists sort by uploadedAt, so the index keeps the order of the source task.
+  copies.forEach(({ id, ...document }, index) =>
+    unit.create(`${getDocumentsPath(taskId)}/${id}`, { ...document, uploadedAt: unit.now + index }),
   );
 }
 
@@ -51,21 +67,15 @@ export const copyTask = {
   }),
   async run(context, { sourceTaskId, taskId, filingDate, withDocuments }) {
     const source = await readTaskForAction(context, sourceTaskId, 'copyToDraft');
-    await ensureDraft(context, taskId, buildCopiedContent(source, filingDate));
-    const copies = withDocuments ? await copyDocumentFiles(context, sourceTaskId, taskId) : [];
+    const draft = await ensureDraft(context, taskId, buildCopiedContent(source, filingDate));
+    const needsCopies = withDocuments && (await readDocuments(context, taskId)).length === 0;
+    const copies = needsCopies ? await copyDocumentFiles(context, source, draft) : [];
 
     return commitCommand(context, async (unit) => {
-      const draft = await loadTask(unit, taskId);
-      assertTaskAction(unit, draft, 'editDraft');
-      const documentsPath = `tasks/${taskId}/documents`;
-      const attachedDocuments = await unit.query(unit.db.collection(documentsPath).limit(1));
-      if (attachedDocuments.length === 0) {
-        // Lists sort by uploadedAt, so the index keeps the order of the source task.
-        copies.forEach(({ id, ...document }, index) =>
-          unit.create(`${documentsPath}/${id}`, { ...document, uploadedAt: unit.now + index }),
-        );
-      }
-      return toDraftResult(draft);
+      const currentDraft = await reloadTask(unit, draft);
+      assertTaskAction(unit, currentDraft, 'editDraft');
+      if (needsCopies) await attachCopies(unit, taskId, copies);
+      return toDraftResult(currentDraft);
     });
   },
 };

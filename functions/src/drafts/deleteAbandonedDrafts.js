@@ -1,5 +1,6 @@
 import { ABANDONED_DATA_TTL_MS } from '@dasti/domain/limits';
 import { runTransaction } from '../core/unitOfWork.js';
+import { loadDocuments } from '../files/documentStore.js';
 import { assertTaskAction, loadTask } from '../tasks/taskStore.js';
 import { deleteDraft } from './deleteDraft.js';
 
@@ -13,7 +14,7 @@ export const deleteAbandonedDrafts = {
     runTransaction(context, async (unit) => {
       const task = await loadTask(unit, id);
       assertTaskAction(unit, task, 'discardDraft');
-      const documents = await unit.query(unit.db.collection(`tasks/${id}/documents`));
+      const documents = await loadDocuments(unit, id);
       // An upload or a payment attempt is activity too, though it leaves updatedAt unchanged.
       const lastActivityAt = Math.max(
         task.updatedAt,

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { DomainError } from '@dasti/domain/errors';
 import { assertDocumentFits, MAX_FILE_NAME_LENGTH } from '@dasti/domain/fileRules';
 import * as z from 'zod/mini';
@@ -6,8 +5,9 @@ import { readRecord } from '../core/records.js';
 import { idSchema } from '../core/schemas.js';
 import { runTransaction } from '../core/unitOfWork.js';
 import { recordNotice } from '../notices/recordNotice.js';
-import { assertTaskAction, loadTask, readTask } from '../tasks/taskStore.js';
+import { assertTaskAction, readTask, reloadTask } from '../tasks/taskStore.js';
 import { copyCheckedUpload, deleteUpload } from './claimUpload.js';
+import { generateDocumentKey, getDocumentsPath, loadDocuments } from './documentStore.js';
 import { deleteFile } from './fileStore.js';
 
 /** Removes control characters and bidirectional overrides, which can disguise an extension. */
@@ -32,12 +32,12 @@ function getAction(task, { replacesDocumentId }) {
   return task.status === 'draft' && !replacesDocumentId ? 'editDraft' : 'addCorrectedDocument';
 }
 
-function recordDocument(context, input, file) {
+function recordDocument(context, input, { checkedTask, file }) {
   const { taskId, uploadId, name, replacesDocumentId = null } = input;
-  const documentsPath = `tasks/${taskId}/documents`;
+  const documentsPath = getDocumentsPath(taskId);
   return runTransaction(context, async (unit) => {
-    const task = await loadTask(unit, taskId);
-    const documents = await unit.query(unit.db.collection(documentsPath));
+    const task = await reloadTask(unit, checkedTask);
+    const documents = await loadDocuments(unit, taskId);
     const duplicate = documents.find(({ id }) => id === uploadId);
     if (duplicate) return duplicate;
     assertTaskAction(unit, task, getAction(task, input));
@@ -63,14 +63,13 @@ function recordDocument(context, input, file) {
   });
 }
 
-/** Each call copies to a key of its own, so deleting an unused copy cannot affect another call. */
 async function attachUpload(context, task, input) {
   const { actor, clock } = context;
   assertTaskAction({ actor, now: clock.now() }, task, getAction(task, input));
-  const fileKey = `tasks/${task.id}/documents/${randomUUID()}`;
+  const fileKey = generateDocumentKey(task);
   const file = await copyCheckedUpload(context, { uploadId: input.uploadId, fileKey });
   try {
-    const document = await recordDocument(context, input, file);
+    const document = await recordDocument(context, input, { checkedTask: task, file });
     if (document.fileKey !== fileKey) await deleteFile(context, fileKey);
     return document;
   } catch (error) {
@@ -88,7 +87,7 @@ async function attachOrReplay(context, input) {
     return await attachUpload(context, task, input);
   } catch (error) {
     const document = await readRecord(
-      context.db.doc(`tasks/${task.id}/documents/${input.uploadId}`),
+      context.db.doc(`${getDocumentsPath(task.id)}/${input.uploadId}`),
     );
     if (!document) throw error;
     return document;

@@ -19,7 +19,15 @@ const COLUMN_KEYS = [
   'amountPaise',
   'caseTotalPaise',
 ];
-const CASE_FIELDS = ['caseNumber', 'isCaseNumberPending', 'caseTitle', 'court', 'service'];
+const TASK_FIELDS = [
+  'advocateId',
+  'reference',
+  'caseNumber',
+  'isCaseNumberPending',
+  'caseTitle',
+  'court',
+  'service',
+];
 
 export function queryAdvocateMonth({ db, actor }, collectionName, month) {
   return db
@@ -38,13 +46,14 @@ function toRefundEntry(refund) {
   return { ...refund, entryKind: 'refund', at: refund.createdAt, sign: -1 };
 }
 
-/** A payment for a discarded draft has no task, so its id maps to null. */
-async function readTasksById(db, entries) {
+/** Omits a discarded draft, whose id may since have been reused, even by another advocate. */
+async function readTasksByReference({ db, actor }, entries) {
   const taskIds = [...new Set(entries.map(({ taskId }) => taskId))];
   if (taskIds.length === 0) return new Map();
   const references = taskIds.map((taskId) => db.doc(`taskDetails/${taskId}`));
-  const snapshots = await db.getAll(...references, { fieldMask: CASE_FIELDS });
-  return new Map(snapshots.map((snapshot) => [snapshot.id, toRecord(snapshot)]));
+  const snapshots = await db.getAll(...references, { fieldMask: TASK_FIELDS });
+  const ownTasks = snapshots.map(toRecord).filter((task) => task?.advocateId === actor.id);
+  return new Map(ownTasks.map((task) => [task.reference, task]));
 }
 
 /** "CS DJ/123/2024" and "cs dj 123 2024" are one case. A case with no number goes by its title. */
@@ -85,12 +94,12 @@ export async function readAdvocateStatement(context, month, t) {
   ]);
   const entries = [...payments.map(toPaymentEntry), ...refunds.map(toRefundEntry)];
   entries.sort((left, right) => left.at - right.at);
-  const tasksById = await readTasksById(context.db, entries);
+  const tasksByReference = await readTasksByReference(context, entries);
   const serialsById = new Map(taxDocuments.map(({ id, serial }) => [id, serial]));
 
   const rowsByCase = new Map();
   for (const entry of entries) {
-    const task = tasksById.get(entry.taskId);
+    const task = tasksByReference.get(entry.reference);
     const caseKey = getCaseKey(task);
     if (!rowsByCase.has(caseKey)) rowsByCase.set(caseKey, []);
     rowsByCase.get(caseKey).push(buildRow(entry, { task, serial: serialsById.get(entry.id) }, t));

@@ -29,6 +29,13 @@ export async function loadTask(unit, taskId) {
   return task;
 }
 
+/** Loads the current state of `task`. A new draft under the id of a deleted one is another task. */
+export async function reloadTask(unit, { id, reference }) {
+  const task = await loadTask(unit, id);
+  if (task.reference !== reference) throw new DomainError('not_found');
+  return task;
+}
+
 export function assertTaskAction({ actor, now }, task, action) {
   const errorCode = checkTaskAction(action, { task, actor, now });
   if (errorCode) throw new DomainError(errorCode);

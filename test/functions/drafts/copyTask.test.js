@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { createSamplePdf } from '../../../dev/sampleFiles.js';
 import { attachDocument } from '../../../dev/scenarios/tasks.js';
 import { readFile } from '../../../functions/src/files/fileStore.js';
+import { listFileKeys } from '../account/accountHelpers.js';
 import { setUpMoneyFixture } from '../moneyFixtures.js';
 
 const fixture = setUpMoneyFixture();
@@ -57,4 +58,11 @@ test('a repeated copy attaches each document once', async () => {
   const source = await fixture.createTask('cancelled');
   const { id } = await copyTask(source);
   expect((await copyTask(source, { taskId: id })).documents).toHaveLength(1);
+});
+
+test('a repeated request leaves no unused file', async () => {
+  const source = await fixture.createTask('cancelled');
+  const { id, documents } = await copyTask(source, { requestId: 'repeated' });
+  await copyTask(source, { taskId: id, requestId: 'repeated' });
+  expect(await listFileKeys(fixture.backend, `tasks/${id}/`)).toEqual([documents[0].fileKey]);
 });

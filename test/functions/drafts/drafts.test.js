@@ -4,6 +4,8 @@ import pLimit from 'p-limit';
 import { expect, test } from 'vitest';
 import { createAdvocate } from '../../../dev/scenarios/people.js';
 import { attachDocument, buildDraftInput } from '../../../dev/scenarios/tasks.js';
+import { readDocuments } from '../../../functions/src/files/documentStore.js';
+import { listFileKeys } from '../account/accountHelpers.js';
 import { setUpMoneyFixture } from '../moneyFixtures.js';
 
 const fixture = setUpMoneyFixture();
@@ -63,8 +65,18 @@ test('discarding a draft deletes its files', async () => {
   const draft = await fixture.createTask('draft');
   await backend.call(advocate, 'drafts.discardDraft', { taskId: draft.id });
   await backend.runJobs();
-  const [files] = await (await backend.getBucket()).getFiles({ prefix: `tasks/${draft.id}/` });
-  expect(files).toEqual([]);
+  expect(await listFileKeys(backend, `tasks/${draft.id}/`)).toEqual([]);
+});
+
+test('a late deletion job spares the files of a new draft with the same id', async () => {
+  const { backend, advocate } = fixture;
+  const { id: taskId } = await fixture.createTask('draft');
+  await backend.call(advocate, 'drafts.discardDraft', { taskId });
+  await fixture.createTask('draft', { taskId });
+  await backend.runJobs();
+
+  const [{ fileKey }] = await readDocuments(backend, taskId);
+  expect(await listFileKeys(backend, `tasks/${taskId}/`)).toEqual([fileKey]);
 });
 
 test('the sweep deletes a draft 30 days after its last edit or upload', async () => {

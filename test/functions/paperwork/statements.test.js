@@ -1,5 +1,6 @@
 import { getIstInstant } from '@dasti/domain/istDates';
 import { beforeAll, expect, test } from 'vitest';
+import { createAdvocate } from '../../../dev/scenarios/people.js';
 import { setUpMoneyFixture } from '../moneyFixtures.js';
 import { downloadCsvRows, sumColumnPaise } from './downloads.js';
 
@@ -58,4 +59,18 @@ test('the invoice register agrees with Books', async () => {
 
 test('a month with no entry gives a file with no row', async () => {
   expect(await downloadStatement(fixture.advocate, { month: '2026-12' })).toEqual([]);
+});
+
+test("a discarded draft's payment does not show the case of the next draft with its id", async () => {
+  const { backend, advocate } = fixture;
+  backend.clock.set(getIstInstant('2027-03-01'));
+  const draft = await fixture.createTask('draft');
+  const { gatewayRef } = await fixture.startPayment(draft);
+  await backend.gateway.completePayment(gatewayRef, 'failed');
+  await backend.call(advocate, 'drafts.discardDraft', { taskId: draft.id });
+  await fixture.createTask('draft', { taskId: draft.id, advocate: await createAdvocate(backend) });
+  await backend.gateway.completePayment(gatewayRef, 'paid');
+
+  const rows = await downloadStatement(advocate, { month: '2027-03' });
+  expect(rows.map((row) => row['Case title'])).toEqual(['', '']);
 });
