@@ -2,20 +2,24 @@ import { HOUR_MS, MINUTE_MS } from '@dasti/domain/durations';
 import { findAreaMember } from '../areas.js';
 import { describeError } from './describeError.js';
 import { buildFinishedFields, JOB_LEASE_MS } from './operations.js';
+import { countRecords } from './records.js';
 import { runTransaction } from './unitOfWork.js';
 
 /** A job returns this when its work is pending elsewhere, to run again without logging an error. */
 export const RETRY_LATER = Symbol('RETRY_LATER');
 
+/** An operation is stuck, and reported to the operator, when this attempt or a later one throws. */
+const STUCK_ATTEMPT_COUNT = 3;
+
 function getRetryDelayMs(attemptCount) {
   return Math.min(2 ** (attemptCount - 1) * MINUTE_MS, HOUR_MS);
 }
 
-/** Resolves to true when the job is finished. */
+/** Resolves to 'finished', 'pending' or 'failed'. */
 async function runJob(context, { name, payload }, attemptCount) {
   try {
     const job = await findAreaMember('jobs', name);
-    return (await job(context, payload, { attemptCount })) !== RETRY_LATER;
+    return (await job(context, payload)) === RETRY_LATER ? 'pending' : 'finished';
   } catch (error) {
     context.logger.error('Job failed', {
       job: name,
@@ -23,7 +27,7 @@ async function runJob(context, { name, payload }, attemptCount) {
       attemptCount,
       error: describeError(error),
     });
-    return false;
+    return 'failed';
   }
 }
 
@@ -34,13 +38,20 @@ export async function runOperationJobs(context, operation) {
   const outcomes = await Promise.all(
     operation.jobs.map((job) => runJob(context, job, attemptCount)),
   );
-  const jobs = operation.jobs.filter((_job, index) => !outcomes[index]);
+  const jobs = operation.jobs.filter((_job, index) => outcomes[index] !== 'finished');
+  const isStuck = attemptCount >= STUCK_ATTEMPT_COUNT && outcomes.includes('failed');
   const now = context.clock.now();
   const jobFields =
     jobs.length > 0
       ? { jobs, dueAt: now + getRetryDelayMs(attemptCount), expiresAt: null }
       : buildFinishedFields(now);
-  await context.db.doc(`operations/${operation.id}`).update({ attemptCount, ...jobFields });
+  await context.db
+    .doc(`operations/${operation.id}`)
+    .update({ attemptCount, isStuck, ...jobFields });
+}
+
+export function countStuckOperations({ db }) {
+  return countRecords(db.collection('operations').where('isStuck', '==', true));
 }
 
 function leaseOperation(context, operationId) {

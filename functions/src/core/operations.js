@@ -16,5 +16,5 @@ export function buildOperation({ jobs, result = null, now }) {
     jobs.length > 0
       ? { jobs, dueAt: now + JOB_LEASE_MS, expiresAt: null }
       : buildFinishedFields(now);
-  return { result, createdAt: now, attemptCount: 0, ...jobFields };
+  return { result, createdAt: now, attemptCount: 0, isStuck: false, ...jobFields };
 }

@@ -11,6 +11,10 @@ export async function readRecords(query) {
   return (await query.get()).docs.map(toRecord);
 }
 
+export async function countRecords(query) {
+  return (await query.count().get()).data().count;
+}
+
 /** Yields every match of `query` in arrays of at most `pageSize` records. */
 export async function* readPages(query, pageSize = 200) {
   let pageQuery = query.limit(pageSize);

@@ -3,7 +3,7 @@ import { DomainError } from '@dasti/domain/errors';
 import pLimit from 'p-limit';
 import { AREA_NAMES, loadArea } from '../areas.js';
 import { describeError } from './describeError.js';
-import { retryDueOperations } from './jobRunner.js';
+import { countStuckOperations, retryDueOperations } from './jobRunner.js';
 import { readPages } from './records.js';
 
 const RECORD_CONCURRENCY = 10;
@@ -36,7 +36,7 @@ async function processMatches(context, step, reportFailure) {
 /**
  * Runs every area's sweep steps. A step is `{ buildQuery(context), processRecord(context, record) }`,
  * or `{ run(context) }` when it reads no query. Steps re-check their record in a transaction, so
- * concurrent sweeps are safe.
+ * concurrent sweeps are safe. `failureCount` covers failed records and stuck operations.
  */
 export async function runSweep(context) {
   let failureCount = 0;
@@ -56,6 +56,7 @@ export async function runSweep(context) {
       reportFailure(error);
     }
   }
+  failureCount += await countStuckOperations(context);
   await context.db.doc('systemStatus/sweep').set({ finishedAt: context.clock.now(), failureCount });
   return { failureCount };
 }

@@ -22,9 +22,9 @@ async function postTaskAndRunJobs(options) {
   return task;
 }
 
-async function runNextSweep() {
+function runNextSweep() {
   fixture.backend.clock.advance(5 * MINUTE_MS);
-  await fixture.backend.runSweep();
+  return fixture.backend.runSweep();
 }
 
 test('the e-mail of a notice links to its task', async () => {
@@ -55,6 +55,15 @@ test.each(['mailer', 'notifier'])(
     expect(listPushedUserIds(task, 'task_posted')).toHaveLength(1);
   },
 );
+
+test('a job that keeps failing is reported from its third attempt until it succeeds', async () => {
+  fixture.backend.mailer.setFailure(new Error('Connection refused.'));
+  await postTaskAndRunJobs();
+  const results = [await runNextSweep(), await runNextSweep()];
+  fixture.backend.mailer.setFailure(null);
+  results.push(await runNextSweep());
+  expect(results.map(({ failureCount }) => failureCount)).toEqual([0, 1, 0]);
+});
 
 test('the sweep delivers a notice whose trigger never fired', async () => {
   const task = await fixture.createTask('posted');
