@@ -11,7 +11,10 @@ function commitAcceptance(context, { taskId, version }) {
   return commitCommand(context, async (unit) => {
     const task = await loadTask(unit, taskId);
     // The winner can retry under a new requestId, as after a restart of the app.
-    if (task.runnerId === user.id && task.status !== 'cancelled') return toTaskResult(task);
+    if (task.runnerId === user.id) {
+      if (task.status === 'cancelled') throw new DomainError('task_cancelled');
+      return toTaskResult(task);
+    }
 
     const changes = {
       runnerId: user.id,

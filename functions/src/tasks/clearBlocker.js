@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { idSchema } from '../core/schemas.js';
 import { commitCommand } from '../core/unitOfWork.js';
+import { deleteBlockerSlip, NO_BLOCKER_FIELDS } from './blockerStore.js';
 import { changeTask } from './changeTask.js';
 import { toTaskResult } from './taskCommand.js';
 import { loadTask } from './taskStore.js';
@@ -11,10 +12,11 @@ export const clearBlocker = {
   run: (context, { taskId }) =>
     commitCommand(context, async (unit) => {
       const task = await loadTask(unit, taskId);
-      const changes = { blocker: null, blockedAt: null };
-      const nextTask = await changeTask(unit, task, { action: 'clearBlocker', changes });
-      const { slipFileKey } = task.blocker;
-      if (slipFileKey) unit.enqueueJob('files.deleteFiles', { taskId, fileKeys: [slipFileKey] });
+      const nextTask = await changeTask(unit, task, {
+        action: 'clearBlocker',
+        changes: NO_BLOCKER_FIELDS,
+      });
+      deleteBlockerSlip(unit, task);
       return toTaskResult(nextTask);
     }),
 };

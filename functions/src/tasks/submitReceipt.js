@@ -10,6 +10,7 @@ import * as z from 'zod/mini';
 import { idSchema } from '../core/schemas.js';
 import { commitCommand } from '../core/unitOfWork.js';
 import { claimUpload } from '../files/claimUpload.js';
+import { deleteBlockerSlip, NO_BLOCKER_FIELDS } from './blockerStore.js';
 import { changeTask } from './changeTask.js';
 import { taskVersionShape, toTaskResult } from './taskCommand.js';
 import { assertTaskAction, loadTask, readTask } from './taskStore.js';
@@ -43,8 +44,7 @@ function buildSubmissionFields(task, now, { uploadId, filingNumber, copyReadyDat
     submittedMonth: toIstMonth(submittedAt),
     autoConfirmAt,
     confirmReminderDueAt: autoConfirmAt - AUTO_CONFIRM_REMINDER_LEAD_MS,
-    blocker: null,
-    blockedAt: null,
+    ...NO_BLOCKER_FIELDS,
   };
 }
 
@@ -83,6 +83,7 @@ export const submitReceipt = {
         uploadedAt: unit.now,
         voidedAt: null,
       });
+      deleteBlockerSlip(unit, task);
       return toTaskResult(nextTask);
     });
   },

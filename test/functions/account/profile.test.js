@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { seedFees } from '../../../dev/scenarios/fees.js';
 import { createAdvocate, createRunner, ensureOperator } from '../../../dev/scenarios/people.js';
-import { createTaskInStatus, readTask } from '../../../dev/scenarios/tasks.js';
+import { advanceTask, createTaskInStatus, readTask } from '../../../dev/scenarios/tasks.js';
 import { createTestBackend } from '../../support/createTestBackend.js';
 import { listFileKeys, readRunnerProfile, readUser, uploadImage } from './accountHelpers.js';
 
@@ -70,6 +70,15 @@ describe('dropCourt', () => {
       approved: true,
       courts: ['TIS_HAZARI'],
     });
+  });
+
+  test('lets the runner finish a task that they accepted at that court', async () => {
+    const runner = await createRunner(backend, { courts });
+    const task = await createTaskInStatus(backend, { advocate, runner, status: 'accepted' });
+    await dropRohini(runner);
+
+    const submittedTask = await advanceTask(backend, { task, runner, status: 'submitted' });
+    expect(submittedTask.submittedAt).toBe(backend.clock.now());
   });
 
   test('refuses the only court', async () => {

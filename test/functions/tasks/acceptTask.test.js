@@ -29,6 +29,11 @@ test('the winner who retries under a new requestId is not refused', async () => 
   expect(await acceptTask(fixture.runner, task)).toEqual(firstResult);
 });
 
+test('the winner who retries after a cancellation is told of the cancellation', async () => {
+  const task = await fixture.createTask('cancelled');
+  await expect(acceptTask(fixture.runner, task)).rejects.toMatchObject({ code: 'task_cancelled' });
+});
+
 test('50 runners accepting at once give one winner and 49 already_taken', async () => {
   const task = await fixture.createTask('posted');
   const runners = await pLimit(5).map(Array.from({ length: 50 }), () =>

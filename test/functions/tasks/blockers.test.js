@@ -1,4 +1,6 @@
 import { expect, test } from 'vitest';
+import { submitReceipt } from '../../../dev/scenarios/tasks.js';
+import { listFileKeys, uploadImage } from '../account/accountHelpers.js';
 import { setUpMoneyFixture } from '../moneyFixtures.js';
 
 const fixture = setUpMoneyFixture();
@@ -36,6 +38,18 @@ test('the runner is notified when the advocate clears the blocker', async () => 
   expect(
     await fixture.findRecords('notices', { taskId: task.id, kind: 'blocker_cleared' }),
   ).toMatchObject([{ userId: fixture.runner.id }]);
+});
+
+test('a receipt that ends a blocker deletes its slip', async () => {
+  const { backend, runner } = fixture;
+  const task = await fixture.createTask('at_court');
+  await fixture.runTaskCommand(runner, 'tasks.reportBlocker', task, {
+    reason: 'registry_objection',
+    slipUploadId: await uploadImage(backend, runner),
+  });
+  await submitReceipt(backend, { runner, taskId: task.id });
+  await backend.runJobs();
+  expect(await listFileKeys(backend, `tasks/${task.id}/slips/`)).toEqual([]);
 });
 
 test('abandoning refunds the whole payment, court fee included', async () => {

@@ -53,6 +53,19 @@ test('the advocate is reminded a day before the automatic confirmation', async (
   expect(await listRecipientIds(task, 'auto_confirm_reminder')).toEqual([fixture.advocate.id]);
 });
 
+test('a reminder that fell due during a dispute is sent when the dispute is withdrawn', async () => {
+  const { backend, advocate, runner } = fixture;
+  const task = await fixture.createTask('submitted');
+  const dispute = { taskId: task.id, text: 'Printing was not paid.' };
+  const { disputeId } = await backend.call(runner, 'disputes.openDispute', dispute);
+  await runSweepAt('09:00', addDaysToDate(today, 1));
+  expect(await listRecipientIds(task, 'auto_confirm_reminder')).toEqual([]);
+
+  await backend.call(runner, 'disputes.withdrawDispute', { disputeId });
+  await runSweepAt('10:00', addDaysToDate(today, 1));
+  expect(await listRecipientIds(task, 'auto_confirm_reminder')).toEqual([advocate.id]);
+});
+
 test('the advocate is reminded on the date that a certified copy is ready', async () => {
   const copyReadyDate = addDaysToDate(today, 5);
   const task = await fixture.createTask('done', { receipt: { copyReadyDate } });
