@@ -1,7 +1,9 @@
 import { buildTaskSearchTokens } from '@dasti/domain/search';
-import { readRecord, readRecords } from '../../core/records.js';
+import { readRecord } from '../../core/records.js';
 import { deleteFiles } from '../../files/deleteFiles.js';
+import { getDocumentsPath } from '../../files/documentStore.js';
 import { ERASED_TEXT } from './textMask.js';
+import { writeMatches } from './writeMatches.js';
 
 /** The case belongs to the advocate, so it is erased with them and outlives the runner. */
 const ERASURE_BY_ROLE = {
@@ -31,23 +33,23 @@ const ERASURE_BY_ROLE = {
 
 async function deleteDocumentRecords({ db, user }, batch, task) {
   if (task.advocateId !== user.id) return;
-  const references = await db.collection(`tasks/${task.id}/documents`).listDocuments();
+  const references = await db.collection(getDocumentsPath(task.id)).listDocuments();
   references.forEach((reference) => batch.delete(reference));
 }
 
-async function eraseMessages({ db, user, maskText }, batch, task) {
-  const messages = db.collection(`tasks/${task.id}/messages`);
-  for (const { id, senderId, text } of await readRecords(messages)) {
-    if (senderId === user.id) batch.delete(messages.doc(id));
-    else batch.update(messages.doc(id), { text: maskText(text) });
-  }
+function eraseMessages({ db, user, maskText }, task) {
+  const matches = { collectionPath: `tasks/${task.id}/messages` };
+  return writeMatches(db, matches, (batch, reference, { senderId, text }) => {
+    if (senderId === user.id) batch.delete(reference);
+    else batch.update(reference, { text: maskText(text) });
+  });
 }
 
-async function maskAuditReasons({ db, maskText }, batch, task) {
-  const entries = await readRecords(db.collection('auditLog').where('taskId', '==', task.id));
-  for (const { id, reason } of entries) {
-    if (reason) batch.update(db.doc(`auditLog/${id}`), { reason: maskText(reason) });
-  }
+function maskAuditReasons({ db, maskText }, task) {
+  const matches = { collectionPath: 'auditLog', filter: ['taskId', '==', task.id] };
+  return writeMatches(db, matches, (batch, reference, { reason }) =>
+    batch.update(reference, { reason: maskText(reason) }),
+  );
 }
 
 async function eraseClaimProof({ db, maskText }, batch, task) {
@@ -64,8 +66,8 @@ function buildErasedBlocker({ user, maskText }, { blocker, runnerId }) {
 }
 
 /**
- * Erases `erasure.user` from one paid task. The masked name is committed last, together with every
- * other record of the task, so it is the checkpoint by which a resumed erasure skips the task.
+ * Erases `erasure.user` from one paid task. The masked name is committed last, so it is the
+ * checkpoint by which a resumed erasure skips the task.
  */
 export async function eraseFromTask(erasure, task) {
   const { db, user } = erasure;
@@ -75,11 +77,11 @@ export async function eraseFromTask(erasure, task) {
   for (const directory of fileDirectories) {
     await deleteFiles(erasure, { prefix: `tasks/${task.id}/${directory}/` });
   }
+  await Promise.all([eraseMessages(erasure, task), maskAuditReasons(erasure, task)]);
+
   const batch = db.batch();
   await Promise.all([
     deleteDocumentRecords(erasure, batch, task),
-    eraseMessages(erasure, batch, task),
-    maskAuditReasons(erasure, batch, task),
     eraseClaimProof(erasure, batch, task),
   ]);
   batch.update(db.doc(`taskDetails/${task.id}`), {

@@ -10,18 +10,9 @@ import { flagActiveTasks } from '../suspendedTasks.js';
 import { buildUserTasksQuery } from '../userTasks.js';
 import { eraseFromTask } from './eraseFromTask.js';
 import { ERASED_TEXT } from './textMask.js';
+import { writeMatches } from './writeMatches.js';
 
 const CONCURRENCY = 10;
-
-/** Calls `addWrite(batch, reference, record)` for each match, and commits one batch a page. */
-async function writeMatches(db, { collectionName, filter }, addWrite) {
-  const collection = db.collection(collectionName);
-  for await (const records of readPages(collection.where(...filter))) {
-    const batch = db.batch();
-    records.forEach((record) => addWrite(batch, collection.doc(record.id), record));
-    await batch.commit();
-  }
-}
 
 async function deleteAuthUser({ auth, user }) {
   try {
@@ -36,10 +27,10 @@ async function deleteAccountData(erasure) {
   await deleteFiles(erasure, { prefix: getAccountFilePrefix(user.id) });
   await deleteFiles(erasure, { prefix: `incoming/${user.id}/` });
   await db.doc(`preferences/${user.id}`).delete();
-  for (const collectionName of ['verifications', 'notices']) {
+  for (const collectionPath of ['verifications', 'notices']) {
     await writeMatches(
       db,
-      { collectionName, filter: ['userId', '==', user.id] },
+      { collectionPath, filter: ['userId', '==', user.id] },
       (batch, reference) => batch.delete(reference),
     );
   }
@@ -61,7 +52,7 @@ async function eraseFromTasks(erasure) {
 }
 
 function eraseFromDisputes({ db, user, maskText }) {
-  const matches = { collectionName: 'disputes', filter: ['partyIds', 'array-contains', user.id] };
+  const matches = { collectionPath: 'disputes', filter: ['partyIds', 'array-contains', user.id] };
   return writeMatches(db, matches, (batch, reference, { raisedBy, text, resolution }) =>
     batch.update(reference, {
       text: raisedBy === user.id ? ERASED_TEXT : maskText(text),
@@ -71,7 +62,7 @@ function eraseFromDisputes({ db, user, maskText }) {
 }
 
 function eraseFromPayouts({ db, user }) {
-  const matches = { collectionName: 'payouts', filter: ['runnerId', '==', user.id] };
+  const matches = { collectionPath: 'payouts', filter: ['runnerId', '==', user.id] };
   return writeMatches(db, matches, (batch, reference) =>
     batch.update(reference, { runnerName: ERASED_TEXT, upiId: ERASED_TEXT }),
   );
@@ -79,7 +70,7 @@ function eraseFromPayouts({ db, user }) {
 
 /** The reason of an action on the account is about the user throughout, so all of it is erased. */
 function eraseFromAuditLog({ db, user }) {
-  const matches = { collectionName: 'auditLog', filter: ['userId', '==', user.id] };
+  const matches = { collectionPath: 'auditLog', filter: ['userId', '==', user.id] };
   return writeMatches(db, matches, (batch, reference, { reason }) =>
     batch.update(reference, { reason: reason && ERASED_TEXT }),
   );
