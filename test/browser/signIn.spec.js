@@ -59,14 +59,17 @@ test('a new code can be requested after a wait, and replaces an expired one', as
   await expect(getRoleQuestion(page)).toBeVisible();
 });
 
-test('an unreachable server leaves the user on the code screen with a retry', async ({
+test('a lost reply leaves the user on the code screen, and a retry signs in', async ({
   backend,
   openApp,
 }) => {
   const page = await openApp(null);
   await requestCode(page);
   await expect(getCodeField(page)).toBeVisible();
-  await page.route('**/verifyCode', (route) => route.abort());
+  await page.route('**/verifyCode', async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
   await getCodeField(page).fill(readSignInCode(backend, EMAIL));
   await expect(page.getByRole('alert')).toContainText('Could not reach Dasti');
 

@@ -1,4 +1,5 @@
-import { useCallback, useRef } from 'react';
+import { useCallback, useState } from 'react';
+import uuid from 'react-native-uuid';
 import { signInWithToken } from '../api/auth';
 import { callCommand } from '../api/commands';
 import { updateSession } from '../store/session';
@@ -7,20 +8,17 @@ import { useAsyncAction } from './useAsyncAction';
 
 /** `run(code)` exchanges the code that was sent to `email` for a session. */
 export function useVerifyCode(email) {
-  // A code works once, so its token is kept for a retry if the network fails before it is used.
-  const verifiedRef = useRef(null);
+  // A code works once. Repeating `requestId` lets this screen retry it after a lost reply.
+  const [requestId] = useState(() => uuid.v4());
 
   const verifyCode = useCallback(
     async (code) => {
-      if (verifiedRef.current?.code !== code) {
-        const { token } = await callCommand('signIn.verifyCode', { email, code });
-        verifiedRef.current = { code, token };
-      }
-      const userId = await signInWithToken(verifiedRef.current.token);
+      const { token } = await callCommand('signIn.verifyCode', { email, code, requestId });
+      const userId = await signInWithToken(token);
       await Promise.all([updateSession({ userId }), clearCodeRequest()]);
       return userId;
     },
-    [email],
+    [email, requestId],
   );
 
   return useAsyncAction(verifyCode);

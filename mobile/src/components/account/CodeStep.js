@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@dasti/domain/durations';
-import { signInCode as signInCodeSchema } from '@dasti/domain/fields/signInCode';
+import { parseSignInCode } from '@dasti/domain/fields/parseSignInCode';
 import { SIGN_IN_CODE_TTL_MS } from '@dasti/domain/limits';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,15 +32,15 @@ export default function CodeStep({ codeRequest: { email, resendAt } }) {
     setIssue(null);
     setWasResent(false);
     verification.reset();
-    const { data: code } = signInCodeSchema.safeParse(text);
+    const code = parseSignInCode(text).value;
     // Typing a space after a wrong code must not spend another attempt on it.
-    if (code && code !== signInCodeSchema.safeParse(typedCode).data) verification.run(code);
+    if (code && code !== parseSignInCode(typedCode).value) verification.run(code);
   }
 
   function handleSubmit() {
-    const { data: code, error } = signInCodeSchema.safeParse(typedCode);
-    if (error) setIssue(error.issues[0]);
-    else verification.run(code);
+    const parsed = parseSignInCode(typedCode);
+    if (parsed.issue) setIssue(parsed.issue);
+    else verification.run(parsed.value);
   }
 
   async function handleResend() {

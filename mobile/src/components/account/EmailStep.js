@@ -1,4 +1,4 @@
-import { email as emailSchema } from '@dasti/domain/fields/email';
+import { parseEmail } from '@dasti/domain/fields/parseEmail';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -21,9 +21,9 @@ export default function EmailStep({ typedEmail, onChangeEmail }) {
   }
 
   function handleSubmit() {
-    const { data: email, error } = emailSchema.safeParse(typedEmail);
-    if (error) setIssue(error.issues[0]);
-    else request.run({ email, language: i18n.language });
+    const parsed = parseEmail(typedEmail);
+    if (parsed.issue) setIssue(parsed.issue);
+    else request.run({ email: parsed.value, language: i18n.language });
   }
 
   return (
