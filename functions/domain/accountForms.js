@@ -2,10 +2,11 @@ import * as z from 'zod/mini';
 import { COURT_CODES } from './courts.js';
 import { fields } from './fields.js';
 import { makeOptional } from './fields/optional.js';
+import { ID_PATTERN } from './ids.js';
 
 const uploadIdSchema = z
   .string('required')
-  .check(z.minLength(1, 'required'), z.regex(/^[A-Za-z0-9][\w-]{0,127}$/, 'invalid'));
+  .check(z.minLength(1, 'required'), z.regex(ID_PATTERN, 'invalid'));
 
 const homeCourtsSchema = z.pipe(
   z

@@ -8,8 +8,6 @@ export const STATUS_SEQUENCE = [
   'done',
 ];
 
-export const TASK_STATUSES = ['draft', ...STATUS_SEQUENCE, 'cancelled'];
-
 /** A runner is assigned and has not submitted a receipt. */
 export const IN_PROGRESS_STATUSES = ['accepted', 'on_the_way', 'at_court'];
 

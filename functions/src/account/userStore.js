@@ -1,6 +1,8 @@
 import { createHash } from 'node:crypto';
 import { DomainError } from '@dasti/domain/errors';
+import { DEFAULT_LANGUAGE } from '@dasti/domain/languages';
 import { buildSearchTokens } from '@dasti/domain/search';
+import { loadRecord } from '../core/records.js';
 
 /** Unkeyed, so that rotating the sign-in secret keeps every address linked to its account. */
 export function getEmailAddressPath(email) {
@@ -20,7 +22,7 @@ export function buildUser(overrides) {
     fullName: null,
     phone: null,
     enrolmentId: null,
-    language: 'en',
+    language: DEFAULT_LANGUAGE,
     verificationState: null,
     verificationId: null,
     approvedVerificationId: null,
@@ -47,8 +49,7 @@ export function createUser(unit, userFields) {
 
 /** Reading the user in the transaction keeps a concurrent erasure from being partly overwritten. */
 export async function loadUser(unit, userId) {
-  const user = await unit.get(`users/${userId}`);
-  if (!user) throw new DomainError('not_found');
+  const user = await loadRecord(unit, `users/${userId}`);
   if (user.state === 'erased') throw new DomainError('user_erased');
   return user;
 }

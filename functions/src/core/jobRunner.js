@@ -1,4 +1,5 @@
-import { HOUR_MS, MINUTE_MS } from '@dasti/domain/durations';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@dasti/domain/durations';
+import pTimeout from 'p-timeout';
 import { findAreaMember } from '../areas.js';
 import { describeError } from './describeError.js';
 import { buildFinishedFields, JOB_LEASE_MS } from './operations.js';
@@ -11,6 +12,12 @@ export const RETRY_LATER = Symbol('RETRY_LATER');
 /** An operation is stuck, and reported to the operator, when this attempt or a later one throws. */
 const STUCK_ATTEMPT_COUNT = 3;
 
+/**
+ * Shorter than the timeout of `processOperation`. A job that hung until then would leave the other
+ * jobs of its operation unrecorded, and every sweep would repeat them.
+ */
+const JOB_TIMEOUT_MS = 100 * SECOND_MS;
+
 function getRetryDelayMs(attemptCount) {
   return Math.min(2 ** (attemptCount - 1) * MINUTE_MS, HOUR_MS);
 }
@@ -19,7 +26,8 @@ function getRetryDelayMs(attemptCount) {
 async function runJob(context, { name, payload }, attemptCount) {
   try {
     const job = await findAreaMember('jobs', name);
-    return (await job(context, payload)) === RETRY_LATER ? 'pending' : 'finished';
+    const result = await pTimeout(job(context, payload), { milliseconds: JOB_TIMEOUT_MS });
+    return result === RETRY_LATER ? 'pending' : 'finished';
   } catch (error) {
     context.logger.error('Job failed', {
       job: name,

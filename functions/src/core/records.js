@@ -1,3 +1,5 @@
+import { DomainError } from '@dasti/domain/errors';
+
 /** Converts a document snapshot to `{ id, ...fields }`, or to null when it does not exist. */
 export function toRecord(snapshot) {
   return snapshot.exists ? { ...snapshot.data(), id: snapshot.id } : null;
@@ -5,6 +7,21 @@ export function toRecord(snapshot) {
 
 export async function readRecord(reference) {
   return toRecord(await reference.get());
+}
+
+function requireRecord(record) {
+  if (!record) throw new DomainError('not_found');
+  return record;
+}
+
+/** `readRecord` for a record that the caller named. Throws `not_found` when it is missing. */
+export async function readRequiredRecord(reference) {
+  return requireRecord(await readRecord(reference));
+}
+
+/** `readRequiredRecord` in the transaction of `unit`. */
+export async function loadRecord(unit, path) {
+  return requireRecord(await unit.get(path));
 }
 
 export async function readRecords(query) {

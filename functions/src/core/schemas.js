@@ -1,7 +1,9 @@
+import { ID_PATTERN } from '@dasti/domain/ids';
 import * as z from 'zod/mini';
 
-/** Safe as one segment of a Firestore path or of an object key. */
-export const idSchema = z.string('invalid').check(z.regex(/^[A-Za-z0-9][\w-]{0,127}$/, 'invalid'));
+export const idSchema = z.string('invalid').check(z.regex(ID_PATTERN, 'invalid'));
+
+export const nonNegativeIntSchema = z.int('invalid').check(z.nonnegative('invalid'));
 
 export const versionSchema = z.int('invalid').check(z.nonnegative('invalid'));
 

@@ -14,7 +14,6 @@ function createUnit({ db, actor, clock }, transaction) {
     now: clock.now(),
     get: async (path) => toRecord(await transaction.get(db.doc(path))),
     query: async (query) => (await transaction.get(query)).docs.map(toRecord),
-    aggregate: async (aggregateQuery) => (await transaction.get(aggregateQuery)).data(),
     generateId: () => db.collection('ids').doc().id,
     create: (path, data) => writes.push(() => transaction.create(db.doc(path), data)),
     set: (path, data) => writes.push(() => transaction.set(db.doc(path), data)),

@@ -3,6 +3,7 @@ import { DomainError } from '@dasti/domain/errors';
 import { MAX_DRAFT_COUNT } from '@dasti/domain/limits';
 import { generateReference } from '@dasti/domain/reference';
 import { buildTaskSearchTokens } from '@dasti/domain/search';
+import { countRecords } from '../core/records.js';
 import { assertTaskAction, createTask } from '../tasks/taskStore.js';
 
 /** Every field exists from the start, because Firestore queries skip a document that lacks one. */
@@ -39,14 +40,10 @@ const INITIAL_FIELDS = {
   partySuspendedAt: null,
 };
 
-async function countMatches(query) {
-  return (await query.count().get()).data().count;
-}
-
 async function findUnusedReference(db) {
   for (;;) {
     const reference = generateReference(randomInt);
-    const matchCount = await countMatches(
+    const matchCount = await countRecords(
       db.collection('tasks').where('reference', '==', reference),
     );
     if (matchCount === 0) return reference;
@@ -71,7 +68,7 @@ export async function createDraft(unit, { taskId, user, content }) {
     .where('advocateId', '==', user.id)
     .where('status', '==', 'draft');
   const [draftCount, reference] = await Promise.all([
-    countMatches(draftsQuery),
+    countRecords(draftsQuery),
     findUnusedReference(unit.db),
   ]);
   if (draftCount >= MAX_DRAFT_COUNT) {

@@ -1,18 +1,13 @@
 // A locator finds what a file belongs to (`task` or `ownerId`). Its `loadFile` runs only after the
 // access check and resolves to `{ fileKey, name, mime? }`, where `fileKey` may be absent.
 import { DomainError } from '@dasti/domain/errors';
+import { loadRecord } from '../core/records.js';
 import { loadTask } from '../tasks/taskStore.js';
 
 function requireField(input, field) {
   const value = input[field] ?? null;
   if (value === null) throw new DomainError('invalid_input', { field, cause: 'required' });
   return value;
-}
-
-async function loadRecord(unit, path) {
-  const record = await unit.get(path);
-  if (!record) throw new DomainError('not_found');
-  return record;
 }
 
 async function locateDocument(unit, input) {

@@ -3,7 +3,7 @@ import { checkFileAccess, FILE_KINDS } from '@dasti/domain/fileAccess';
 import { ensureFileExtension } from '@dasti/domain/fileRules';
 import * as z from 'zod/mini';
 import { recordAuditEntry } from '../core/auditLog.js';
-import { idSchema } from '../core/schemas.js';
+import { idSchema, nonNegativeIntSchema } from '../core/schemas.js';
 import { runTransaction } from '../core/unitOfWork.js';
 import { updateTaskDetails } from '../tasks/taskStore.js';
 import { FILE_LOCATORS } from './fileLocators.js';
@@ -43,7 +43,7 @@ export const getFileLink = {
     receiptId: z.nullish(idSchema),
     userId: z.nullish(idSchema),
     verificationId: z.nullish(idSchema),
-    imageIndex: z.nullish(z.int('invalid').check(z.nonnegative('invalid'))),
+    imageIndex: z.nullish(nonNegativeIntSchema),
   }),
   async run(context, input) {
     const file = await runTransaction(context, (unit) => authorizeOpening(unit, input));

@@ -2,7 +2,7 @@ import { DAY_MS } from '@dasti/domain/durations';
 import { assertFileSize } from '@dasti/domain/fileRules';
 import * as z from 'zod/mini';
 import { consumeRateLimit } from '../core/rateLimits.js';
-import { idSchema } from '../core/schemas.js';
+import { idSchema, nonNegativeIntSchema } from '../core/schemas.js';
 import { runTransaction } from '../core/unitOfWork.js';
 import { createUploadLink, getIncomingKey } from './fileStore.js';
 
@@ -15,7 +15,7 @@ export const requestUpload = {
   roles: ['advocate', 'runner'],
   input: z.object({
     uploadId: idSchema,
-    sizeBytes: z.int('invalid').check(z.nonnegative('invalid')),
+    sizeBytes: nonNegativeIntSchema,
   }),
   async run(context, { uploadId, sizeBytes }) {
     const { id: userId, isApproved } = context.actor;

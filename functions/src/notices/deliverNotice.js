@@ -1,6 +1,6 @@
 import { DAY_MS } from '@dasti/domain/durations';
 import { toRecord } from '../core/records.js';
-import { getTranslator } from './translate.js';
+import { readUserTranslator } from '../i18n/translate.js';
 
 /** Retries end after this long, as for a mailbox that no longer exists. The inbox keeps the notice. */
 const DELIVERY_TIMEOUT_MS = 7 * DAY_MS;
@@ -29,12 +29,11 @@ function composeMail({ kind, taskId, params }, { appUrl, supportEmail }, t) {
 
 export async function mailNotice(context, { noticeId, userId }) {
   const { db, mailer, settings } = context;
-  const paths = [`notices/${noticeId}`, `users/${userId}`, `preferences/${userId}`];
-  const snapshots = await db.getAll(...paths.map((path) => db.doc(path)));
-  const [notice, user, preferences] = snapshots.map(toRecord);
+  const snapshots = await db.getAll(db.doc(`notices/${noticeId}`), db.doc(`users/${userId}`));
+  const [notice, user] = snapshots.map(toRecord);
   // An erasure removes the notice and the address.
   if (!notice || !user?.email || isDeliveryTimedOut(context, notice.createdAt)) return;
 
-  const t = getTranslator(preferences?.language ?? user.language);
+  const t = await readUserTranslator(context, user);
   await mailer.send({ to: user.email, ...composeMail(notice, settings, t) });
 }

@@ -1,9 +1,8 @@
 import { month as monthField } from '@dasti/domain/fields/month';
 import * as z from 'zod/mini';
 import { readRunnerStatement } from '../earnings/statement.js';
-import { getTranslator } from '../notices/translate.js';
+import { readUserTranslator } from '../i18n/translate.js';
 import { readAdvocateStatement } from './advocateStatement.js';
-import { readCallerLanguage } from './callerLanguage.js';
 import { publishCsv, recordExport } from './exportFile.js';
 import { readInvoiceRegister } from './invoiceRegister.js';
 
@@ -20,7 +19,7 @@ export const getStatementLink = {
   async run(context, { month }) {
     await recordExport(context, { action: 'exportInvoiceRegister', details: { month } });
     const { title, readStatement } = STATEMENTS_BY_ROLE[context.actor.role];
-    const t = getTranslator(await readCallerLanguage(context));
+    const t = await readUserTranslator(context, context.user);
     const statement = await readStatement(context, month, t);
     return publishCsv(context, { name: `${title} ${month}.csv`, ...statement });
   },

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@dasti/domain/durations';
 import { DomainError } from '@dasti/domain/errors';
 import { email as emailSchema } from '@dasti/domain/fields/email';
+import { DEFAULT_LANGUAGE, LANGUAGES } from '@dasti/domain/languages';
 import {
   MAX_SIGN_IN_ATTEMPTS,
   SIGN_IN_CODE_TTL_MS,
@@ -9,7 +10,7 @@ import {
 import * as z from 'zod/mini';
 import { describeError } from '../core/describeError.js';
 import { runTransaction } from '../core/unitOfWork.js';
-import { getTranslator } from '../notices/translate.js';
+import { getTranslator } from '../i18n/translate.js';
 import { generateCode, getCodePath, hashCode } from './signInCodes.js';
 import {
   buildCounterKeys,
@@ -66,20 +67,20 @@ function revokeCode(context, { codePath, counterKeys, codeHash, replacedCode }) 
 }
 
 async function sendCodeMail({ mailer }, { email, code, language }) {
-  const translate = getTranslator(language);
+  const t = getTranslator(language);
   await mailer.send({
     to: email,
-    subject: translate('signIn:subject'),
-    text: translate('signIn:body', { code, minutes: SIGN_IN_CODE_TTL_MS / MINUTE_MS }),
+    subject: t('signIn:subject'),
+    text: t('signIn:body', { code, minutes: SIGN_IN_CODE_TTL_MS / MINUTE_MS }),
   });
 }
 
 /** Reads no account record, so neither the reply nor its timing shows who has an account. */
 export const requestCode = {
   isPublic: true,
-  input: z.object({ email: emailSchema, language: z.nullish(z.enum(['en', 'hi'], 'invalid')) }),
+  input: z.object({ email: emailSchema, language: z.nullish(z.enum(LANGUAGES, 'invalid')) }),
   async run(context, { email, language: requestedLanguage }) {
-    const language = requestedLanguage ?? 'en';
+    const language = requestedLanguage ?? DEFAULT_LANGUAGE;
     const code = generateCode();
     const request = {
       codePath: getCodePath(context.settings, email),

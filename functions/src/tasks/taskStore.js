@@ -1,6 +1,6 @@
 import { DomainError } from '@dasti/domain/errors';
 import { checkTaskAction } from '@dasti/domain/transitions';
-import { readRecord } from '../core/records.js';
+import { loadRecord, readRecord, readRequiredRecord } from '../core/records.js';
 
 /** The only fields of `tasks/{id}`, which any runner of the court can read while it is posted. */
 const FEED_FIELDS = [
@@ -23,10 +23,8 @@ function pickFeedFields(fields) {
   return Object.fromEntries(Object.entries(fields).filter(([name]) => FEED_FIELDS.includes(name)));
 }
 
-export async function loadTask(unit, taskId) {
-  const task = await unit.get(`taskDetails/${taskId}`);
-  if (!task) throw new DomainError('not_found');
-  return task;
+export function loadTask(unit, taskId) {
+  return loadRecord(unit, `taskDetails/${taskId}`);
 }
 
 /** Loads the current state of `task`. A new draft under the id of a deleted one is another task. */
@@ -42,10 +40,8 @@ export function assertTaskAction({ actor, now }, task, action) {
 }
 
 /** Reads outside a transaction, for checks that precede slow work such as claiming an upload. */
-export async function readTask({ db }, taskId) {
-  const task = await readRecord(db.doc(`taskDetails/${taskId}`));
-  if (!task) throw new DomainError('not_found');
-  return task;
+export function readTask({ db }, taskId) {
+  return readRequiredRecord(db.doc(`taskDetails/${taskId}`));
 }
 
 /** `readTask`, refusing a caller who cannot take `action` on it now. */

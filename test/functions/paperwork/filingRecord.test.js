@@ -1,8 +1,10 @@
 import { createHash } from 'node:crypto';
-import { expect, test } from 'vitest';
+import sharp from 'sharp';
+import { getDocumentProxy } from 'unpdf';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { createSampleJpeg, createSamplePdf } from '../../../dev/sampleFiles.js';
 import { setUpMoneyFixture } from '../moneyFixtures.js';
-import { downloadPdfPages } from './downloads.js';
+import { downloadBytes, downloadPdfPages } from './downloads.js';
 
 const fixture = setUpMoneyFixture();
 
@@ -46,10 +48,46 @@ test.each([
   expect(pages.slice(-2)).toEqual(['Stamped receipt\nPage 1 of 2', 'Stamped receipt\nPage 2 of 2']);
 });
 
-test('a photographed receipt gets a page of its own', async () => {
-  expect(await downloadRecordPages({ receipt: { bytes: await createSampleJpeg() } })).toHaveLength(
-    2,
-  );
+function createTransparentPng(width, height) {
+  const create = { width, height, channels: 4, background: 'transparent' };
+  return sharp({ create }).png({ compressionLevel: 1 }).toBuffer();
+}
+
+/** Viewers open a page object that has no `/Type` entry, and pdf-lib does not. */
+async function createPdfWithUntypedPages() {
+  const text = (await createSamplePdf()).toString('latin1');
+  return Buffer.from(text.replace('/Type /Page\n', '/Kind /Page\n'), 'latin1');
+}
+
+test.each([
+  ['a photo', createSampleJpeg],
+  ['a transparent PNG larger than the page', () => createTransparentPng(300, 20_000)],
+])('a receipt that is %s gets a page of its own', async (_description, createBytes) => {
+  expect(await downloadRecordPages({ receipt: { bytes: await createBytes() } })).toHaveLength(2);
+});
+
+describe.each([
+  ['a plain PDF', createSamplePdf, 'reproduced on the last pages'],
+  ['a PDF whose pages cannot be copied', createPdfWithUntypedPages, 'attached to this PDF'],
+  ['a PNG of 56 megapixels', () => createTransparentPng(7000, 8000), 'attached to this PDF'],
+])('a receipt that is %s', (_description, createBytes, expectedText) => {
+  let bytes;
+  let link;
+
+  beforeAll(async () => {
+    bytes = await createBytes();
+    link = await getRecordLink(await fixture.createTask('submitted', { receipt: { bytes } }));
+  });
+
+  test(`is described as ${expectedText}`, async () => {
+    expect((await downloadPdfPages(link)).join()).toContain(`Receipt, ${expectedText}`);
+  });
+
+  test('is attached byte for byte', async () => {
+    const pdf = await getDocumentProxy(new Uint8Array(await downloadBytes(link)));
+    const [{ content }] = Object.values(await pdf.getAttachments());
+    expect(bytes.equals(content)).toBe(true);
+  });
 });
 
 test('ten documents and a long title run over pages without loss', async () => {

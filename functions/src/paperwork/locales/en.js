@@ -18,6 +18,9 @@ export default {
     fileFacts_other: '{{count}} pages · uploaded {{at, instant}} IST',
     replaced: 'Replaced by a corrected document',
     receiptHeading: 'Receipt, reproduced on the last pages',
+    attachedReceiptHeading: 'Receipt, attached to this PDF',
+    attachedReceiptNote:
+      'The receipt could not be reproduced as pages. Open it from the attachments of this PDF, or download it from the task in Dasti.',
     footer:
       'Dasti’s record of {{reference}}, not the court’s · Made {{at, instant}} IST · Page {{pageNumber}}',
   },

@@ -18,6 +18,9 @@ export default {
     fileFacts_other: '{{count}} पेज · {{at, instant}} IST पर अपलोड हुए',
     replaced: 'इसकी जगह सुधारा हुआ कागज़ लगाया गया',
     receiptHeading: 'रसीद, आख़िरी पन्नों पर',
+    attachedReceiptHeading: 'रसीद, इस PDF के साथ अटैच है',
+    attachedReceiptNote:
+      'रसीद पन्नों पर नहीं छप सकी। इसे इस PDF के अटैचमेंट से खोलें, या दस्ती में इस काम से डाउनलोड करें।',
     footer:
       '{{reference}} का दस्ती का रिकॉर्ड, कोर्ट का नहीं · {{at, instant}} IST पर बना · पेज {{pageNumber}}',
   },

@@ -1,16 +1,14 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
-import { PDF_MIME } from '@dasti/domain/fileRules';
 
-/**
- * Appends the pages of `appendixBytes`. Copied pages lose a digital signature, so the file is also
- * embedded unchanged under `appendixName`.
- */
-export async function appendPdf(documentBytes, appendixBytes, appendixName) {
-  const document = await PDFDocument.load(documentBytes, { updateMetadata: false });
+/** Appends the pages of `appendix.bytes`, or throws unless all `appendix.pageCount` are found. */
+export async function appendPdf(documentBytes, appendix) {
   // The empty password opens a PDF that has owner restrictions only.
-  const appendix = await PDFDocument.load(appendixBytes, { password: '' });
-  const pages = await document.copyPages(appendix, appendix.getPageIndices());
+  const source = await PDFDocument.load(appendix.bytes, { password: '' });
+  if (source.getPageCount() !== appendix.pageCount) {
+    throw new Error(`pdf-lib found ${source.getPageCount()} of ${appendix.pageCount} pages.`);
+  }
+  const document = await PDFDocument.load(documentBytes, { updateMetadata: false });
+  const pages = await document.copyPages(source, source.getPageIndices());
   pages.forEach((page) => document.addPage(page));
-  await document.attach(appendixBytes, appendixName, { mimeType: PDF_MIME });
   return Buffer.from(await document.save());
 }

@@ -92,7 +92,7 @@ export function writeAmountRow(pdf, label, amountText, { isBold = false } = {}) 
   pdf.y += ROW_GAP;
 }
 
-/** Fills the rest of the page with an image. PDFKit applies a JPEG's EXIF orientation. */
+/** Fills the rest of the page with an image. */
 export function drawFittedImage(pdf, bytes) {
   pdf.image(bytes, MARGIN, pdf.y, {
     fit: [CONTENT_WIDTH, pdf.page.maxY() - pdf.y],

@@ -10,6 +10,7 @@ import {
   writeHeading,
   writeText,
 } from './layout.js';
+import { toPageImage } from './toPageImage.js';
 
 function writeCase(pdf, task, t) {
   writeHeading(pdf, t('paperwork:record.caseHeading'));
@@ -47,15 +48,10 @@ function writeFile(pdf, { name, pageCount, uploadedAt, sha256, replacedByDocumen
   pdf.y += 8;
 }
 
-/** Resolves to the bytes of the record, whose last pages are the receipt. */
-export async function renderFilingRecord(
-  { task, documents, statusEvents, receipt, receiptBytes, createdAt },
-  t,
-) {
-  const { reference } = task;
+function startRecord({ task, documents, statusEvents, receipt, createdAt }, t) {
   const pdf = startPdf({
     brand: t('paperwork:record.brand'),
-    title: t('paperwork:record.title', { reference }),
+    title: t('paperwork:record.title', { reference: task.reference }),
     createdAt,
   });
   writeText(pdf, t('paperwork:record.disclaimer'), { color: COLORS.secondary });
@@ -63,13 +59,34 @@ export async function renderFilingRecord(
   writeSteps(pdf, statusEvents, t);
   writeHeading(pdf, t('paperwork:record.documentsHeading'));
   documents.forEach((document) => writeFile(pdf, document, t));
+  // Reproduced pages keep neither the SHA-256 nor a digital signature, so the file is attached too.
+  pdf.file(receipt.bytes, { name: receipt.name, type: receipt.mime });
+  return pdf;
+}
+
+function finishRecord(pdf, { task, createdAt }, t) {
+  return finishPdf(pdf, (pageNumber) =>
+    t('paperwork:record.footer', { reference: task.reference, at: createdAt, pageNumber }),
+  );
+}
+
+/** Resolves to the bytes of `record`, whose last pages are the receipt. */
+export async function renderFilingRecord(record, t) {
+  const { receipt } = record;
+  const pdf = startRecord(record, t);
   writeHeading(pdf, t('paperwork:record.receiptHeading'));
   writeFile(pdf, receipt, t);
+  if (receipt.mime === PDF_MIME) return appendPdf(await finishRecord(pdf, record, t), receipt);
 
-  const isPdfReceipt = receipt.mime === PDF_MIME;
-  if (!isPdfReceipt) drawFittedImage(pdf.addPage(), receiptBytes);
-  const recordBytes = await finishPdf(pdf, (pageNumber) =>
-    t('paperwork:record.footer', { reference, at: createdAt, pageNumber }),
-  );
-  return isPdfReceipt ? appendPdf(recordBytes, receiptBytes, receipt.name) : recordBytes;
+  drawFittedImage(pdf.addPage(), await toPageImage(receipt.bytes));
+  return finishRecord(pdf, record, t);
+}
+
+/** Resolves to the bytes of `record` with the receipt as an attachment only. */
+export function renderRecordWithoutReceiptPages(record, t) {
+  const pdf = startRecord(record, t);
+  writeHeading(pdf, t('paperwork:record.attachedReceiptHeading'));
+  writeFile(pdf, record.receipt, t);
+  writeText(pdf, t('paperwork:record.attachedReceiptNote'), { color: COLORS.secondary });
+  return finishRecord(pdf, record, t);
 }
