@@ -119,6 +119,7 @@ const EXAMPLES = {
       ['50 + 25', 'amount_format'],
       ['1e3', 'amount_format'],
       ['Rs.', 'amount_format'],
+      ['Rs .75', 'amount_format'],
       ['99999999999999999999', 'amount_too_large'],
     ],
   },

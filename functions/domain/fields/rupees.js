@@ -13,6 +13,9 @@ const INTEGER_PATTERN = /^(?:\d*|[1-9]\d?(?:[, ]\d{2})*[, ]\d{3}|[1-9]\d{0,2}(?:
 
 /** Parses an amount in rupees to integer paise. */
 export const rupees = createIdentifierField((typedText, reject) => {
+  // In "Rs .50" the dot could end the abbreviation or start the paise.
+  if (/^\D+ \.\d/.test(typedText)) return reject('amount_format');
+
   const text = stripLabel(typedText.toLowerCase(), LABEL_PATTERN)
     .replace(PREFIX_PATTERN, '')
     .replace(SUFFIX_PATTERN, '');
