@@ -32,7 +32,7 @@ export const settleCourtFee = {
         await applySettlement(unit, task, { action: 'settleCourtFee', approvedPaise });
       }
       unit.update(claimPath, { state, approvedPaise, reason, closedAt: unit.now });
-      recordNotice(unit, { userId: claim.runnerId, kind: 'court_fee_settled', task });
+      recordNotice(unit, { userId: claim.runnerId, kind: `court_fee_${state}`, task });
       recordAuditEntry(unit, {
         action: 'settleCourtFee',
         taskId,

@@ -11,6 +11,9 @@ import { fromTaskLink } from './taskLink.js';
 /** A failed payment can still turn paid, and the webhook that says so can be lost. */
 const FAILED_PAYMENT_RECHECK_MS = 14 * DAY_MS;
 
+/** Gateways purge unpaid orders, so the last recheck may never be answered. */
+const FAILED_PAYMENT_ANSWER_TIMEOUT_MS = 30 * DAY_MS;
+
 const OUTCOME_BY_STATE = { created: 'unknown', failed: 'failed', paid: 'paid', refunded: 'paid' };
 
 function toResult({ state, surplusCause }) {
@@ -26,6 +29,10 @@ function getNextCheckAt(payment, now, maxDelayMs) {
   return now + Math.min(now - payment.createdAt, maxDelayMs);
 }
 
+function getFailureRecheckAt(payment, now, maxAgeMs) {
+  return now < payment.createdAt + maxAgeMs ? getNextCheckAt(payment, now, DAY_MS) : null;
+}
+
 async function recordFailure(unit, payment, { isSheetClosed }) {
   const task = await unit.get(`taskDetails/${payment.taskId}`);
   if (task?.pendingPayment?.id === payment.id) {
@@ -34,18 +41,22 @@ async function recordFailure(unit, payment, { isSheetClosed }) {
       recordNotice(unit, { userId: payment.advocateId, kind: 'payment_failed', task });
     }
   }
-  const isFinal = unit.now >= payment.createdAt + FAILED_PAYMENT_RECHECK_MS;
   return {
     state: 'failed',
     unansweredAt: null,
-    nextCheckAt: isFinal ? null : getNextCheckAt(payment, unit.now, DAY_MS),
+    nextCheckAt: getFailureRecheckAt(payment, unit.now, FAILED_PAYMENT_RECHECK_MS),
   };
 }
 
 function recordNoAnswer(unit, payment) {
   if (!isOverdue(payment, unit.now)) return null;
+  if (payment.state === 'failed') {
+    return {
+      nextCheckAt: getFailureRecheckAt(payment, unit.now, FAILED_PAYMENT_ANSWER_TIMEOUT_MS),
+    };
+  }
   const nextCheckAt = getNextCheckAt(payment, unit.now, HOUR_MS);
-  if (payment.state === 'failed' || payment.unansweredAt) return { nextCheckAt };
+  if (payment.unansweredAt) return { nextCheckAt };
   const notice = {
     kind: 'payment_unconfirmed',
     task: fromTaskLink(payment),

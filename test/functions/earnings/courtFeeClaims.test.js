@@ -61,6 +61,18 @@ test('moves nothing on rejection, and accepts a new claim', async () => {
   ]);
 });
 
+test.each([
+  [80_00, 'court_fee_settled'],
+  [null, 'court_fee_rejected'],
+])('tells the runner of approvedPaise %j by %s', async (approvedPaise, kind) => {
+  const task = await createTask('done');
+  await claimCourtFee(task, 80_00);
+  await settleClaim(task, approvedPaise);
+  expect(await fixture.findRecords('notices', { taskId: task.id, kind })).toMatchObject([
+    { userId: fixture.runner.id },
+  ]);
+});
+
 test('settles a task only once', async () => {
   const task = await createTask('done');
   await claimCourtFee(task, 80_00);

@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS } from '@dasti/domain/durations';
+import { toIstDate } from '@dasti/domain/istDates';
 import { PAYMENT_CONFIRMATION_TIMEOUT_MS } from '@dasti/domain/limits';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { handleWebhook } from '../../../functions/src/payments/handleWebhook.js';
@@ -9,7 +10,8 @@ let backend, task, paymentId, gatewayRef;
 
 beforeEach(async () => {
   backend = fixture.backend;
-  task = await fixture.createTask('draft', { filingDate: '2027-03-01' });
+  const filingDate = toIstDate(backend.clock.now() + 7 * DAY_MS);
+  task = await fixture.createTask('draft', { filingDate });
   ({ paymentId, gatewayRef } = await fixture.startPayment(task));
 });
 
@@ -138,6 +140,15 @@ describe('sweep', () => {
     await captureWebhook('paid');
     await sweepAfter(2 * DAY_MS);
     expect(await readStatus()).toBe('posted');
+  });
+
+  test('stops checking a failed payment that the gateway no longer knows after 30 days', async () => {
+    await backend.gateway.completePayment(gatewayRef, 'failed');
+    delete backend.gateway.records.payments[gatewayRef];
+    await sweepAfter(29 * DAY_MS);
+    expect((await readPayment()).nextCheckAt).toBe(backend.clock.now() + DAY_MS);
+    await sweepAfter(DAY_MS);
+    expect((await readPayment()).nextCheckAt).toBeNull();
   });
 
   test('stops checking a failed payment after 14 days', async () => {
