@@ -47,6 +47,13 @@ test("a runner's whole journey runs in Hindi with no clipped text", async ({
   await expect(getVisibleText(page, 'समय पूरा होने तक कोई खर्च न करें')).toBeVisible();
   await checkHindiScreen(page, 'task-accepted');
 
+  await getButton(page, 'मैसेज').click();
+  await page.getByRole('textbox', { name: 'मैसेज लिखें' }).fill('कौन सा कोर्ट रूम है?');
+  await getButton(page, 'भेजें').click();
+  await expect(getVisibleText(page, /^आप · 11 जनवरी 2027/)).toBeVisible();
+  await checkHindiScreen(page, 'messages');
+  await getButton(page, readTexts('hi', 'ui').back).click();
+
   await advanceClock(CANCELLATION_WINDOW_MS);
   await getButton(page, 'मैं रास्ते में हूँ').click();
   await getButton(page, 'मैं कोर्ट में हूँ').click();

@@ -46,10 +46,19 @@ test('a running countdown does not render its screen again', () => {
   }
   render(<TaskScreen />);
 
-  advanceTime(55 * SECOND_MS);
+  for (let tick = 0; tick < 55; tick++) advanceTime(SECOND_MS);
 
   expect(screen.getByRole('timer')).toHaveTextContent('9:05');
   expect(recordRender).toHaveBeenCalledTimes(1);
+});
+
+test('a countdown that mounts mid-second ticks on the whole seconds before its end', () => {
+  advanceTime(700);
+  render(<Countdown endsAt={TASK.windowEndsAt} />);
+
+  advanceTime(300);
+
+  expect(screen.getByRole('timer')).toHaveTextContent('9:59');
 });
 
 test('today changes at midnight IST', () => {

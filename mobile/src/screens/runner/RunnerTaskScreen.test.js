@@ -1,0 +1,76 @@
+import { addDaysToDate, toIstDate } from '@dasti/domain/istDates';
+import { CANCELLATION_WINDOW_MS } from '@dasti/domain/limits';
+import { NavigationContainer } from '@react-navigation/native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { AppError } from '../../api/AppError';
+import { setUpTestApp, TEST_USER } from '../../testing/setUpTestApp';
+import RunnerTaskScreen from './RunnerTaskScreen';
+
+const POSTED_TASK = {
+  id: 'task-1',
+  reference: 'DS-7K3M9Q',
+  court: 'ROHINI',
+  service: 'CC',
+  filingDate: addDaysToDate(toIstDate(Date.now()), 1),
+  status: 'posted',
+  version: 2,
+  payoutPaise: 200_00,
+  courtFeePaise: 0,
+  windowEndsAt: null,
+};
+
+async function renderTaskScreen() {
+  const connection = setUpTestApp({
+    user: { role: 'runner' },
+    runnerProfile: { approved: true, courts: ['ROHINI'] },
+  });
+  render(
+    <NavigationContainer>
+      <RunnerTaskScreen route={{ params: { taskId: POSTED_TASK.id } }} />
+    </NavigationContainer>,
+  );
+  await act(async () => {});
+  return connection;
+}
+
+function pressButton(name) {
+  return act(async () => fireEvent.press(screen.getByRole('button', { name })));
+}
+
+test('losing read access to an open task shows "Already taken"', async () => {
+  const connection = await renderTaskScreen();
+  await act(async () => connection.emitData('tasks/task-1', POSTED_TASK));
+
+  await act(async () => connection.emitError('tasks/task-1', new AppError('forbidden')));
+
+  expect(screen.getByText('Already taken')).toBeOnTheScreen();
+});
+
+test('a tap between the reply and the next snapshot sends no second request', async () => {
+  const connection = await renderTaskScreen();
+  await act(async () => connection.emitData('tasks/task-1', POSTED_TASK));
+
+  await pressButton('Accept');
+  await pressButton('Accept');
+
+  expect(connection.firebaseClient.callFunction).toHaveBeenCalledTimes(1);
+});
+
+test('an assigned task is shown from its list row before its own documents have loaded', async () => {
+  const connection = await renderTaskScreen();
+  const assignedTask = {
+    ...POSTED_TASK,
+    status: 'at_court',
+    runnerId: TEST_USER.id,
+    advocateName: 'Anita Sharma',
+    caseTitle: 'Mehta vs. Kapoor',
+    acceptedAt: Date.now() - CANCELLATION_WINDOW_MS,
+    windowEndsAt: Date.now(),
+  };
+
+  await act(async () => connection.emitData('taskDetails', [assignedTask]));
+
+  expect(screen.getByText('Mehta vs. Kapoor')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+});
