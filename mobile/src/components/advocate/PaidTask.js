@@ -21,7 +21,7 @@ import RunnerCard from './RunnerCard';
 import TaskCommandButton from './TaskCommandButton';
 import TaskStatusText from './TaskStatusText';
 
-/** `query` is a useAdvocateTask result for a task that is no longer a draft. */
+/** `query` is a useTask result for a task that is no longer a draft. */
 export default function PaidTask({ query }) {
   const { t } = useTranslation('advocate');
   const task = query.data;
