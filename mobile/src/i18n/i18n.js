@@ -1,11 +1,9 @@
 import './polyfills';
+import { DEFAULT_LANGUAGE } from '@dasti/domain/languages';
 import { FORMATTERS } from '@dasti/domain/locales/formatters';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { SIGNED_OUT_RESOURCES } from './signedOutResources';
-
-export const LANGUAGES = ['en', 'hi'];
-export const DEFAULT_LANGUAGE = 'en';
 
 export const i18n = createInstance();
 

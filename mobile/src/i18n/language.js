@@ -1,7 +1,8 @@
+import { DEFAULT_LANGUAGE, LANGUAGES } from '@dasti/domain/languages';
 import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 import { deviceStorage, logStorageError } from '../store/deviceStorage';
-import { DEFAULT_LANGUAGE, LANGUAGES, i18n } from './i18n';
+import { i18n } from './i18n';
 
 const STORAGE_KEY = 'language';
 

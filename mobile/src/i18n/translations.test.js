@@ -1,9 +1,10 @@
 import { readFileSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { ERRORS } from '@dasti/domain/errors';
+import { LANGUAGES } from '@dasti/domain/languages';
 import { FORMATTERS } from '@dasti/domain/locales/formatters';
 import { NOTICE_KINDS } from '@dasti/domain/notices';
-import { LANGUAGES, addResources, i18n } from './i18n';
+import { addResources, i18n } from './i18n';
 import { SIGNED_IN_RESOURCES } from './signedInResources';
 
 const APP_DIRECTORY = path.resolve(__dirname, '..');
