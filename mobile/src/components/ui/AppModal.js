@@ -1,5 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useContext, useEffect, useState } from 'react';
 import { Modal } from 'react-native';
+
+import { IsAppLockedContext, IsScreenFocusedContext } from './modalContexts';
 
 /**
  * iOS ignores a Modal that is presented while a sibling is still being dismissed. Dismissal here
@@ -7,15 +9,21 @@ import { Modal } from 'react-native';
  * that opens over another must be rendered as its child.
  */
 export default function AppModal({ visible = true, ...props }) {
-  return visible ? <DeferredModal {...props} /> : null;
+  // A native Modal is dismissed when its screen is detached, and Android never shows it again.
+  const isScreenFocused = useContext(IsScreenFocusedContext);
+  return visible && isScreenFocused ? <DeferredModal {...props} /> : null;
 }
 
 function DeferredModal({ onClose, label, children }) {
   const [isPresented, setIsPresented] = useState(false);
+  const isAppLocked = useContext(IsAppLockedContext);
+
   useEffect(() => {
+    // The newest native window is on top, so this one would cover the lock screen.
+    if (isAppLocked) return undefined;
     const frameId = requestAnimationFrame(() => setIsPresented(true));
     return () => cancelAnimationFrame(frameId);
-  }, []);
+  }, [isAppLocked]);
 
   return (
     <Modal
