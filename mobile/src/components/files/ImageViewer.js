@@ -1,8 +1,10 @@
-import { useRef, useState } from 'react';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../constants/theme';
+import { logWarning } from '../../store/logWarning';
 import AppModal from '../ui/AppModal';
 import IconButton from '../ui/IconButton';
 import Row from '../ui/Row';
@@ -10,6 +12,24 @@ import Text from '../ui/Text';
 import { getGestureChange, INITIAL_VIEW, measureTouches, transformView } from './zoomView';
 
 const ZOOM_STEP = 2;
+/** A bitmap takes 4 bytes a pixel, and Android crashes when it draws one of 100 MB. */
+const MAX_FULL_SIZE_PIXEL_COUNT = 13_000_000;
+
+/** Android halves an image above 2048 pixels, which blurs small print, unless this is 'none'. */
+function useResizeMethod(uri) {
+  const [resizeMethod, setResizeMethod] = useState('scale');
+
+  useEffect(() => {
+    Image.getSize(
+      uri,
+      (width, height) =>
+        setResizeMethod(width * height > MAX_FULL_SIZE_PIXEL_COUNT ? 'scale' : 'none'),
+      (error) => logWarning('Reading the size of an image failed.', error),
+    );
+  }, [uri]);
+
+  return resizeMethod;
+}
 
 /** A full-screen image that zooms by pinch or by button, pans by dragging, and rotates. */
 export default function ImageViewer({ uri, label, onClose }) {
@@ -18,6 +38,7 @@ export default function ImageViewer({ uri, label, onClose }) {
   const [frame, setFrame] = useState({ width: 0, height: 0 });
   const [view, setView] = useState(INITIAL_VIEW);
   const [quarterTurnCount, setQuarterTurnCount] = useState(0);
+  const resizeMethod = useResizeMethod(uri);
   const lastTouchesRef = useRef(null);
 
   const changeView = (change) => setView((current) => transformView(current, change, frame));
@@ -46,6 +67,7 @@ export default function ImageViewer({ uri, label, onClose }) {
 
   return (
     <AppModal label={label} onClose={onClose}>
+      <StatusBar style="light" />
       <View style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <Row justify="space-between" style={styles.bar}>
           <Text variant="heading" color="onDark" numberOfLines={2}>
@@ -65,7 +87,7 @@ export default function ImageViewer({ uri, label, onClose }) {
             aria-label={label}
             source={{ uri }}
             resizeMode="contain"
-            resizeMethod="scale"
+            resizeMethod={resizeMethod}
             style={imageStyle}
           />
         </View>
