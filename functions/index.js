@@ -11,8 +11,10 @@ function createDependencies() {
     notifier: null,
     mailer: createSmtpMailer(mail),
     async getBucket() {
-      const { Storage } = await import('@google-cloud/storage');
-      bucket ??= new Storage().bucket(bucketName);
+      const { IdempotencyStrategy, Storage } = await import('@google-cloud/storage');
+      // Every write of ours is idempotent, but by default the SDK retries only conditional ones.
+      const retryOptions = { idempotencyStrategy: IdempotencyStrategy.RetryAlways };
+      bucket ??= new Storage({ retryOptions }).bucket(bucketName);
       return bucket;
     },
     clock: { now: Date.now },
