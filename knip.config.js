@@ -10,16 +10,12 @@ export default {
   compilers: { js: compileJsx },
   workspaces: {
     '.': {
-      entry: [
-        'bench/{functionHost,listenerWorker}.js',
-        'dev/renderBrandAssets.js',
-        'dev/stand-ins/devPage/main.js',
-      ],
+      entry: ['dev/renderBrandAssets.js', 'dev/stand-ins/devPage/main.js'],
     },
     // Its Expo plugins are those of the mobile workspace, and are checked there.
     'dev/app': { entry: ['*.web.js', 'app.config.js'], expo: false },
     // The Functions emulator requires both in the entry's own package.json.
-    '{bench,dev}/functions': { ignoreDependencies: ['firebase-admin', 'firebase-functions'] },
+    'dev/functions': { ignoreDependencies: ['firebase-admin', 'firebase-functions'] },
     // The font packages are resolved by computed names.
     functions: { entry: ['scripts/*.js'], ignoreDependencies: [/^@expo-google-fonts\//] },
     'functions/domain': { includeEntryExports: true },

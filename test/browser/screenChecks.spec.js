@@ -1,5 +1,11 @@
-import { expect, test } from '@playwright/test';
+import { DEV_PROJECT_ID } from '../../dev/addresses.js';
+import { describeIndex } from '../../dev/deployment/indexes.js';
+import { seedFees } from '../../dev/scenarios/fees.js';
+import { createAdvocate } from '../../dev/scenarios/people.js';
+import { createDraft } from '../../dev/scenarios/tasks.js';
+import { fetchUsedIndexes } from '../../dev/stack/emulatorApi.js';
 import { findLayoutFaults } from './support/findLayoutFaults.js';
+import { checkScreen, expect, test } from './support/fixtures.js';
 import { watchForProblems } from './support/watchForProblems.js';
 
 const TEXT = 'रसीद अपलोड करें और काम पूरा करें';
@@ -29,4 +35,24 @@ test('a console error is recorded as a problem, and a warning is not', async ({ 
   await page.setContent('<script>console.warn("first"); console.error("second")</script>');
 
   await expect.poll(() => problems).toEqual(['Console error: second']);
+});
+
+test("the index check sees the app's own queries", async ({ backend, openApp }) => {
+  await openApp(await createAdvocate(backend));
+
+  await expect
+    .poll(async () => (await fetchUsedIndexes(DEV_PROJECT_ID)).map(describeIndex))
+    .toContain('taskDetails: advocateId, status, filingDate');
+});
+
+test('the stand-in payment sheet shows the amount of the order', async ({ backend, openApp }) => {
+  await seedFees(backend);
+  const advocate = await createAdvocate(backend);
+  const draft = await createDraft(backend, { advocate });
+  const page = await openApp(advocate, { path: `/drafts/${draft.id}/review` });
+
+  await page.getByRole('button', { name: 'Pay ₹389.40' }).click();
+
+  await expect(page.getByRole('dialog', { name: 'Test payment' })).toContainText('₹389.40');
+  await checkScreen(page, 'stand-in-payment-sheet');
 });

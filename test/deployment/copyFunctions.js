@@ -1,4 +1,4 @@
-import { cpSync } from 'node:fs';
+import { cpSync, existsSync } from 'node:fs';
 import path from 'node:path';
 import { placeDependencies } from '../../dev/deployment/buildFunctionsLock.js';
 import { readProjectJson, resolveFromRoot } from '../../dev/stack/paths.js';
@@ -10,6 +10,8 @@ import { readProjectJson, resolveFromRoot } from '../../dev/stack/paths.js';
 export function copyFunctions(outputDirectory) {
   const rootLocations = placeDependencies(readProjectJson('package-lock.json').packages);
   for (const [location, rootLocation] of Object.entries(rootLocations)) {
+    // The lock file also lists the optional binaries of other platforms.
+    if (!existsSync(resolveFromRoot(rootLocation))) continue;
     cpSync(resolveFromRoot(rootLocation), path.join(outputDirectory, location), {
       recursive: true,
       dereference: true,

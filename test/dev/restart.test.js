@@ -4,7 +4,7 @@ import path from 'node:path';
 import { HOUR_MS } from '@dasti/domain/durations';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { DEV_PROJECT_ID, getPorts, getUrls, LOOPBACK_HOST } from '../../dev/addresses.js';
 import { resolveFromRoot } from '../../dev/stack/paths.js';
 import { findBusyPort, reservePortBlock } from '../../dev/stack/ports.js';
@@ -18,8 +18,8 @@ const TWO_STARTS_TIMEOUT_MS = 400_000;
 const basePort = await reservePortBlock();
 const urls = getUrls({ host: LOOPBACK_HOST, basePort });
 const dataDirectory = await mkdtemp(path.join(os.tmpdir(), 'dasti-dev-'));
-process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK_HOST}:${getPorts(basePort).firestore}`;
-const app = initializeApp({ projectId: DEV_PROJECT_ID });
+vi.stubEnv('FIRESTORE_EMULATOR_HOST', `${LOOPBACK_HOST}:${getPorts(basePort).firestore}`);
+const app = initializeApp({ projectId: DEV_PROJECT_ID }, 'restart');
 const db = getFirestore(app);
 let devProcess;
 let busyPortAfterStop;
@@ -74,6 +74,7 @@ beforeAll(async () => {
 }, TWO_STARTS_TIMEOUT_MS);
 
 afterAll(async () => {
+  vi.unstubAllEnvs();
   await deleteApp(app);
   await devProcess.stop();
   await rm(dataDirectory, { recursive: true });

@@ -15,4 +15,6 @@ export async function assertIndexesAreDeclared(projectId) {
   await mkdir(path.dirname(MISSING_INDEXES_PATH), { recursive: true });
   const lines = missingIndexes.map((index) => `${JSON.stringify(index)}\n`);
   await appendFile(MISSING_INDEXES_PATH, lines.join(''));
+  const descriptions = missingIndexes.map(describeIndex).join('; ');
+  throw new Error(`firestore.indexes.json lacks ${descriptions}. Run \`npm run indexes:merge\`.`);
 }
