@@ -1,4 +1,5 @@
 import { ACCOUNT_ROUTES } from '../screens/account/accountRoutes';
+import { INBOX_ROUTE, MESSAGES_ROUTE, PROFILE_ROUTE } from './sharedRoutes';
 
 const WIDE = { wide: true };
 
@@ -79,21 +80,8 @@ export const OPERATOR_SECTIONS = [
     titleKey: 'operator:sections.audit',
     icon: 'reader',
   },
-  {
-    name: 'Inbox',
-    getComponent: () => require('../screens/shared/InboxScreen').default,
-    path: 'inbox',
-    titleKey: 'inbox:title',
-    icon: 'notifications',
-    startsGroup: true,
-  },
-  {
-    name: 'Profile',
-    getComponent: () => require('../screens/account/ProfileScreen').default,
-    path: 'profile',
-    titleKey: 'account:profile.title',
-    icon: 'person',
-  },
+  INBOX_ROUTE,
+  PROFILE_ROUTE,
 ];
 
 export const OPERATOR_DETAIL_ROUTES = [
@@ -111,12 +99,7 @@ export const OPERATOR_DETAIL_ROUTES = [
     titleKey: 'operator:oversight.taskTitle',
     options: WIDE,
   },
-  {
-    name: 'Messages',
-    getComponent: () => require('../screens/shared/MessagesScreen').default,
-    path: 'tasks/:taskId/messages',
-    titleKey: 'task:messages.title',
-  },
+  MESSAGES_ROUTE,
   {
     name: 'Person',
     getComponent: () => require('../screens/operator/PersonScreen').default,
