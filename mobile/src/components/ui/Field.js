@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/text/useAnnouncement';
 import Row from './Row';
 import Stack from './Stack';
 import Text from './Text';
@@ -9,6 +10,7 @@ import Text from './Text';
 /** The label above a control, and the error, hint and counter under it. */
 export default function Field({ label, optional, error, hint, counter, children, ...props }) {
   const { t } = useTranslation('ui');
+  useAnnouncement(error);
   return (
     <Stack gap="xs" {...props}>
       {Boolean(label) && (
