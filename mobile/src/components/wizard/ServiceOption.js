@@ -7,9 +7,12 @@ import ChoicePills from '../ui/ChoicePills';
 import SwitchRow from '../ui/SwitchRow';
 import OptionCard from './OptionCard';
 
-function SubTypeChoice({ category, activeCodes, service, onChange }) {
+/** A choice between only these two is shown as a switch. */
+const RC_SWITCH_CODES = ['PF', 'PF_RC'];
+
+function SubTypeChoice({ activeCodes, service, onChange }) {
   const { t } = useTranslation('wizard');
-  if (category === 'processingFee') {
+  if (activeCodes.every((code) => RC_SWITCH_CODES.includes(code))) {
     const hasAlternative = activeCodes.length > 1;
     return (
       <SwitchRow
@@ -21,7 +24,10 @@ function SubTypeChoice({ category, activeCodes, service, onChange }) {
       />
     );
   }
-  const options = activeCodes.map((code) => ({ value: code, label: t(`service.subType.${code}`) }));
+  const options = activeCodes.map((code) => ({
+    value: code,
+    label: t([`service.subType.${code}`, `terms:service.${code}`]),
+  }));
   return (
     <ChoicePills label={t('service.kind')} options={options} value={service} onChange={onChange} />
   );
@@ -51,12 +57,7 @@ export default function ServiceOption({ category, baseFees, service, onChange })
       onPress={() => onChange(isSelected ? service : activeCodes[0])}
     >
       {codes.length > 1 && (
-        <SubTypeChoice
-          category={category}
-          activeCodes={activeCodes}
-          service={service}
-          onChange={onChange}
-        />
+        <SubTypeChoice activeCodes={activeCodes} service={service} onChange={onChange} />
       )}
     </OptionCard>
   );
