@@ -7,9 +7,10 @@ async function returnToPickerScreen(navigation) {
   const { route, ...request } = (await loadOpenPicker()) ?? {};
   if (!route) return;
   await saveOpenPicker(request);
-  if (navigation.getRootState()?.routeNames.includes(route.name)) {
-    navigation.navigate(route.name, route.params);
-  }
+  const { name, params } = route;
+  const isTab = !navigation.getRootState().routeNames.includes(name);
+  if (isTab) navigation.navigate('Tabs', { screen: name, params });
+  else navigation.navigate(name, params);
 }
 
 /** Reopens, once, the screen whose picker was open when Android destroyed the app. */
