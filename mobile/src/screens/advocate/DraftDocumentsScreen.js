@@ -1,9 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import DocumentUploader from '../../components/files/DocumentUploader';
 import DraftGuard from '../../components/wizard/DraftGuard';
 import WizardStep from '../../components/wizard/WizardStep';
+import { useDocumentUploads } from '../../hooks/useDocumentUploads';
 import { useRecordInterruptedTask } from '../../hooks/useTaskRestoration';
 
 export default function DraftDocumentsScreen({ navigation }) {
@@ -14,12 +14,12 @@ export default function DraftDocumentsScreen({ navigation }) {
 
 function DocumentsStep({ draft, navigation }) {
   const { t } = useTranslation('wizard');
-  const [uploadStatus, setUploadStatus] = useState({ documentCount: 0, pendingCount: 0 });
+  const documentUploads = useDocumentUploads(draft.id);
   useRecordInterruptedTask(draft.id, 'DraftDocuments');
 
   function getDisabledReason() {
-    if (uploadStatus.pendingCount > 0) return t('documents.uploading');
-    return uploadStatus.documentCount === 0 ? t('documents.required') : null;
+    if (documentUploads.pendingCount > 0) return t('documents.uploading');
+    return documentUploads.documentCount === 0 ? t('documents.required') : null;
   }
 
   const next = {
@@ -29,7 +29,7 @@ function DocumentsStep({ draft, navigation }) {
   };
   return (
     <WizardStep title={t('documents.title')} next={next}>
-      <DocumentUploader taskId={draft.id} onStatusChange={setUploadStatus} />
+      <DocumentUploader documentUploads={documentUploads} />
     </WizardStep>
   );
 }

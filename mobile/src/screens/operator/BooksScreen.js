@@ -1,4 +1,5 @@
 import { toIstMonth } from '@dasti/domain/istDates';
+import { useFocusEffect } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +13,6 @@ import MonthSwitcher from '../../components/ui/MonthSwitcher';
 import Row from '../../components/ui/Row';
 import Screen from '../../components/ui/Screen';
 import Text from '../../components/ui/Text';
-import { useRefreshOnFocus } from '../../hooks/operator/useRefreshOnFocus';
 import { useCommandQuery } from '../../hooks/useCommandQuery';
 import { useLiveList } from '../../hooks/useLiveList';
 import { useServerNow } from '../../hooks/useServerNow';
@@ -23,7 +23,7 @@ export default function BooksScreen() {
   const [month, setMonth] = useState(currentMonth);
   const books = useCommandQuery('books.getMonth', { month }, { persist: true });
   const taxDocuments = useLiveList(buildTaxDocumentsQuery(month));
-  useRefreshOnFocus(books.retry);
+  useFocusEffect(books.retry);
 
   function refresh() {
     books.retry();

@@ -1,9 +1,8 @@
 import { formatRupees } from '@dasti/domain/money';
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRefreshOnFocus } from '../../../hooks/operator/useRefreshOnFocus';
 import { useCommandQuery } from '../../../hooks/useCommandQuery';
 import Button from '../../ui/Button';
 import Card from '../../ui/Card';
@@ -26,7 +25,7 @@ export default function ErasureCard({ person }) {
   const navigation = useNavigation();
   const query = useCommandQuery('people.getErasureBlockers', { userId: person.id });
   const [isConfirming, setIsConfirming] = useState(false);
-  useRefreshOnFocus(query.retry);
+  useFocusEffect(query.retry);
 
   function renderBlocker({ kind, id, taskId, reference, amountPaise }) {
     const section = SECTION_BY_BLOCKER_KIND[kind];
