@@ -4,10 +4,15 @@ const SERVER_TEST_TIMEOUT_MS = 120_000;
 
 export default defineConfig({
   test: {
+    // Race tests wait on the emulator's locks, so even two cores keep three workers busy.
+    maxWorkers: 3,
+    // A server test file has an emulator project of its own, so files can share the loaded SDKs.
+    poolOptions: { forks: { isolate: false } },
     projects: [
       {
         test: {
           name: 'unit',
+          pool: 'threads',
           include: ['{functions,dev,bench}/**/*.test.js'],
         },
       },

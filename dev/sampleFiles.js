@@ -15,8 +15,7 @@ export function createSamplePdf({ pageCount = 1, text = 'Sample petition', ...pd
   return buffer(pdf);
 }
 
-/** `text` is drawn on the image and stored in its EXIF data, where a byte search can find it. */
-export function createSampleJpeg({ text = 'Sample receipt' } = {}) {
+function renderJpeg(text) {
   const escapedText = text.replace(/[<&]/g, (character) => `&#${character.charCodeAt(0)};`);
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="800" height="520">
     <rect width="800" height="520" fill="#FDFBF3"/>
@@ -29,6 +28,17 @@ export function createSampleJpeg({ text = 'Sample receipt' } = {}) {
     .withExif({ IFD0: { ImageDescription: text } })
     .jpeg()
     .toBuffer();
+}
+
+const jpegsByText = new Map();
+
+/**
+ * `text` is drawn on the image and stored in its EXIF data, where a byte search can find it. Each
+ * text is rendered once, so callers must not modify the bytes.
+ */
+export function createSampleJpeg({ text = 'Sample receipt' } = {}) {
+  if (!jpegsByText.has(text)) jpegsByText.set(text, renderJpeg(text));
+  return jpegsByText.get(text);
 }
 
 /** A PDF of exactly `sizeBytes`, padded after its end marker. */

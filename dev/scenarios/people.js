@@ -1,17 +1,16 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { readRecord, readRecords } from '../../functions/src/core/records.js';
 import { grantOperator } from '../../functions/src/people/grantOperator.js';
-import { createSampleJpeg } from '../sampleFiles.js';
 import { createRecordingMailer } from '../stand-ins/createRecordingMailer.js';
 import { createBackend } from './createBackend.js';
-import { uploadFile } from './uploads.js';
+import { uploadImage } from './uploads.js';
 
 function generateEmail(prefix) {
   return `${prefix}-${randomUUID().slice(0, 8)}@dasti.test`;
 }
 
-async function uploadImage(backend, user, text) {
-  return uploadFile(backend, user, await createSampleJpeg({ text }));
+export function readTokenUserId(customToken) {
+  return JSON.parse(Buffer.from(customToken.split('.')[1], 'base64url')).uid;
 }
 
 /** Signs in with an e-mailed code and chooses `role`, unless it is null. */
@@ -26,8 +25,7 @@ export async function signUp(
   const [code] = mailer.messages[0].text.match(/\d{6}/);
   const { token } = await call(null, 'signIn.verifyCode', { email, code }, source);
 
-  const { uid } = JSON.parse(Buffer.from(token.split('.')[1], 'base64url'));
-  const user = { id: uid, email, role: null, fullName: null };
+  const user = { id: readTokenUserId(token), email, role: null, fullName: null };
   if (role) await backend.call(user, 'account.chooseRole', { role });
   return { ...user, role };
 }

@@ -1,21 +1,15 @@
 import { MAX_REQUEST_BYTES } from '@dasti/domain/limits';
-import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { signUp } from '../../dev/scenarios/people.js';
 import { handleCallable } from '../../functions/src/core/handleCallable.js';
-import { readUser } from '../functions/account/accountHelpers.js';
-import { createTestBackend } from '../support/createTestBackend.js';
+import { setUpBackend } from '../functions/support/setUpFixture.js';
+import { readUser } from '../functions/support/storedRecords.js';
 import { buildCallableRequest } from './support/backendViews.js';
 
 const VALID_DATA = { command: 'account.withdrawDeletion' };
 
-let backend;
-let advocate;
-
-beforeAll(async () => {
-  backend = await createTestBackend();
-  advocate = await signUp(backend, { role: 'advocate' });
-});
-afterAll(() => backend.close());
+const backend = await setUpBackend();
+const advocate = await signUp(backend, { role: 'advocate' });
 
 function callAccount(data, user = advocate) {
   return handleCallable(backend, 'account', buildCallableRequest(user, data));

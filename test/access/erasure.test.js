@@ -1,26 +1,17 @@
 import { MINUTE_MS } from '@dasti/domain/durations';
-import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
-import { seedFees } from '../../dev/scenarios/fees.js';
-import { createOperator, signUp } from '../../dev/scenarios/people.js';
+import { beforeAll, describe, expect, test, vi } from 'vitest';
+import { signUp } from '../../dev/scenarios/people.js';
 import { readTask } from '../../dev/scenarios/tasks.js';
 import { readRecords } from '../../functions/src/core/records.js';
-import { listFileKeys } from '../functions/account/accountHelpers.js';
-import { createTestBackend } from '../support/createTestBackend.js';
+import { setUpFixture } from '../functions/support/setUpFixture.js';
+import { listFileKeys } from '../functions/support/storedRecords.js';
 import { eraseAccount } from './support/accessFixture.js';
 import { createHistory } from './support/createHistory.js';
 import { findMarkedPaths, readAllDocuments, readAllFiles } from './support/storedData.js';
 
 const RETAINED_PATH_PATTERN = /^taxDocuments\/|^tasks\/[^/]+\/receipts\//;
 
-let backend;
-let operator;
-
-beforeAll(async () => {
-  backend = await createTestBackend();
-  operator = await createOperator(backend);
-  await seedFees(backend);
-});
-afterAll(() => backend.close());
+const { backend, operator } = await setUpFixture();
 
 async function readStoredData() {
   return { documents: await readAllDocuments(backend), files: await readAllFiles(backend) };

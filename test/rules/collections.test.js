@@ -33,10 +33,13 @@ async function findDocument(row, rowRecords) {
   return (await buildQuery(backend.db, { path, where }).limit(1).get()).docs[0];
 }
 
-/** Maps each operation to whether the rules let `caller` perform it. */
-async function probeOperations(row, { db, records: callerRecords }) {
-  // An erased caller's own document may be deleted.
-  const snapshot = (await findDocument(row, callerRecords)) ?? (await findDocument(row, records));
+/** A suspended or erased caller addresses their own document, unless an erasure deleted it. */
+async function findOwnDocument(row, caller) {
+  return caller.records === records ? null : findDocument(row, caller.records);
+}
+
+/** Maps each operation on `snapshot` to whether the rules let the caller perform it. */
+async function probeOperations(row, { db, records: callerRecords }, snapshot) {
   const reference = db.doc(snapshot.ref.path);
   const canList = (where) =>
     isPermitted(buildQuery(db, { path: reference.parent.path, where }).limit(1).get());
@@ -68,14 +71,18 @@ function listExpectedGrants({
   );
 }
 
-async function listActualGrants(row, caller) {
-  return Object.entries(await probeOperations(row, caller))
+async function listActualGrants(row, caller, defaultSnapshot) {
+  const snapshot = (await findOwnDocument(row, caller)) ?? defaultSnapshot;
+  return Object.entries(await probeOperations(row, caller, snapshot))
     .filter(([, isGranted]) => isGranted)
     .map(([operation]) => `${operation}: ${caller.name}`);
 }
 
 test.each(COLLECTION_ROWS.map((row) => [row.title, row]))('%s', async (_title, row) => {
-  const grants = await Promise.all(callers.map((caller) => listActualGrants(row, caller)));
+  const snapshot = await findDocument(row, records);
+  const grants = await Promise.all(
+    callers.map((caller) => listActualGrants(row, caller, snapshot)),
+  );
   expect(grants.flat().sort()).toEqual(listExpectedGrants(row).sort());
 });
 

@@ -28,6 +28,14 @@ export async function readRecords(query) {
   return (await query.get()).docs.map(toRecord);
 }
 
+/** Adds one equality filter to `query` for each entry of `filters`. */
+export function whereEqual(query, filters) {
+  return Object.entries(filters).reduce(
+    (filteredQuery, [fieldName, value]) => filteredQuery.where(fieldName, '==', value),
+    query,
+  );
+}
+
 export async function countRecords(query) {
   return (await query.count().get()).data().count;
 }

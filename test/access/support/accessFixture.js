@@ -5,8 +5,8 @@ import {
   createRunner,
   signUp,
 } from '../../../dev/scenarios/people.js';
-import { readUser } from '../../functions/account/accountHelpers.js';
 import { createSignInClient } from '../../functions/signIn/createSignInClient.js';
+import { readUser } from '../../functions/support/storedRecords.js';
 import { createHistory } from './createHistory.js';
 import { createOpenWork } from './createOpenWork.js';
 
@@ -78,7 +78,11 @@ export async function createCallers(backend, records) {
     ['suspendedRunner', suspended.runner, suspended],
     ['erasedAdvocate', erased.advocate, erased],
     ['erasedRunner', erased.runner, erased],
-  ].map(([name, user, history]) => ({ name, user, records: { ...records, ...history } }));
+  ].map(([name, user, history]) => ({
+    name,
+    user,
+    records: history ? { ...records, ...history } : records,
+  }));
 }
 
 export function buildTokenClaims({ role, provider = 'custom' }) {

@@ -1,14 +1,9 @@
-import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { signUp } from '../../../dev/scenarios/people.js';
 import { readRecord } from '../../../functions/src/core/records.js';
-import { createTestBackend } from '../../support/createTestBackend.js';
+import { setUpBackend } from '../support/setUpFixture.js';
 
-let backend;
-
-beforeAll(async () => {
-  backend = await createTestBackend();
-});
-afterAll(() => backend.close());
+const backend = await setUpBackend();
 
 function chooseRole(user, role) {
   return backend.call(user, 'account.chooseRole', { role });

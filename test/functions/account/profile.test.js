@@ -1,19 +1,11 @@
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { seedFees } from '../../../dev/scenarios/fees.js';
-import { createAdvocate, createRunner, ensureOperator } from '../../../dev/scenarios/people.js';
+import { describe, expect, test } from 'vitest';
+import { createRunner, ensureOperator } from '../../../dev/scenarios/people.js';
 import { advanceTask, createTaskInStatus, readTask } from '../../../dev/scenarios/tasks.js';
-import { createTestBackend } from '../../support/createTestBackend.js';
-import { listFileKeys, readRunnerProfile, readUser, uploadImage } from './accountHelpers.js';
+import { uploadImage } from '../../../dev/scenarios/uploads.js';
+import { setUpFixture } from '../support/setUpFixture.js';
+import { listFileKeys, readRunnerProfile, readUser } from '../support/storedRecords.js';
 
-let backend;
-let advocate;
-
-beforeAll(async () => {
-  backend = await createTestBackend();
-  await seedFees(backend);
-  advocate = await createAdvocate(backend);
-});
-afterAll(() => backend.close());
+const { backend, advocate } = await setUpFixture();
 
 test('updatePhone stores the normalized number without a new review', async () => {
   const runner = await createRunner(backend);

@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createSamplePdf } from '../../../dev/sampleFiles.js';
 import {
   createAdvocate,
@@ -6,26 +6,18 @@ import {
   createRunner,
   signUp,
 } from '../../../dev/scenarios/people.js';
-import { uploadFile } from '../../../dev/scenarios/uploads.js';
-import { createTestBackend } from '../../support/createTestBackend.js';
+import { uploadFile, uploadImage } from '../../../dev/scenarios/uploads.js';
+import { setUpBackend } from '../support/setUpFixture.js';
 import {
   listFileKeys,
   readLatestVerification,
   readRunnerProfile,
   readUser,
-  submitAdvocateForm,
-  submitRunnerForm,
-  uploadImage,
-} from './accountHelpers.js';
+} from '../support/storedRecords.js';
+import { submitAdvocateForm, submitRunnerForm } from './verificationForms.js';
 
-let backend;
-let operator;
-
-beforeAll(async () => {
-  backend = await createTestBackend();
-  operator = await createOperator(backend);
-});
-afterAll(() => backend.close());
+const backend = await setUpBackend();
+const operator = await createOperator(backend);
 
 function reviewVerification(verificationId, decision, reason) {
   return backend.call(operator, 'people.reviewVerification', { verificationId, decision, reason });

@@ -1,21 +1,16 @@
 import { addDaysToDate, getIstInstant, toIstDate } from '@dasti/domain/istDates';
 import { beforeEach, expect, test } from 'vitest';
 import { TEST_START_AT } from '../../support/testTime.js';
-import { setUpMoneyFixture } from '../moneyFixtures.js';
+import { setUpFixture } from '../support/setUpFixture.js';
 
 const TOMORROW = addDaysToDate(toIstDate(TEST_START_AT), 1);
 const CLOSURES = [{ date: TOMORROW, note: 'Bar election' }];
-const fixture = setUpMoneyFixture();
+const fixture = await setUpFixture();
 
 async function saveCalendar(calendar) {
   const emptyCalendar = { court: 'ROHINI', closures: [], workingDays: [], cutoffTime: null };
   await fixture.callAsOperator('courts.saveCourtCalendar', { ...emptyCalendar, ...calendar });
   await fixture.backend.runJobs();
-}
-
-async function listNotifiedUserIds(task) {
-  const notices = await fixture.findRecords('notices', { taskId: task.id, kind: 'court_closed' });
-  return notices.map(({ userId }) => userId).sort();
 }
 
 beforeEach(() => saveCalendar());
@@ -24,13 +19,15 @@ test('a new closure notifies both parties of a task on that date once', async ()
   const task = await fixture.createTask('accepted', { filingDate: TOMORROW });
   await saveCalendar({ closures: CLOSURES });
   await saveCalendar({ closures: CLOSURES, cutoffTime: '14:00' });
-  expect(await listNotifiedUserIds(task)).toEqual([fixture.advocate.id, fixture.runner.id].sort());
+  expect(await fixture.listRecipientIds(task, 'court_closed')).toEqual(
+    [fixture.advocate.id, fixture.runner.id].sort(),
+  );
 });
 
 test('a closure of another court notifies nobody', async () => {
   const task = await fixture.createTask('posted', { filingDate: TOMORROW });
   await saveCalendar({ court: 'TIS_HAZARI', closures: CLOSURES });
-  expect(await listNotifiedUserIds(task)).toEqual([]);
+  expect(await fixture.listRecipientIds(task, 'court_closed')).toEqual([]);
 });
 
 test('an earlier cut-off moves the warning of a posted task', async () => {

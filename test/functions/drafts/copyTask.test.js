@@ -3,10 +3,10 @@ import { expect, test } from 'vitest';
 import { createSamplePdf } from '../../../dev/sampleFiles.js';
 import { attachDocument } from '../../../dev/scenarios/tasks.js';
 import { readFile } from '../../../functions/src/files/fileStore.js';
-import { listFileKeys } from '../account/accountHelpers.js';
-import { setUpMoneyFixture } from '../moneyFixtures.js';
+import { setUpFixture } from '../support/setUpFixture.js';
+import { listFileKeys } from '../support/storedRecords.js';
 
-const fixture = setUpMoneyFixture();
+const fixture = await setUpFixture();
 
 async function copyTask(source, input) {
   const { taskId } = await fixture.backend.call(fixture.advocate, 'drafts.copyTask', {
@@ -16,7 +16,7 @@ async function copyTask(source, input) {
     withDocuments: true,
     ...input,
   });
-  const documents = await fixture.findRecords(`tasks/${taskId}/documents`, {});
+  const documents = await fixture.findRecords(`tasks/${taskId}/documents`);
   return { ...(await fixture.readTask({ id: taskId })), documents };
 }
 
@@ -39,7 +39,7 @@ test('documents are left out when withDocuments is false', async () => {
 test('a corrected document is copied byte for byte, without the one it replaced', async () => {
   const { backend, advocate } = fixture;
   const source = await fixture.createTask('accepted');
-  const [original] = await fixture.findRecords(`tasks/${source.id}/documents`, {});
+  const [original] = await fixture.findRecords(`tasks/${source.id}/documents`);
   const bytes = await createSamplePdf({ text: 'Corrected' });
   await attachDocument(backend, {
     advocate,

@@ -5,10 +5,10 @@ import { expect, test } from 'vitest';
 import { createAdvocate } from '../../../dev/scenarios/people.js';
 import { attachDocument, buildDraftInput } from '../../../dev/scenarios/tasks.js';
 import { readDocuments } from '../../../functions/src/files/documentStore.js';
-import { listFileKeys } from '../account/accountHelpers.js';
-import { setUpMoneyFixture } from '../moneyFixtures.js';
+import { setUpFixture } from '../support/setUpFixture.js';
+import { listFileKeys } from '../support/storedRecords.js';
 
-const fixture = setUpMoneyFixture();
+const fixture = await setUpFixture();
 
 function saveDraft(content, advocate = fixture.advocate) {
   return fixture.backend.call(

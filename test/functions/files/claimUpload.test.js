@@ -3,9 +3,10 @@ import { createSamplePdf } from '../../../dev/sampleFiles.js';
 import { uploadFile } from '../../../dev/scenarios/uploads.js';
 import { claimUpload } from '../../../functions/src/files/claimUpload.js';
 import { getIncomingKey, readFile, saveFile } from '../../../functions/src/files/fileStore.js';
-import { listFileKeys, setUpFileBackend } from './fileFixtures.js';
+import { setUpFixture } from '../support/setUpFixture.js';
+import { listFileKeys } from '../support/storedRecords.js';
 
-const { backend, advocate, runner } = await setUpFileBackend();
+const { backend, advocate, runner } = await setUpFixture();
 const context = { ...backend, actor: advocate };
 const pdf = await createSamplePdf({ pageCount: 2 });
 const otherPdf = await createSamplePdf({ pageCount: 5 });

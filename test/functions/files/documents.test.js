@@ -10,9 +10,11 @@ import {
 } from '../../../dev/scenarios/tasks.js';
 import { uploadFile } from '../../../dev/scenarios/uploads.js';
 import { readRecords } from '../../../functions/src/core/records.js';
-import { listFileKeys, readDocuments, setUpFileBackend } from './fileFixtures.js';
+import { readDocuments } from '../../../functions/src/files/documentStore.js';
+import { setUpFixture } from '../support/setUpFixture.js';
+import { listFileKeys } from '../support/storedRecords.js';
 
-const { backend, advocate, runner } = await setUpFileBackend();
+const { backend, advocate, runner } = await setUpFixture();
 const pdf = await createSamplePdf({ pageCount: 4 });
 
 async function createEmptyDraft() {

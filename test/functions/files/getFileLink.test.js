@@ -5,9 +5,14 @@ import { createBackend } from '../../../dev/scenarios/createBackend.js';
 import { createTaskInStatus } from '../../../dev/scenarios/tasks.js';
 import { uploadFile } from '../../../dev/scenarios/uploads.js';
 import { readRecord, readRecords } from '../../../functions/src/core/records.js';
-import { downloadBytes, putBytes, readDocuments, setUpFileBackend } from './fileFixtures.js';
+import { readDocuments } from '../../../functions/src/files/documentStore.js';
+import { downloadBytes } from '../support/downloads.js';
+import { setUpFixture } from '../support/setUpFixture.js';
+import { putBytes } from './putBytes.js';
 
-const { backend, advocate, runner, operator } = await setUpFileBackend();
+const { backend, advocate, runner, operator } = await setUpFixture({
+  runnerOptions: { hasPortrait: true },
+});
 const pdf = await createSamplePdf({ text: 'Written statement' });
 const jpeg = await createSampleJpeg();
 

@@ -3,9 +3,10 @@ import { DAY_MS, MINUTE_MS } from '@dasti/domain/durations';
 import { MAX_FILE_BYTES } from '@dasti/domain/limits';
 import { expect, test } from 'vitest';
 import { signUp } from '../../../dev/scenarios/people.js';
-import { putBytes, setUpFileBackend } from './fileFixtures.js';
+import { setUpFixture } from '../support/setUpFixture.js';
+import { putBytes } from './putBytes.js';
 
-const { backend, advocate } = await setUpFileBackend();
+const { backend, advocate } = await setUpFixture();
 const bytes = Buffer.from('0123456789');
 
 function requestLink(sizeBytes = bytes.length, user = advocate) {

@@ -1,9 +1,9 @@
 import { MINUTE_MS } from '@dasti/domain/durations';
 import { expect, test } from 'vitest';
 import { createAdvocate } from '../../../dev/scenarios/people.js';
-import { setUpMoneyFixture } from '../moneyFixtures.js';
+import { setUpFixture } from '../support/setUpFixture.js';
 
-const fixture = setUpMoneyFixture();
+const fixture = await setUpFixture();
 
 function listMail({ reference }) {
   return fixture.backend.mailer.messages.filter(({ subject }) => subject.includes(reference));

@@ -3,10 +3,10 @@ import sharp from 'sharp';
 import { getDocumentProxy } from 'unpdf';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { createSampleJpeg, createSamplePdf } from '../../../dev/sampleFiles.js';
-import { setUpMoneyFixture } from '../moneyFixtures.js';
-import { downloadBytes, downloadPdfPages } from './downloads.js';
+import { downloadBytes, downloadPdfPages } from '../support/downloads.js';
+import { setUpFixture } from '../support/setUpFixture.js';
 
-const fixture = setUpMoneyFixture();
+const fixture = await setUpFixture();
 
 function getRecordLink(task, user = fixture.advocate) {
   return fixture.backend.call(user, 'paperwork.getFilingRecordLink', { taskId: task.id });

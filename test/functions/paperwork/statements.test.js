@@ -1,14 +1,18 @@
 import { getIstInstant } from '@dasti/domain/istDates';
 import { beforeAll, expect, test } from 'vitest';
 import { createAdvocate } from '../../../dev/scenarios/people.js';
-import { setUpMoneyFixture } from '../moneyFixtures.js';
-import { downloadCsvRows, sumColumnPaise } from './downloads.js';
+import { downloadCsv } from '../support/downloads.js';
+import { setUpFixture } from '../support/setUpFixture.js';
 
 const month = '2027-01';
-const fixture = setUpMoneyFixture();
+const fixture = await setUpFixture();
 
 async function downloadStatement(user, input = { month }) {
-  return downloadCsvRows(await fixture.backend.call(user, 'paperwork.getStatementLink', input));
+  return downloadCsv(await fixture.backend.call(user, 'paperwork.getStatementLink', input));
+}
+
+function sumColumnPaise(rows, header) {
+  return rows.reduce((totalPaise, row) => totalPaise + Math.round(Number(row[header]) * 100), 0);
 }
 
 beforeAll(async () => {

@@ -2,8 +2,8 @@ import { getIstInstant } from '@dasti/domain/istDates';
 import { expect, test } from 'vitest';
 import { createAdvocate } from '../../../dev/scenarios/people.js';
 import { issueInvoice } from '../../../functions/src/paperwork/issueTaxDocuments.js';
-import { setUpMoneyFixture } from '../moneyFixtures.js';
-import { downloadBytes, downloadPdfPages } from './downloads.js';
+import { downloadBytes, downloadPdfPages } from '../support/downloads.js';
+import { setUpFixture } from '../support/setUpFixture.js';
 
 const NOIDA_BILLING = {
   name: 'Sharma Associates',
@@ -11,7 +11,7 @@ const NOIDA_BILLING = {
   stateCode: '09',
   gstin: '09ZZZFZ0002Z1ZR',
 };
-const fixture = setUpMoneyFixture();
+const fixture = await setUpFixture();
 
 async function createInvoicedTask(status, options) {
   const task = await fixture.createTask(status, options);

@@ -1,24 +1,11 @@
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { seedFees } from '../../../dev/scenarios/fees.js';
-import {
-  createAdvocate,
-  createOperator,
-  createRunner,
-  signUp,
-} from '../../../dev/scenarios/people.js';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { createAdvocate, createRunner, signUp } from '../../../dev/scenarios/people.js';
 import { createTaskInStatus, startPayment } from '../../../dev/scenarios/tasks.js';
-import { createTestBackend } from '../../support/createTestBackend.js';
-import { readUser, uploadImage } from '../account/accountHelpers.js';
+import { uploadImage } from '../../../dev/scenarios/uploads.js';
+import { setUpFixture } from '../support/setUpFixture.js';
+import { readUser } from '../support/storedRecords.js';
 
-let backend;
-let operator;
-
-beforeAll(async () => {
-  backend = await createTestBackend();
-  operator = await createOperator(backend);
-  await seedFees(backend);
-});
-afterAll(() => backend.close());
+const { backend, operator } = await setUpFixture();
 
 const eraseUser = ({ id }) => backend.call(operator, 'people.eraseUser', { userId: id });
 

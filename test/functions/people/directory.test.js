@@ -1,25 +1,17 @@
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createAdvocate, createOperator, createRunner } from '../../../dev/scenarios/people.js';
-import { createTestBackend } from '../../support/createTestBackend.js';
-import { readUser } from '../account/accountHelpers.js';
+import { setUpBackend } from '../support/setUpFixture.js';
+import { readUser } from '../support/storedRecords.js';
 
-let backend;
-let operator;
-let advocate;
-let runner;
-
-beforeAll(async () => {
-  backend = await createTestBackend();
-  operator = await createOperator(backend, { email: 'desk@example.org' });
-  advocate = await createAdvocate(backend, {
-    fullName: 'Anita Sharma',
-    email: 'chamber12@example.com',
-    enrolmentId: 'D/567/1998',
-  });
-  await createAdvocate(backend, { fullName: 'Vikram Sharma', enrolmentId: 'D/5670/1998' });
-  runner = await createRunner(backend, { fullName: 'रवि कुमार', phone: '98765 43210' });
+const backend = await setUpBackend();
+const operator = await createOperator(backend, { email: 'desk@example.org' });
+const advocate = await createAdvocate(backend, {
+  fullName: 'Anita Sharma',
+  email: 'chamber12@example.com',
+  enrolmentId: 'D/567/1998',
 });
-afterAll(() => backend.close());
+await createAdvocate(backend, { fullName: 'Vikram Sharma', enrolmentId: 'D/5670/1998' });
+const runner = await createRunner(backend, { fullName: 'रवि कुमार', phone: '98765 43210' });
 
 test.each([
   ['sharma', ['Anita Sharma', 'Vikram Sharma']],

@@ -1,16 +1,11 @@
 import { execaNode } from 'execa';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { signUp } from '../../../dev/scenarios/people.js';
 import { grantOperator } from '../../../functions/src/people/grantOperator.js';
-import { createTestBackend } from '../../support/createTestBackend.js';
-import { readUser } from '../account/accountHelpers.js';
+import { setUpBackend } from '../support/setUpFixture.js';
+import { readUser } from '../support/storedRecords.js';
 
-let backend;
-
-beforeAll(async () => {
-  backend = await createTestBackend();
-});
-afterAll(() => backend.close());
+const backend = await setUpBackend();
 
 /** The script inherits the emulator addresses from this process's environment. */
 function runScript(scriptArguments) {

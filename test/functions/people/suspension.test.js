@@ -1,24 +1,16 @@
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
-import { seedFees } from '../../../dev/scenarios/fees.js';
-import { createAdvocate, createOperator, createRunner } from '../../../dev/scenarios/people.js';
+import { beforeEach, expect, test } from 'vitest';
+import { createAdvocate, createRunner } from '../../../dev/scenarios/people.js';
 import { createTaskInStatus, readTask, runTaskCommand } from '../../../dev/scenarios/tasks.js';
 import { loadCaller } from '../../../functions/src/core/loadCaller.js';
 import { readRecords } from '../../../functions/src/core/records.js';
 import { acceptTask } from '../../../functions/src/tasks/acceptTask.js';
-import { createTestBackend } from '../../support/createTestBackend.js';
+import { setUpFixture } from '../support/setUpFixture.js';
 
-let backend;
-let operator;
+const { backend, operator } = await setUpFixture();
 let advocate;
 let runner;
 let task;
 
-beforeAll(async () => {
-  backend = await createTestBackend();
-  operator = await createOperator(backend);
-  await seedFees(backend);
-});
-afterAll(() => backend.close());
 beforeEach(async () => {
   advocate = await createAdvocate(backend);
   runner = await createRunner(backend);

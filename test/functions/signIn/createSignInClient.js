@@ -21,7 +21,3 @@ export function createSignInClient(backend, options = {}) {
       ),
   };
 }
-
-export function readTokenUserId(token) {
-  return JSON.parse(Buffer.from(token.split('.')[1], 'base64url')).uid;
-}

@@ -1,17 +1,14 @@
 import { MINUTE_MS, SECOND_MS } from '@dasti/domain/durations';
-import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { createBackend } from '../../../dev/scenarios/createBackend.js';
+import { readTokenUserId } from '../../../dev/scenarios/people.js';
 import { readRecord, readRecords } from '../../../functions/src/core/records.js';
-import { createTestBackend } from '../../support/createTestBackend.js';
-import { createSignInClient, readTokenUserId } from './createSignInClient.js';
+import { setUpBackend } from '../support/setUpFixture.js';
+import { createSignInClient } from './createSignInClient.js';
 
-let backend;
+const backend = await setUpBackend();
 let client;
 
-beforeAll(async () => {
-  backend = await createTestBackend();
-});
-afterAll(() => backend.close());
 beforeEach(() => {
   client = createSignInClient(backend);
 });

@@ -1,8 +1,9 @@
 import pLimit from 'p-limit';
 import { expect, test } from 'vitest';
-import { collectOutcomes, setUpMoneyFixture } from '../moneyFixtures.js';
+import { collectOutcomes } from '../support/collectOutcomes.js';
+import { setUpFixture } from '../support/setUpFixture.js';
 
-const fixture = setUpMoneyFixture();
+const fixture = await setUpFixture();
 
 function acceptTask(runner, { id, version }) {
   return fixture.backend.call(runner, 'tasks.acceptTask', { taskId: id, version });

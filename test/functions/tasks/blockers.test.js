@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
 import { submitReceipt } from '../../../dev/scenarios/tasks.js';
-import { listFileKeys, uploadImage } from '../account/accountHelpers.js';
-import { setUpMoneyFixture } from '../moneyFixtures.js';
+import { uploadImage } from '../../../dev/scenarios/uploads.js';
+import { setUpFixture } from '../support/setUpFixture.js';
+import { listFileKeys } from '../support/storedRecords.js';
 
-const fixture = setUpMoneyFixture();
+const fixture = await setUpFixture();
 
 async function createBlockedTask(options) {
   const task = await fixture.createTask('at_court', options);
@@ -16,11 +17,7 @@ async function createBlockedTask(options) {
 test('a blocker notifies the advocate and the operator', async () => {
   const task = await createBlockedTask();
   await fixture.backend.runJobs();
-  const notices = await fixture.findRecords('notices', {
-    taskId: task.id,
-    kind: 'blocker_reported',
-  });
-  expect(notices.map(({ userId }) => userId).sort()).toEqual(
+  expect(await fixture.listRecipientIds(task, 'blocker_reported')).toEqual(
     [fixture.advocate.id, fixture.operator.id].sort(),
   );
 });

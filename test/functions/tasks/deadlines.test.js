@@ -1,8 +1,8 @@
 import { addDaysToDate, getIstInstant, toIstDate } from '@dasti/domain/istDates';
 import { beforeEach, expect, test } from 'vitest';
-import { setUpMoneyFixture } from '../moneyFixtures.js';
+import { setUpFixture } from '../support/setUpFixture.js';
 
-const fixture = setUpMoneyFixture();
+const fixture = await setUpFixture();
 let today;
 
 beforeEach(() => {
@@ -18,11 +18,6 @@ async function runSweepAt(time, date = today) {
   await backend.runJobs();
 }
 
-async function listRecipientIds(task, kind) {
-  const notices = await fixture.findRecords('notices', { taskId: task.id, kind });
-  return notices.map(({ userId }) => userId).sort();
-}
-
 test.each([
   ['posted', '11:00', 'no_runner_warning'],
   ['on_the_way', '13:00', 'not_at_court_warning'],
@@ -30,7 +25,7 @@ test.each([
   const task = await fixture.createTask(status);
   await runSweepAt(time);
   await runSweepAt('14:00');
-  expect(await listRecipientIds(task, kind)).toEqual(
+  expect(await fixture.listRecipientIds(task, kind)).toEqual(
     [fixture.advocate.id, fixture.operator.id].sort(),
   );
 });
@@ -38,19 +33,21 @@ test.each([
 test('a task due tomorrow causes no warning today', async () => {
   const task = await fixture.createTask('posted', { filingDate: addDaysToDate(today, 1) });
   await runSweepAt('23:00');
-  expect(await listRecipientIds(task, 'no_runner_warning')).toEqual([]);
+  expect(await fixture.listRecipientIds(task, 'no_runner_warning')).toEqual([]);
 });
 
 test('a runner at court causes no warning', async () => {
   const task = await fixture.createTask('at_court');
   await runSweepAt('14:00');
-  expect(await listRecipientIds(task, 'not_at_court_warning')).toEqual([]);
+  expect(await fixture.listRecipientIds(task, 'not_at_court_warning')).toEqual([]);
 });
 
 test('the advocate is reminded a day before the automatic confirmation', async () => {
   const task = await fixture.createTask('submitted');
   await runSweepAt('09:00', addDaysToDate(today, 1));
-  expect(await listRecipientIds(task, 'auto_confirm_reminder')).toEqual([fixture.advocate.id]);
+  expect(await fixture.listRecipientIds(task, 'auto_confirm_reminder')).toEqual([
+    fixture.advocate.id,
+  ]);
 });
 
 test('a reminder that fell due during a dispute is sent when the dispute is withdrawn', async () => {
@@ -59,18 +56,18 @@ test('a reminder that fell due during a dispute is sent when the dispute is with
   const dispute = { taskId: task.id, text: 'Printing was not paid.' };
   const { disputeId } = await backend.call(runner, 'disputes.openDispute', dispute);
   await runSweepAt('09:00', addDaysToDate(today, 1));
-  expect(await listRecipientIds(task, 'auto_confirm_reminder')).toEqual([]);
+  expect(await fixture.listRecipientIds(task, 'auto_confirm_reminder')).toEqual([]);
 
   await backend.call(runner, 'disputes.withdrawDispute', { disputeId });
   await runSweepAt('10:00', addDaysToDate(today, 1));
-  expect(await listRecipientIds(task, 'auto_confirm_reminder')).toEqual([advocate.id]);
+  expect(await fixture.listRecipientIds(task, 'auto_confirm_reminder')).toEqual([advocate.id]);
 });
 
 test('the advocate is reminded on the date that a certified copy is ready', async () => {
   const copyReadyDate = addDaysToDate(today, 5);
   const task = await fixture.createTask('done', { receipt: { copyReadyDate } });
   await runSweepAt('09:00', copyReadyDate);
-  expect(await listRecipientIds(task, 'copy_ready')).toEqual([fixture.advocate.id]);
+  expect(await fixture.listRecipientIds(task, 'copy_ready')).toEqual([fixture.advocate.id]);
 });
 
 test('two sweeps at midnight IST refund an unaccepted task once', async () => {

@@ -1,9 +1,10 @@
 import { AUTO_CONFIRM_DELAY_MS, CANCELLATION_WINDOW_MS } from '@dasti/domain/limits';
 import { expect, test } from 'vitest';
 import { submitReceipt } from '../../../dev/scenarios/tasks.js';
-import { collectOutcomes, setUpMoneyFixture } from '../moneyFixtures.js';
+import { collectOutcomes } from '../support/collectOutcomes.js';
+import { setUpFixture } from '../support/setUpFixture.js';
 
-const fixture = setUpMoneyFixture();
+const fixture = await setUpFixture();
 
 function submitTaskReceipt(task, input) {
   return submitReceipt(fixture.backend, { runner: fixture.runner, taskId: task.id, ...input });
@@ -15,7 +16,7 @@ function cancelTask(task) {
 
 test('each status change writes one event, in order', async () => {
   const task = await fixture.createTask('done');
-  const events = await fixture.findRecords(`tasks/${task.id}/statusEvents`, {});
+  const events = await fixture.findRecords(`tasks/${task.id}/statusEvents`);
   expect(events.map(({ from, to }) => `${from}>${to}`)).toEqual([
     'draft>posted',
     'posted>accepted',
@@ -102,7 +103,7 @@ test('submitting without an upload names the field', async () => {
 test('two receipts sent at once leave one', async () => {
   const task = await fixture.createTask('at_court');
   await collectOutcomes([submitTaskReceipt(task), submitTaskReceipt(task)]);
-  expect(await fixture.findRecords(`tasks/${task.id}/receipts`, {})).toHaveLength(1);
+  expect(await fixture.findRecords(`tasks/${task.id}/receipts`)).toHaveLength(1);
 });
 
 test('a copy-ready date in the past is refused', async () => {

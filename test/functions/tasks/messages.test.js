@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { setUpMoneyFixture } from '../moneyFixtures.js';
+import { setUpFixture } from '../support/setUpFixture.js';
 
-const fixture = setUpMoneyFixture();
+const fixture = await setUpFixture();
 
 function sendMessage(task, input) {
   return fixture.backend.call(fixture.advocate, 'tasks.sendMessage', {
@@ -25,7 +25,7 @@ test('a repeated request stores one message', async () => {
   const task = await fixture.createTask('accepted');
   await sendMessage(task, { requestId: 'repeated' });
   await sendMessage(task, { requestId: 'repeated' });
-  expect(await fixture.findRecords(`tasks/${task.id}/messages`, {})).toHaveLength(1);
+  expect(await fixture.findRecords(`tasks/${task.id}/messages`)).toHaveLength(1);
 });
 
 test('several messages leave the recipient one unread notice', async () => {
