@@ -1,16 +1,8 @@
 import { getFeedTaskPath } from '../api/tasks';
 import { useAssignedTasks } from './useAssignedTasks';
-import { useFeed } from './useFeed';
 import { useLiveDocument } from './useLiveDocument';
 import { useSession } from './useSession';
 import { useTask } from './useTask';
-
-/** Until a document has loaded, its row in a list stands in for it. This also works offline. */
-function withListFallback(query, list, taskId) {
-  const row = list.items.find(({ id }) => id === taskId);
-  if (query.data || !row) return query;
-  return { ...query, data: row, status: 'ready', cachedAt: list.cachedAt };
-}
 
 /**
  * Watches as much of a task as the runner may read. `view` is 'open', 'assigned', 'cancelled' or
@@ -18,7 +10,6 @@ function withListFallback(query, list, taskId) {
  */
 export function useRunnerTask(taskId) {
   const { user } = useSession();
-  const feed = useFeed();
   const assignedTasks = useAssignedTasks();
   const feedTask = useLiveDocument(getFeedTaskPath(taskId), { persist: true });
 
@@ -37,12 +28,8 @@ export function useRunnerTask(taskId) {
   }
   if (isAssigned) {
     // A cancellation can revoke the details just before the feed fields report it.
-    const query =
-      details.status === 'denied'
-        ? { ...details, status: 'loading' }
-        : withListFallback(details, assignedTasks, taskId);
+    const query = details.status === 'denied' ? { ...details, status: 'loading' } : details;
     return { view: 'assigned', query };
   }
-  if (feedTask.status === 'denied') return { view: 'taken', query: feedTask };
-  return { view: 'open', query: withListFallback(feedTask, feed, taskId) };
+  return { view: feedTask.status === 'denied' ? 'taken' : 'open', query: feedTask };
 }

@@ -5,8 +5,8 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { getServiceIcon } from '../task/serviceIcons';
 import AmountCard from './AmountCard';
 
-/** `line` is an earning, or an adjustment when it has a `kind`. */
-export default function EarningLineCard({ line, onPress }) {
+/** `line` is an earning, or an adjustment when it has a `kind`. `title` replaces the service. */
+export default function EarningLineCard({ line, title, onPress }) {
   const { t } = useTranslation('earnings');
   const { formatDate } = useFormatters();
   const { kind, payoutPaise, courtFeePaise, bankReference } = line;
@@ -14,7 +14,7 @@ export default function EarningLineCard({ line, onPress }) {
   return (
     <AmountCard
       icon={kind ? 'swap-vertical-outline' : getServiceIcon(line.service)}
-      title={kind ? t(`adjustment.${kind}`) : t(`terms:service.${line.service}`)}
+      title={kind ? t(`adjustment.${kind}`) : (title ?? t(`terms:service.${line.service}`))}
       subtitle={`${line.reference} · ${formatDate(toIstDate(line.createdAt))}`}
       amountPaise={line.amountPaise}
       state={isHeld ? 'held' : line.state}

@@ -5,7 +5,6 @@ import { spacing } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useReceiptForm } from '../../hooks/useReceiptForm';
 import { useTaskActions } from '../../hooks/useTaskActions';
-import AwaitingLineCard from '../earnings/AwaitingLineCard';
 import DocumentList from '../files/DocumentList';
 import ReceiptCard from '../files/ReceiptCard';
 import BlockerCard from '../task/BlockerCard';
@@ -14,7 +13,6 @@ import DisputesCard from '../task/DisputesCard';
 import TaskTimeline from '../task/TaskTimeline';
 import Screen from '../ui/Screen';
 import AdvocateCard from './AdvocateCard';
-import { isAwaitingConfirmation } from './agenda';
 import CourtFeeClaimCard from './CourtFeeClaimCard';
 import GiveUpButton from './GiveUpButton';
 import ReceiptFormCard from './ReceiptFormCard';
@@ -71,8 +69,7 @@ export default function AssignedTaskView({ task, cachedAt, children }) {
       {(Boolean(receiptAction) || isReceiptEarly) && (
         <ReceiptFormCard ref={receiptCardRef} task={task} form={receiptForm} />
       )}
-      {isAwaitingConfirmation(task) && <AwaitingLineCard task={task} />}
-      {task.status === 'done' && <TaskEarnings task={task} />}
+      <TaskEarnings task={task} />
       <AdvocateCard task={task} canReportBlocker={actions.isAllowed('reportBlocker')} />
       <ReceiptCard task={task} />
       <DocumentList task={task} />
