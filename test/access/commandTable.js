@@ -160,6 +160,12 @@ const MONEY_ROWS = [
     ({ doneTask }) => ({ paymentId: doneTask.paymentId }),
   ],
   ['payments.retryRefund', OPERATOR, ({ refund }) => ({ refundId: refund.id })],
+  ['payments.takeOverRefund', OPERATOR, ({ refusedRefund }) => ({ refundId: refusedRefund.id })],
+  [
+    'payments.recordManualRefund',
+    OPERATOR,
+    ({ takenOverRefund }) => ({ refundId: takenOverRefund.id, bankReference: 'UTR1234' }),
+  ],
   ['fees.setCourtFeeCap', OPERATOR, () => ({ courtFeeCapPaise: 100_00 })],
   [
     'fees.setServiceFee',

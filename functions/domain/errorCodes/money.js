@@ -6,6 +6,13 @@ export const MONEY_ERRORS = {
   price_changed: ['failed-precondition', 'expectedTotalPaise differs from the current total.'],
   payout_exceeds_fee: ['invalid-argument', 'runnerPayoutPaise exceeds baseFeePaise.'],
   nothing_to_refund: ['failed-precondition', 'The refund would move no money.'],
+  refund_closed: ['failed-precondition', 'The refund has already succeeded.'],
+  refund_not_refused: [
+    'failed-precondition',
+    'The refund is not stuck on a failed idempotency key.',
+  ],
+  refund_taken_over: ['failed-precondition', 'An operator has taken the refund over.'],
+  refund_not_taken_over: ['failed-precondition', 'No operator has taken the refund over.'],
   dispute_already_open: ['failed-precondition', 'The caller has an open dispute on this task.'],
   too_many_disputes: ['resource-exhausted', 'The dispute count limit of the task is reached.'],
   dispute_closed: ['failed-precondition', 'The dispute is already resolved.'],

@@ -1,8 +1,8 @@
 import { month as monthField } from '@dasti/domain/fields/month';
 import { addDaysToDate } from '@dasti/domain/istDates';
 import * as z from 'zod/mini';
+import { sumFields } from '../core/sumFields.js';
 import { LEDGER_FIGURES } from './ledger.js';
-import { sumFields } from './sumFields.js';
 
 const DAY_FIGURES = ['takenPaise', 'refundedPaise', 'marginPaise'];
 
@@ -12,20 +12,20 @@ function listDates(month) {
   );
 }
 
-async function readMonth(db, month, sum) {
+async function readMonth(db, month, sumQuery) {
   const ledger = db.collection('ledgerEntries');
   const sumPending = (collectionName) =>
-    sum(db.collection(collectionName).where('state', '==', 'pending'), ['amountPaise']);
+    sumQuery(db.collection(collectionName).where('state', '==', 'pending'), ['amountPaise']);
 
   const [totals, held, earnings, adjustments, refunds, ...days] = await Promise.all([
-    sum(ledger.where('month', '==', month), LEDGER_FIGURES),
-    sum(db.collection('payments').where('heldPaise', '>', 0), ['heldPaise']),
+    sumQuery(ledger.where('month', '==', month), LEDGER_FIGURES),
+    sumQuery(db.collection('payments').where('heldPaise', '>', 0), ['heldPaise']),
     sumPending('earnings'),
     sumPending('adjustments'),
     sumPending('refunds'),
     ...listDates(month).map(async (date) => ({
       date,
-      ...(await sum(ledger.where('date', '==', date), DAY_FIGURES)),
+      ...(await sumQuery(ledger.where('date', '==', date), DAY_FIGURES)),
     })),
   ]);
   const balances = {

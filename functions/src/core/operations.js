@@ -1,4 +1,4 @@
-// An operation is the durable record of one commit: the command's result and the jobs it owes.
+// An operation is the durable record of one commit: the command's result and its unfinished jobs.
 import { DAY_MS, MINUTE_MS } from '@dasti/domain/durations';
 
 const RETENTION_MS = 7 * DAY_MS;

@@ -4,7 +4,3 @@ import * as z from 'zod/mini';
 export const idSchema = z.string('invalid').check(z.regex(ID_PATTERN, 'invalid'));
 
 export const nonNegativeIntSchema = z.int('invalid').check(z.nonnegative('invalid'));
-
-export const versionSchema = z.int('invalid').check(z.nonnegative('invalid'));
-
-export const paiseSchema = z.int('invalid').check(z.nonnegative('invalid'));

@@ -5,7 +5,7 @@ import pLimit from 'p-limit';
 import { readPages } from '../core/records.js';
 import { runTransaction } from '../core/unitOfWork.js';
 import { recordNotice } from '../notices/recordNotice.js';
-import { loadTask, updateTaskDetails } from '../tasks/taskStore.js';
+import { getPartyIds, loadTask, updateTaskDetails } from '../tasks/taskStore.js';
 import { readCalendarFields } from './calendarFields.js';
 
 const TASK_CONCURRENCY = 10;
@@ -20,7 +20,7 @@ async function applyCalendarToTask(unit, taskId) {
   const warningDueAt = task.warningDueAt && getWarningDueAt({ ...task, cutoffAt });
   updateTaskDetails(unit, task, { cutoffAt, isCourtClosed, warningDueAt });
   if (!isCourtClosed || task.isCourtClosed) return;
-  for (const userId of [task.advocateId, task.runnerId].filter(Boolean)) {
+  for (const userId of getPartyIds(task)) {
     recordNotice(unit, { userId, kind: 'court_closed', task, params: { date: task.filingDate } });
   }
 }

@@ -2,11 +2,7 @@ import { DomainError } from '@dasti/domain/errors';
 import { FieldValue } from 'firebase-admin/firestore';
 import { queryLines } from '../earnings/earningLines.js';
 import { recordNotice } from '../notices/recordNotice.js';
-import { updateTaskDetails } from '../tasks/taskStore.js';
-
-export function getPartyIds(task) {
-  return [task.advocateId, task.runnerId].filter(Boolean);
-}
+import { getPartyIds, updateTaskDetails } from '../tasks/taskStore.js';
 
 export function loadTaskDisputes(unit, taskId) {
   return unit.query(unit.db.collection('disputes').where('taskId', '==', taskId));

@@ -6,14 +6,9 @@ import { consumeRateLimit } from '../core/rateLimits.js';
 import { idSchema } from '../core/schemas.js';
 import { commitCommand } from '../core/unitOfWork.js';
 import { notifyOperators } from '../notices/recordNotice.js';
-import { toTaskLink } from '../payments/taskLink.js';
-import { assertTaskAction, loadTask } from '../tasks/taskStore.js';
-import {
-  changeOpenDisputeCount,
-  getPartyIds,
-  loadTaskDisputes,
-  notifyParties,
-} from './disputeStore.js';
+import { toTaskLink } from '../tasks/taskLink.js';
+import { assertTaskAction, getPartyIds, loadTask } from '../tasks/taskStore.js';
+import { changeOpenDisputeCount, loadTaskDisputes, notifyParties } from './disputeStore.js';
 
 const MAX_DISPUTES_PER_PARTY = 5;
 const DISPUTE_RATE_LIMIT = { maxCount: 30, windowMs: DAY_MS };

@@ -1,9 +1,9 @@
-import { DomainError } from '@dasti/domain/errors';
 import { reason as reasonField } from '@dasti/domain/fields/freeText';
 import { OPERATOR_TASK_ACTIONS } from '@dasti/domain/settlement';
 import * as z from 'zod/mini';
 import { recordAuditEntry } from '../core/auditLog.js';
-import { idSchema, versionSchema } from '../core/schemas.js';
+import { loadRecord } from '../core/records.js';
+import { idSchema, nonNegativeIntSchema } from '../core/schemas.js';
 import { commitCommand } from '../core/unitOfWork.js';
 import { applyOperatorAction, choicesShape } from '../oversight/applyOperatorAction.js';
 import { loadTask } from '../tasks/taskStore.js';
@@ -16,13 +16,12 @@ export const resolveDispute = {
     disputeId: idSchema,
     reason: reasonField,
     action: z.nullish(z.enum(Object.keys(OPERATOR_TASK_ACTIONS), 'choice_required')),
-    version: z.nullish(versionSchema),
+    version: z.nullish(nonNegativeIntSchema),
     ...choicesShape,
   }),
   run: (context, { disputeId, reason, ...settlement }) =>
     commitCommand(context, async (unit) => {
-      const dispute = await unit.get(`disputes/${disputeId}`);
-      if (!dispute) throw new DomainError('not_found');
+      const dispute = await loadRecord(unit, `disputes/${disputeId}`);
       const outcome = settlement.action ?? 'no_change';
       const task = await closeDispute(unit, {
         dispute,

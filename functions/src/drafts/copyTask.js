@@ -16,8 +16,8 @@ import { assertDraftContent } from './assertDraftContent.js';
 import { createDraft, toDraftResult } from './createDraft.js';
 
 function buildCopiedContent(source, filingDate) {
-  const isHearingAhead = source.nextHearingDate !== null && source.nextHearingDate >= filingDate;
-  const nextHearingDate = isHearingAhead ? source.nextHearingDate : null;
+  const isHearingUpcoming = source.nextHearingDate !== null && source.nextHearingDate >= filingDate;
+  const nextHearingDate = isHearingUpcoming ? source.nextHearingDate : null;
   return pickDraftContent({ ...source, filingDate, nextHearingDate });
 }
 

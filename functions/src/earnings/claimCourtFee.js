@@ -7,7 +7,7 @@ import { commitCommand } from '../core/unitOfWork.js';
 import { feeAmountSchema } from '../fees/amountSchemas.js';
 import { claimUpload } from '../files/claimUpload.js';
 import { notifyOperators } from '../notices/recordNotice.js';
-import { toTaskLink } from '../payments/taskLink.js';
+import { toTaskLink } from '../tasks/taskLink.js';
 import { readTaskForAction } from '../tasks/taskStore.js';
 
 function assertReplaceable(previousClaim) {

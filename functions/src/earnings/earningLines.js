@@ -1,6 +1,8 @@
+import { countRecords } from '../core/records.js';
+import { sumField } from '../core/sumFields.js';
+
 // A line is an earning or an adjustment. Both have the same fields and are paid out together.
 // `buildQuery(collection)` selects the same lines from each of the two collections.
-import { sumField } from '../books/sumFields.js';
 
 export const LINE_COLLECTIONS = ['earnings', 'adjustments'];
 
@@ -27,5 +29,5 @@ export function sumLines(db, buildQuery) {
 }
 
 export function countLines(db, buildQuery) {
-  return aggregateLines(db, buildQuery, async (query) => (await query.count().get()).data().count);
+  return aggregateLines(db, buildQuery, countRecords);
 }

@@ -1,7 +1,8 @@
 import { month as monthField } from '@dasti/domain/fields/month';
 import { addMonthsToMonth } from '@dasti/domain/istDates';
 import * as z from 'zod/mini';
-import { sumField } from '../books/sumFields.js';
+import { whereEqual } from '../core/records.js';
+import { sumField } from '../core/sumFields.js';
 import { sumLines } from './earningLines.js';
 
 const CHART_MONTH_COUNT = 6;
@@ -12,10 +13,7 @@ export const getSummary = {
   input: z.object({ month: monthField }),
   async run({ db, actor }, { month }) {
     const filterOwn = (collection, filters) =>
-      Object.entries({ runnerId: actor.id, ...filters }).reduce(
-        (query, [fieldName, value]) => query.where(fieldName, '==', value),
-        collection,
-      );
+      whereEqual(collection, { runnerId: actor.id, ...filters });
     const sumOwnLines = (filters) => sumLines(db, (collection) => filterOwn(collection, filters));
     const chartMonths = Array.from({ length: CHART_MONTH_COUNT }, (_, index) =>
       addMonthsToMonth(month, index + 1 - CHART_MONTH_COUNT),

@@ -1,6 +1,6 @@
 import { toIstMonth } from '@dasti/domain/istDates';
 import { recordNotice } from '../notices/recordNotice.js';
-import { toTaskLink } from '../payments/taskLink.js';
+import { toTaskLink } from '../tasks/taskLink.js';
 
 /** The claim's own notice tells the runner of a court fee adjustment. */
 const ADJUSTMENTS_BY_ACTION = {

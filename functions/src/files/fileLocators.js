@@ -3,6 +3,7 @@
 import { DomainError } from '@dasti/domain/errors';
 import { loadRecord } from '../core/records.js';
 import { loadTask } from '../tasks/taskStore.js';
+import { getDocumentsPath } from './documentStore.js';
 
 function requireField(input, field) {
   const value = input[field] ?? null;
@@ -13,7 +14,7 @@ function requireField(input, field) {
 async function locateDocument(unit, input) {
   const documentId = requireField(input, 'documentId');
   const task = await loadTask(unit, requireField(input, 'taskId'));
-  return { task, loadFile: () => loadRecord(unit, `tasks/${task.id}/documents/${documentId}`) };
+  return { task, loadFile: () => loadRecord(unit, `${getDocumentsPath(task.id)}/${documentId}`) };
 }
 
 async function locateReceipt(unit, input) {

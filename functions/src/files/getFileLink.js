@@ -9,7 +9,7 @@ import { updateTaskDetails } from '../tasks/taskStore.js';
 import { FILE_LOCATORS } from './fileLocators.js';
 import { createDownloadLink, getBucketFile } from './fileStore.js';
 
-async function authorizeOpening(unit, input) {
+async function authorizeDownload(unit, input) {
   const { actor, now } = unit;
   const { kind, taskId = null, documentId = null } = input;
   const { task, ownerId, loadFile } = await FILE_LOCATORS[kind](unit, input);
@@ -46,7 +46,7 @@ export const getFileLink = {
     imageIndex: z.nullish(nonNegativeIntSchema),
   }),
   async run(context, input) {
-    const file = await runTransaction(context, (unit) => authorizeOpening(unit, input));
+    const file = await runTransaction(context, (unit) => authorizeDownload(unit, input));
     const mime = file.mime ?? (await readMime(context, file.fileKey));
     const name = ensureFileExtension(file.name, mime);
     return createDownloadLink(context, { fileKey: file.fileKey, name, mime });

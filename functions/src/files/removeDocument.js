@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 import { idSchema } from '../core/schemas.js';
 import { commitCommand } from '../core/unitOfWork.js';
 import { assertTaskAction, loadTask } from '../tasks/taskStore.js';
+import { getDocumentsPath } from './documentStore.js';
 
 /** Removes a document from a draft. After payment a document can only be replaced. */
 export const removeDocument = {
@@ -10,7 +11,7 @@ export const removeDocument = {
   run: (context, { taskId, documentId }) =>
     commitCommand(context, async (unit) => {
       assertTaskAction(unit, await loadTask(unit, taskId), 'editDraft');
-      const path = `tasks/${taskId}/documents/${documentId}`;
+      const path = `${getDocumentsPath(taskId)}/${documentId}`;
       const document = await unit.get(path);
       if (document) {
         unit.delete(path);

@@ -23,7 +23,7 @@ export function recordNotice(
   }
 }
 
-/** Owes a notice to every operator. A job lists them, so the transaction locks no user query. */
+/** Enqueues a notice for every operator. The job lists them, so the transaction locks no user query. */
 export function notifyOperators(unit, { kind, task = null, params = {} }) {
   unit.enqueueJob('notices.recordOperatorNotices', {
     eventId: unit.generateId(),

@@ -3,6 +3,7 @@ import { reason as reasonField } from '@dasti/domain/fields/freeText';
 import { ACTIVE_STATUSES } from '@dasti/domain/taskStatuses';
 import * as z from 'zod/mini';
 import { recordAuditEntry } from '../core/auditLog.js';
+import { loadRecord } from '../core/records.js';
 import { idSchema } from '../core/schemas.js';
 import { commitCommand } from '../core/unitOfWork.js';
 import { feeAmountSchema } from '../fees/amountSchemas.js';
@@ -22,8 +23,7 @@ export const settleCourtFee = {
     commitCommand(context, async (unit) => {
       const claimPath = `courtFeeClaims/${taskId}`;
       const task = await loadTask(unit, taskId);
-      const claim = await unit.get(claimPath);
-      if (!claim) throw new DomainError('not_found');
+      const claim = await loadRecord(unit, claimPath);
       if (claim.state !== 'open') throw new DomainError('claim_closed');
 
       const state = approvedPaise === null ? 'rejected' : 'settled';

@@ -1,6 +1,6 @@
 import { month as monthField } from '@dasti/domain/fields/month';
 import * as z from 'zod/mini';
-import { sumField } from '../books/sumFields.js';
+import { sumField } from '../core/sumFields.js';
 import { queryAdvocateMonth } from './advocateStatement.js';
 
 /** The totals of the advocate's statement, from the same queries. */

@@ -8,7 +8,7 @@ const limitCounterAccess = pLimit(1);
 
 /** The counter and the document change in one transaction, so serials have no gap or repeat. */
 function issueOnce(context, id, fields) {
-  const issue = async (unit) => {
+  const issueDocument = async (unit) => {
     const issuedDocument = await unit.get(`taxDocuments/${id}`);
     if (issuedDocument) return issuedDocument;
 
@@ -20,7 +20,7 @@ function issueOnce(context, id, fields) {
     unit.create(`taxDocuments/${id}`, taxDocument);
     return taxDocument;
   };
-  return limitCounterAccess(() => runTransaction(context, issue));
+  return limitCounterAccess(() => runTransaction(context, issueDocument));
 }
 
 /** Runs as a job after the payment's commit, so it can neither slow nor fail the payment. */
@@ -55,7 +55,7 @@ export async function issueInvoice(context, { taskId, paymentId }) {
   });
 }
 
-/** Takes its parties and its kind of GST from the invoice, which it issues first if need be. */
+/** Takes its parties and its kind of GST from the invoice, which it issues first if it is missing. */
 export async function issueCreditNote(context, { taskId, paymentId, refundId }) {
   const { id: _id, serial, ...invoice } = await issueInvoice(context, { taskId, paymentId });
   const refund = await readRecord(context.db.doc(`refunds/${refundId}`));

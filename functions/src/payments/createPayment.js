@@ -1,12 +1,13 @@
 import { DomainError } from '@dasti/domain/errors';
 import { quoteFees } from '@dasti/domain/fees';
 import * as z from 'zod/mini';
-import { idSchema, paiseSchema } from '../core/schemas.js';
+import { idSchema, nonNegativeIntSchema } from '../core/schemas.js';
 import { commitCommand, runTransaction } from '../core/unitOfWork.js';
+import { loadDocuments } from '../files/documentStore.js';
+import { toTaskLink } from '../tasks/taskLink.js';
 import { assertTaskAction, loadTask, updateTaskDetails } from '../tasks/taskStore.js';
-import { hashDraft, loadDocuments } from './draftHash.js';
+import { hashDraft } from './draftHash.js';
 import { assertGateway, callGateway } from './gateway.js';
-import { toTaskLink } from './taskLink.js';
 
 async function priceDraft(unit, { taskId, expectedTotalPaise }) {
   const task = await loadTask(unit, taskId);
@@ -53,7 +54,7 @@ function buildPayment({ task, documents, quote, payoutPaise, gatewayRef, now }) 
  */
 export const createPayment = {
   roles: ['advocate'],
-  input: z.object({ taskId: idSchema, expectedTotalPaise: paiseSchema }),
+  input: z.object({ taskId: idSchema, expectedTotalPaise: nonNegativeIntSchema }),
   async run(context, input) {
     assertGateway(context.gateway);
     const { taskId, expectedTotalPaise: amountPaise } = input;

@@ -1,10 +1,6 @@
 import { createHash } from 'node:crypto';
 import { pickDraftContent } from '@dasti/domain/draftContent';
 
-export function loadDocuments(unit, taskId) {
-  return unit.query(unit.db.collection(`tasks/${taskId}/documents`));
-}
-
 /** Identifies what a payment is for without copying case details into the payment. */
 export function hashDraft(task, documents) {
   // The client chooses a document's id and can reuse it for other bytes.

@@ -1,10 +1,18 @@
 import { checkPayment } from './checkPayment.js';
 import { createPayment } from './createPayment.js';
+import { recordManualRefund } from './recordManualRefund.js';
 import { retryRefund } from './retryRefund.js';
 import { sendRefund } from './sendRefund.js';
 import { reconcilePayment } from './settlePayment.js';
+import { takeOverRefund } from './takeOverRefund.js';
 
-export const commands = { checkPayment, createPayment, retryRefund };
+export const commands = {
+  checkPayment,
+  createPayment,
+  retryRefund,
+  takeOverRefund,
+  recordManualRefund,
+};
 
 export const jobs = { sendRefund };
 

@@ -1,11 +1,12 @@
 import { toIstMonth } from '@dasti/domain/istDates';
 import { checkTaskAction } from '@dasti/domain/transitions';
 import { recordLedgerEntry } from '../books/ledger.js';
+import { loadDocuments } from '../files/documentStore.js';
 import { changeTask } from '../tasks/changeTask.js';
+import { fromTaskLink, toTaskLink } from '../tasks/taskLink.js';
 import { updateTaskDetails } from '../tasks/taskStore.js';
-import { hashDraft, loadDocuments } from './draftHash.js';
+import { hashDraft } from './draftHash.js';
 import { recordSurplusRefund } from './recordRefund.js';
-import { fromTaskLink, toTaskLink } from './taskLink.js';
 
 /** Returns why the charge has no task to pay for, or null when it pays for `task`. */
 async function findSurplusCause(unit, { payment, task, chargedPaise }) {

@@ -1,6 +1,6 @@
 import { toIstMonth } from '@dasti/domain/istDates';
 import { recordNotice } from '../notices/recordNotice.js';
-import { fromTaskLink } from './taskLink.js';
+import { fromTaskLink } from '../tasks/taskLink.js';
 
 function recordRefund(unit, payment, { noticeKind, ...fields }) {
   const { taskId, reference, advocateId, gatewayRef } = payment;
@@ -19,7 +19,9 @@ function recordRefund(unit, payment, { noticeKind, ...fields }) {
     completedAt: null,
     failureCount: 0,
     keyVersion: 1,
+    isKeyFailed: false,
     stuckAt: null,
+    takenOverBy: null,
   });
   unit.enqueueJob('payments.sendRefund', { taskId, refundId });
   recordNotice(unit, {

@@ -1,23 +1,21 @@
 import { DomainError } from '@dasti/domain/errors';
 import * as z from 'zod/mini';
 import { recordAuditEntry } from '../core/auditLog.js';
-import { readRecord } from '../core/records.js';
 import { idSchema } from '../core/schemas.js';
 import { commitCommand } from '../core/unitOfWork.js';
-import { reconcileRefund } from './settleRefund.js';
+import { reconcileRefund } from './sendRefund.js';
 
 export const retryRefund = {
   roles: ['operator'],
   input: z.object({ refundId: idSchema }),
   async run(context, { refundId }) {
-    const refund = await readRecord(context.db.doc(`refunds/${refundId}`));
-    if (!refund) throw new DomainError('not_found');
-    const { state } = await reconcileRefund(context, refund);
+    const { taskId, amountPaise, state, takenOverBy } = await reconcileRefund(context, refundId);
+    if (takenOverBy) throw new DomainError('refund_taken_over');
     return commitCommand(context, async (unit) => {
       recordAuditEntry(unit, {
         action: 'retryRefund',
-        taskId: refund.taskId,
-        details: { refundId, amountPaise: refund.amountPaise, state },
+        taskId,
+        details: { refundId, amountPaise, state },
       });
       return { state };
     });

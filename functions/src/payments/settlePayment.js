@@ -3,16 +3,16 @@ import { DAY_MS, HOUR_MS } from '@dasti/domain/durations';
 import { PAYMENT_CONFIRMATION_TIMEOUT_MS } from '@dasti/domain/limits';
 import { runTransaction } from '../core/unitOfWork.js';
 import { notifyOperators, recordNotice } from '../notices/recordNotice.js';
+import { fromTaskLink } from '../tasks/taskLink.js';
 import { updateTaskDetails } from '../tasks/taskStore.js';
 import { callGateway } from './gateway.js';
 import { recordCharge } from './recordCharge.js';
-import { fromTaskLink } from './taskLink.js';
 
 /** A failed payment can still turn paid, and the webhook that says so can be lost. */
 const FAILED_PAYMENT_RECHECK_MS = 14 * DAY_MS;
 
 /** Gateways purge unpaid orders, so the last recheck may never be answered. */
-const FAILED_PAYMENT_ANSWER_TIMEOUT_MS = 30 * DAY_MS;
+const FAILED_PAYMENT_MAX_POLL_AGE_MS = 30 * DAY_MS;
 
 const OUTCOME_BY_STATE = { created: 'unknown', failed: 'failed', paid: 'paid', refunded: 'paid' };
 
@@ -48,11 +48,11 @@ async function recordFailure(unit, payment, { isSheetClosed }) {
   };
 }
 
-function recordNoAnswer(unit, payment) {
+function recordPendingStatus(unit, payment) {
   if (!isOverdue(payment, unit.now)) return null;
   if (payment.state === 'failed') {
     return {
-      nextCheckAt: getFailureRecheckAt(payment, unit.now, FAILED_PAYMENT_ANSWER_TIMEOUT_MS),
+      nextCheckAt: getFailureRecheckAt(payment, unit.now, FAILED_PAYMENT_MAX_POLL_AGE_MS),
     };
   }
   const nextCheckAt = getNextCheckAt(payment, unit.now, HOUR_MS);
@@ -75,7 +75,7 @@ function applyReport(unit, payment, report, { isSheetClosed }) {
   if (report.status === 'failed' || isAbandoned) {
     return recordFailure(unit, payment, { isSheetClosed });
   }
-  return recordNoAnswer(unit, payment);
+  return recordPendingStatus(unit, payment);
 }
 
 /**
@@ -108,7 +108,7 @@ export async function reconcilePayment(context, payment, options) {
   const { id: paymentId, gatewayRef, taskId } = payment;
   const request = { gatewayRef };
   const reply = await callGateway(context, { method: 'getPayment', request, taskId });
-  const isAnswer = reply?.paymentId === paymentId && reply.gatewayRef === gatewayRef;
-  const report = isAnswer ? reply : { paymentId, gatewayRef, status: 'pending' };
+  const isMatchingReply = reply?.paymentId === paymentId && reply.gatewayRef === gatewayRef;
+  const report = isMatchingReply ? reply : { paymentId, gatewayRef, status: 'pending' };
   return toResult(await settlePayment(context, report, options));
 }

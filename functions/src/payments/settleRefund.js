@@ -1,13 +1,12 @@
 import { DAY_MS } from '@dasti/domain/durations';
 import { runTransaction } from '../core/unitOfWork.js';
 import { notifyOperators, recordNotice } from '../notices/recordNotice.js';
-import { callGateway } from './gateway.js';
-import { fromTaskLink } from './taskLink.js';
+import { fromTaskLink } from '../tasks/taskLink.js';
 
 const STUCK_FAILURE_COUNT = 3;
 const STUCK_AGE_MS = 3 * DAY_MS;
 
-function buildIdempotencyKey(refund) {
+export function buildIdempotencyKey(refund) {
   return `${refund.id}-${refund.keyVersion}`;
 }
 
@@ -15,7 +14,7 @@ function parseRefundId(idempotencyKey) {
   return idempotencyKey.split('-')[0];
 }
 
-async function recordSuccess(unit, refund, refundRef) {
+export async function recordRefundSuccess(unit, refund, refundRef) {
   const paymentPath = `payments/${refund.paymentId}`;
   const payment = await unit.get(paymentPath);
   const confirmedRefundPaise = payment.confirmedRefundPaise + refund.amountPaise;
@@ -47,8 +46,8 @@ function recordUnconfirmedAttempt(unit, refund, status) {
 
   unit.update(`refunds/${refund.id}`, {
     failureCount,
-    // After a timeout the money may have moved, so only a definite failure changes the key.
-    keyVersion: refund.keyVersion + (status === 'failed' ? 1 : 0),
+    // After a timeout the money may have moved, so only a definite failure ends the key.
+    isKeyFailed: status === 'failed',
     stuckAt: becomesStuck ? unit.now : refund.stuckAt,
   });
   if (becomesStuck) {
@@ -72,20 +71,10 @@ export function settleRefund(context, { idempotencyKey, refundRef, status }) {
     if (!isCurrent) return refund;
 
     if (status === 'succeeded') {
-      await recordSuccess(unit, refund, refundRef);
+      await recordRefundSuccess(unit, refund, refundRef);
       return { ...refund, state: 'succeeded' };
     }
-    recordUnconfirmedAttempt(unit, refund, status);
+    if (!refund.isKeyFailed) recordUnconfirmedAttempt(unit, refund, status);
     return refund;
   });
-}
-
-/** Sends `refund` to the gateway, which returns its current status if it was sent before. */
-export async function reconcileRefund(context, refund) {
-  const { state, gatewayRef, amountPaise, taskId } = refund;
-  if (state === 'succeeded') return refund;
-  const idempotencyKey = buildIdempotencyKey(refund);
-  const request = { gatewayRef, amountPaise, idempotencyKey };
-  const report = await callGateway(context, { method: 'refund', request, taskId });
-  return settleRefund(context, report ?? { idempotencyKey, status: 'unknown' });
 }

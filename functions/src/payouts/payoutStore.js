@@ -1,5 +1,6 @@
 import { DomainError } from '@dasti/domain/errors';
 import { recordAuditEntry } from '../core/auditLog.js';
+import { loadRecord } from '../core/records.js';
 import { queryLines } from '../earnings/earningLines.js';
 
 /** Selects a runner's lines that no payout has reserved, either the held ones or the payable ones. */
@@ -12,8 +13,7 @@ export function selectUnreservedLines({ runnerId, isHeld }) {
 }
 
 export async function loadStartedPayout(unit, payoutId) {
-  const payout = await unit.get(`payouts/${payoutId}`);
-  if (!payout) throw new DomainError('not_found');
+  const payout = await loadRecord(unit, `payouts/${payoutId}`);
   if (payout.state !== 'started') throw new DomainError('payout_closed');
   return payout;
 }

@@ -5,10 +5,10 @@ import { notifyOperators, recordNotice } from '../notices/recordNotice.js';
 import { loadTask, updateTaskDetails } from './taskStore.js';
 
 /**
- * A sweep step that calls `remind(unit, task)` once, when the instant in `dueField` has passed. The
- * reminder stays due while `isDeferred(task)`.
+ * A sweep step that calls `recordReminder(unit, task)` once, when the instant in `dueField` has
+ * passed. The reminder stays due while `isDeferred(task)`.
  */
-function createReminderStep({ dueField, isDeferred = () => false, remind }) {
+function createReminderStep({ dueField, isDeferred = () => false, recordReminder }) {
   return {
     buildQuery: ({ db, clock }) => db.collection('taskDetails').where(dueField, '<=', clock.now()),
     processRecord: (context, { id }) =>
@@ -16,14 +16,14 @@ function createReminderStep({ dueField, isDeferred = () => false, remind }) {
         const task = await loadTask(unit, id);
         if (task[dueField] === null || task[dueField] > unit.now || isDeferred(task)) return;
         updateTaskDetails(unit, task, { [dueField]: null });
-        remind(unit, task);
+        recordReminder(unit, task);
       }),
   };
 }
 
 export const warnOfDeadlines = createReminderStep({
   dueField: 'warningDueAt',
-  remind(unit, task) {
+  recordReminder(unit, task) {
     // The warning says "due today". An overdue task is in Needs Attention instead.
     if (task.filingDate !== toIstDate(unit.now)) return;
     const kind = getWarningKind(task);
@@ -35,7 +35,7 @@ export const warnOfDeadlines = createReminderStep({
 export const remindOfAutoConfirmation = createReminderStep({
   dueField: 'confirmReminderDueAt',
   isDeferred: (task) => task.openDisputeCount > 0,
-  remind(unit, task) {
+  recordReminder(unit, task) {
     const params = { at: task.autoConfirmAt };
     recordNotice(unit, { userId: task.advocateId, kind: 'auto_confirm_reminder', task, params });
   },
@@ -43,7 +43,7 @@ export const remindOfAutoConfirmation = createReminderStep({
 
 export const remindOfReadyCopies = createReminderStep({
   dueField: 'copyReminderDueAt',
-  remind(unit, task) {
+  recordReminder(unit, task) {
     if (task.receiptId === null) return;
     const params = { date: task.copyReadyDate };
     recordNotice(unit, { userId: task.advocateId, kind: 'copy_ready', task, params });

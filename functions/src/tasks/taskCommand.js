@@ -1,10 +1,10 @@
 import * as z from 'zod/mini';
-import { idSchema, versionSchema } from '../core/schemas.js';
+import { idSchema, nonNegativeIntSchema } from '../core/schemas.js';
 import { commitCommand } from '../core/unitOfWork.js';
 import { changeTask } from './changeTask.js';
 import { loadTask } from './taskStore.js';
 
-export const taskVersionShape = { taskId: idSchema, version: versionSchema };
+export const taskVersionShape = { taskId: idSchema, version: nonNegativeIntSchema };
 
 export function toTaskResult({ id, status, version }) {
   return { taskId: id, status, version };

@@ -1,6 +1,6 @@
 import { DomainError } from '@dasti/domain/errors';
 import { checkTaskAction } from '@dasti/domain/transitions';
-import { loadRecord, readRecord, readRequiredRecord } from '../core/records.js';
+import { loadRecord, readRequiredRecord } from '../core/records.js';
 
 /** The only fields of `tasks/{id}`, which any runner of the court can read while it is posted. */
 const FEED_FIELDS = [
@@ -21,6 +21,10 @@ const FEED_FIELDS = [
 
 function pickFeedFields(fields) {
   return Object.fromEntries(Object.entries(fields).filter(([name]) => FEED_FIELDS.includes(name)));
+}
+
+export function getPartyIds(task) {
+  return [task.advocateId, task.runnerId].filter(Boolean);
 }
 
 export function loadTask(unit, taskId) {

@@ -1,4 +1,5 @@
 import { CANCELLATION_WINDOW_MS } from '@dasti/domain/limits';
+import { createRefusedRefund } from '../../../dev/scenarios/refunds.js';
 import { runTaskCommand } from '../../../dev/scenarios/tasks.js';
 import { claimCourtFee, createBlockedTask, createMarkedTask } from './createHistory.js';
 
@@ -26,6 +27,10 @@ export async function createOpenWork(backend, { advocate, runner, formerRunner, 
     reason: 'Filed in the wrong court.',
     payRunner: true,
   });
+  const refusedRefund = await createRefusedRefund(backend, { advocate, operator });
+  const takenOverRefund = await createRefusedRefund(backend, { advocate, operator });
+  await backend.call(operator, 'payments.takeOverRefund', { refundId: takenOverRefund.id });
+
   return {
     postedTask: await createTask('posted'),
     onTheWayTask: await createTask('on_the_way'),
@@ -34,6 +39,8 @@ export async function createOpenWork(backend, { advocate, runner, formerRunner, 
     claimedTask,
     blockedTask,
     cancelledTaskWithReceipt,
+    refusedRefund,
+    takenOverRefund,
     payoutId,
     disputeId,
   };

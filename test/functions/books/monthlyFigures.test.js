@@ -1,8 +1,9 @@
 import { getIstInstant } from '@dasti/domain/istDates';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { downloadCsv, setUpMoneyFixture } from '../moneyFixtures.js';
+import { downloadCsv } from '../support/downloads.js';
+import { setUpFixture } from '../support/setUpFixture.js';
 
-const fixture = setUpMoneyFixture();
+const fixture = await setUpFixture();
 
 // In January's last millisecond: one task paid out, one cancelled and one submitted.
 // In February's first: the submitted task is confirmed and another is posted.

@@ -1,8 +1,8 @@
 import { AUTO_CONFIRM_DELAY_MS } from '@dasti/domain/limits';
 import { expect, test } from 'vitest';
-import { setUpMoneyFixture } from '../moneyFixtures.js';
+import { setUpFixture } from '../support/setUpFixture.js';
 
-const fixture = setUpMoneyFixture();
+const fixture = await setUpFixture();
 
 async function openDispute(task, user = fixture.advocate, input = {}) {
   const request = { taskId: task.id, text: 'Wrong case on the receipt', ...input };
@@ -18,8 +18,7 @@ test('notifies the other party and the operator', async () => {
   const task = await fixture.createTask('accepted');
   await openDispute(task, fixture.runner);
   await fixture.backend.runJobs();
-  const notices = await fixture.findRecords('notices', { taskId: task.id, kind: 'dispute_opened' });
-  expect(notices.map(({ userId }) => userId).sort()).toEqual(
+  expect(await fixture.listRecipientIds(task, 'dispute_opened')).toEqual(
     [fixture.advocate.id, fixture.operator.id].sort(),
   );
 });

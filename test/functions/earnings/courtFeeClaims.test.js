@@ -2,9 +2,9 @@ import { CANCELLATION_WINDOW_MS } from '@dasti/domain/limits';
 import { expect, test } from 'vitest';
 import { createSamplePdf } from '../../../dev/sampleFiles.js';
 import { uploadFile } from '../../../dev/scenarios/uploads.js';
-import { setUpMoneyFixture } from '../moneyFixtures.js';
+import { setUpFixture } from '../support/setUpFixture.js';
 
-const fixture = setUpMoneyFixture();
+const fixture = await setUpFixture();
 
 const createTask = (status) => fixture.createTask(status, { courtFeePaise: 50_00 });
 const settleClaim = (task, approvedPaise) =>

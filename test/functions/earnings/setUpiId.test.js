@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { setUpMoneyFixture } from '../moneyFixtures.js';
+import { setUpFixture } from '../support/setUpFixture.js';
 
-const fixture = setUpMoneyFixture();
+const fixture = await setUpFixture();
 
 /** Resolves to the messages that the change mailed. */
 async function setUpiId(upiId) {

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { setUpMoneyFixture } from '../moneyFixtures.js';
+import { setUpFixture } from '../support/setUpFixture.js';
 
-const fixture = setUpMoneyFixture();
+const fixture = await setUpFixture();
 const FEE = { code: 'PF', baseFeePaise: 450_00, runnerPayoutPaise: 450_00, active: true };
 
 const setServiceFee = (input) => fixture.callAsOperator('fees.setServiceFee', { ...FEE, ...input });

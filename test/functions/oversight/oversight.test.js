@@ -1,9 +1,10 @@
 import { AUTO_CONFIRM_DELAY_MS } from '@dasti/domain/limits';
 import { describe, expect, test } from 'vitest';
 import { submitReceipt } from '../../../dev/scenarios/tasks.js';
-import { collectOutcomes, setUpMoneyFixture } from '../moneyFixtures.js';
+import { collectOutcomes } from '../support/collectOutcomes.js';
+import { setUpFixture } from '../support/setUpFixture.js';
 
-const fixture = setUpMoneyFixture();
+const fixture = await setUpFixture();
 
 const createTask = (status) => fixture.createTask(status, { courtFeePaise: 50_00 });
 

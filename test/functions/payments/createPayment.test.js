@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
 import { createBackend } from '../../../dev/scenarios/createBackend.js';
 import { buildDraftInput } from '../../../dev/scenarios/tasks.js';
-import { collectOutcomes, setUpMoneyFixture } from '../moneyFixtures.js';
+import { collectOutcomes } from '../support/collectOutcomes.js';
+import { setUpFixture } from '../support/setUpFixture.js';
 
-const fixture = setUpMoneyFixture();
+const fixture = await setUpFixture();
 
 function createPayment(task, input, backend = fixture.backend) {
   const defaults = { taskId: task.id, expectedTotalPaise: 389_40 };

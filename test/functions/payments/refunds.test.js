@@ -1,12 +1,12 @@
 import { DAY_MS, HOUR_MS } from '@dasti/domain/durations';
 import { beforeEach, expect, test } from 'vitest';
-import { setUpMoneyFixture } from '../moneyFixtures.js';
+import { setUpFixture } from '../support/setUpFixture.js';
 
-const fixture = setUpMoneyFixture();
-let backend, task, refund;
+const fixture = await setUpFixture();
+const { backend } = fixture;
+let task, refund;
 
 beforeEach(async () => {
-  backend = fixture.backend;
   task = await fixture.createTask('cancelled', { runner: null });
   [refund] = await fixture.findRecords('refunds', { taskId: task.id });
 });

@@ -3,13 +3,13 @@ import { toIstDate } from '@dasti/domain/istDates';
 import { PAYMENT_CONFIRMATION_TIMEOUT_MS } from '@dasti/domain/limits';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { handleWebhook } from '../../../functions/src/payments/handleWebhook.js';
-import { setUpMoneyFixture } from '../moneyFixtures.js';
+import { setUpFixture } from '../support/setUpFixture.js';
 
-const fixture = setUpMoneyFixture();
-let backend, task, paymentId, gatewayRef;
+const fixture = await setUpFixture();
+const { backend } = fixture;
+let task, paymentId, gatewayRef;
 
 beforeEach(async () => {
-  backend = fixture.backend;
   const filingDate = toIstDate(backend.clock.now() + 7 * DAY_MS);
   task = await fixture.createTask('draft', { filingDate });
   ({ paymentId, gatewayRef } = await fixture.startPayment(task));
@@ -100,11 +100,6 @@ describe('sweep', () => {
     await backend.runJobs();
   }
 
-  async function listRecipients(kind) {
-    const notices = await fixture.findRecords('notices', { taskId: task.id, kind });
-    return notices.map(({ userId }) => userId).sort();
-  }
-
   test('posts the task when the webhook is lost', async () => {
     await captureWebhook('paid');
     await backend.runSweep();
@@ -123,7 +118,7 @@ describe('sweep', () => {
     await backend.gateway.setFaults({ getPayment: 'timeout' });
     await sweepAfter(HOUR_MS);
     await sweepAfter(HOUR_MS);
-    expect(await listRecipients('payment_unconfirmed')).toEqual(
+    expect(await fixture.listRecipientIds(task, 'payment_unconfirmed')).toEqual(
       [fixture.advocate.id, fixture.operator.id].sort(),
     );
   });
@@ -131,7 +126,7 @@ describe('sweep', () => {
   test('fails an order that nobody attempted, without alerting the operator', async () => {
     await sweepAfter(PAYMENT_CONFIRMATION_TIMEOUT_MS);
     expect(await readPayment()).toMatchObject({ state: 'failed', unansweredAt: null });
-    expect(await listRecipients('payment_failed')).toEqual([fixture.advocate.id]);
+    expect(await fixture.listRecipientIds(task, 'payment_failed')).toEqual([fixture.advocate.id]);
   });
 
   test('finds a failed payment that turned paid days later', async () => {

@@ -2,13 +2,13 @@ import { DAY_MS } from '@dasti/domain/durations';
 import { PAYMENT_CONFIRMATION_TIMEOUT_MS } from '@dasti/domain/limits';
 import { beforeEach, expect, test } from 'vitest';
 import { attachDocument, buildDraftInput } from '../../../dev/scenarios/tasks.js';
-import { setUpMoneyFixture } from '../moneyFixtures.js';
+import { setUpFixture } from '../support/setUpFixture.js';
 
-const fixture = setUpMoneyFixture();
-let backend, advocate, task, paymentId, gatewayRef;
+const fixture = await setUpFixture();
+const { backend, advocate } = fixture;
+let task, paymentId, gatewayRef;
 
 beforeEach(async () => {
-  ({ backend, advocate } = fixture);
   task = await fixture.createTask('draft');
   ({ paymentId, gatewayRef } = await fixture.startPayment(task));
   await backend.gateway.completePayment(gatewayRef, 'unknown');

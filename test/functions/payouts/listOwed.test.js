@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { setUpMoneyFixture } from '../moneyFixtures.js';
+import { setUpFixture } from '../support/setUpFixture.js';
 
-const fixture = setUpMoneyFixture();
+const fixture = await setUpFixture();
 
 test('pages through runners whose lines are in either collection', async () => {
   const { db } = fixture.backend;

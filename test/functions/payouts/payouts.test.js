@@ -1,7 +1,9 @@
 import { beforeEach, expect, test } from 'vitest';
-import { collectOutcomes, downloadCsv, setUpMoneyFixture } from '../moneyFixtures.js';
+import { collectOutcomes } from '../support/collectOutcomes.js';
+import { downloadCsv } from '../support/downloads.js';
+import { setUpFixture } from '../support/setUpFixture.js';
 
-const fixture = setUpMoneyFixture();
+const fixture = await setUpFixture();
 let runner, task;
 
 beforeEach(async () => {

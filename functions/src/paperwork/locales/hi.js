@@ -17,7 +17,7 @@ export default {
     fileFacts_one: '{{count}} पेज · {{at, instant}} IST पर अपलोड हुआ',
     fileFacts_other: '{{count}} पेज · {{at, instant}} IST पर अपलोड हुए',
     replaced: 'इसकी जगह सुधारा हुआ कागज़ लगाया गया',
-    receiptHeading: 'रसीद, आख़िरी पन्नों पर',
+    receiptHeading: 'रसीद, आखिरी पन्नों पर',
     attachedReceiptHeading: 'रसीद, इस PDF के साथ अटैच है',
     attachedReceiptNote:
       'रसीद पन्नों पर नहीं छप सकी। इसे इस PDF के अटैचमेंट से खोलें, या दस्ती में इस काम से डाउनलोड करें।',
@@ -26,7 +26,7 @@ export default {
   },
   entry: {
     payment: 'पेमेंट',
-    unusedPayment: 'पेमेंट, जो काम नहीं आई',
+    unusedPayment: 'पेमेंट, जो काम नहीं आया',
     refund: 'रिफंड',
     invoice: 'टैक्स इनवॉइस',
     creditNote: 'क्रेडिट नोट',

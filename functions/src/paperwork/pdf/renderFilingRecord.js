@@ -39,12 +39,16 @@ function writeSteps(pdf, statusEvents, t) {
 }
 
 function writeFile(pdf, { name, pageCount, uploadedAt, sha256, replacedByDocumentId }, t) {
-  const smallPrint = { size: 9, color: COLORS.secondary };
+  const captionStyle = { size: 9, color: COLORS.secondary };
   reserveHeight(pdf, 60);
   writeText(pdf, name, { isBold: true });
-  writeText(pdf, t('paperwork:record.fileFacts', { count: pageCount, at: uploadedAt }), smallPrint);
-  if (replacedByDocumentId) writeText(pdf, t('paperwork:record.replaced'), smallPrint);
-  writeText(pdf, `SHA-256 ${sha256}`, smallPrint);
+  writeText(
+    pdf,
+    t('paperwork:record.fileFacts', { count: pageCount, at: uploadedAt }),
+    captionStyle,
+  );
+  if (replacedByDocumentId) writeText(pdf, t('paperwork:record.replaced'), captionStyle);
+  writeText(pdf, `SHA-256 ${sha256}`, captionStyle);
   pdf.y += 8;
 }
 
