@@ -10,6 +10,7 @@ test("the operator keeps a court's closures, working days and cut-off", async ({
   await page.getByRole('tab', { name: 'Rohini' }).click();
 
   await page.getByRole('button', { name: '26 Jan 2027' }).click();
+  await page.getByRole('checkbox', { name: 'Do the same at every court' }).click();
   await submitSheet(page, 'Mark closed', { Note: 'Republic Day' });
   await expect(exceptions).toContainText('26 Jan 2027Republic Day');
   await page.getByRole('button', { name: '17 Jan 2027, Closed' }).click();
@@ -22,6 +23,11 @@ test("the operator keeps a court's closures, working days and cut-off", async ({
     closures: [{ date: '2027-01-26', note: 'Republic Day' }],
     workingDays: ['2027-01-17'],
     cutoffTime: '15:30',
+  });
+  expect((await backend.db.doc('courtCalendars/PATIALA_HOUSE').get()).data()).toEqual({
+    closures: [{ date: '2027-01-26', note: 'Republic Day' }],
+    workingDays: [],
+    cutoffTime: null,
   });
   await checkScreen(page, 'operator-calendar');
 });

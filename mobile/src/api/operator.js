@@ -26,6 +26,8 @@ export const RESOLVED_DISPUTES_QUERY = {
   orderBy: [['resolvedAt', 'desc']],
 };
 
+export const COURT_CALENDARS_QUERY = { path: 'courtCalendars' };
+
 export const PEOPLE_QUERIES = {
   newest: { path: 'users', orderBy: NEWEST_FIRST },
   suspended: buildFlaggedQuery('users', 'suspendedAt'),

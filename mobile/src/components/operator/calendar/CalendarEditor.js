@@ -13,13 +13,14 @@ import { isClosedDay, listExceptions } from './calendarEdits';
 import CutoffSheet from './CutoffSheet';
 import DaySheet from './DaySheet';
 
-/** `calendar` has the input shape of `courts.saveCourtCalendar`. */
-export default function CalendarEditor({ calendar }) {
+/** Edits the calendar of `court`. `calendars` is a buildCalendars result. */
+export default function CalendarEditor({ calendars, court }) {
   const { t, i18n } = useTranslation('operator');
   const { formatDate } = useFormatters();
   const today = useToday();
   const [editedDate, setEditedDate] = useState(null);
   const [isEditingCutoff, setIsEditingCutoff] = useState(false);
+  const calendar = calendars.find((candidate) => candidate.court === court);
   const exceptions = listExceptions(calendar, today);
   const { cutoffTime } = calendar;
 
@@ -69,7 +70,12 @@ export default function CalendarEditor({ calendar }) {
     <>
       <Columns left={monthCard} right={settingsCards} />
       {editedDate && (
-        <DaySheet calendar={calendar} date={editedDate} onClose={() => setEditedDate(null)} />
+        <DaySheet
+          calendar={calendar}
+          allCalendars={calendars}
+          date={editedDate}
+          onClose={() => setEditedDate(null)}
+        />
       )}
       {isEditingCutoff && (
         <CutoffSheet calendar={calendar} onClose={() => setIsEditingCutoff(false)} />

@@ -4,48 +4,62 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
-import { useCommandForm } from '../../../hooks/operator/useCommandForm';
+import { useCommand } from '../../../hooks/useCommand';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import CheckboxRow from '../../ui/CheckboxRow';
+import ConfirmSheet from '../../ui/ConfirmSheet';
 import FormTextField from '../../ui/FormTextField';
-import FormSheet from '../FormSheet';
 import { isClosedDay, setDayState } from './calendarEdits';
 
 const noteSchema = z.object({ note: makeOptional(shortText) });
 
-export default function DaySheet({ calendar, date, onClose }) {
+export default function DaySheet({ calendar, allCalendars, date, onClose }) {
   const { t } = useTranslation('operator');
   const { formatDate } = useFormatters();
   // Fixed when the sheet opens, so that a live update cannot reverse what the button does.
   const [isClosed] = useState(!isClosedDay(calendar, date));
-  const form = useCommandForm({
-    commandName: 'courts.saveCourtCalendar',
-    schema: z.pipe(
-      noteSchema,
-      z.transform(({ note }) => setDayState(calendar, { date, isClosed, note })),
-    ),
+  const [appliesToAllCourts, setAppliesToAllCourts] = useState(false);
+  const saveCalendar = useCommand('courts.saveCourtCalendar');
+  const { control, handleSubmit, formState } = useSchemaForm(noteSchema, {
     defaultValues: { note: '' },
-    onSuccess: onClose,
   });
   const court = t(`terms:court.${calendar.court}`);
 
+  // Each save is idempotent, so a retry after a partial failure is safe.
+  async function saveDay({ note }) {
+    for (const courtCalendar of appliesToAllCourts ? allCalendars : [calendar]) {
+      const result = await saveCalendar.run(setDayState(courtCalendar, { date, isClosed, note }));
+      if (!result) return;
+    }
+    onClose();
+  }
+
   return (
-    <FormSheet
-      form={form}
+    <ConfirmSheet
       title={formatDate(date)}
       message={t(isClosed ? 'calendar.closeMessage' : 'calendar.openMessage', { court })}
       confirmTitle={t(isClosed ? 'calendar.markClosed' : 'calendar.markOpen')}
       destructive={isClosed}
+      command={saveCalendar}
+      hasUnsavedInput={formState.isDirty}
+      onConfirm={handleSubmit(saveDay)}
       onClose={onClose}
     >
       {isClosed && !isClosedDay(null, date) && (
         <FormTextField
-          control={form.control}
+          control={control}
           name="note"
           label={t('calendar.note')}
           hint={t('calendar.noteHint')}
           optional
         />
       )}
-    </FormSheet>
+      <CheckboxRow
+        label={t('calendar.allCourts')}
+        value={appliesToAllCourts}
+        onChange={setAppliesToAllCourts}
+      />
+    </ConfirmSheet>
   );
 }

@@ -1,4 +1,16 @@
 import { getClosureReason } from '@dasti/domain/courtCalendar';
+import { COURT_CODES } from '@dasti/domain/courts';
+
+const EMPTY_CALENDAR = { closures: [], workingDays: [], cutoffTime: null };
+
+/** Returns one `courts.saveCourtCalendar` input per court. A court may have no stored record. */
+export function buildCalendars(records) {
+  return COURT_CODES.map((court) => {
+    const { closures, workingDays, cutoffTime } =
+      records.find(({ id }) => id === court) ?? EMPTY_CALENDAR;
+    return { court, closures, workingDays, cutoffTime };
+  });
+}
 
 /** A passed cut-off does not make the day a closed one. */
 export function isClosedDay(calendar, date) {
