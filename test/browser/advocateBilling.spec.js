@@ -32,6 +32,7 @@ test('Billing totals the month and leads to the statement, tax documents and fil
   const page = await openApp(advocate, { path: '/billing' });
   await expect(getVisibleText(page, 'Paid ₹828.80 · Refunded ₹389.40')).toBeVisible();
   await expect(getTaskCard(page, task)).toContainText('₹439.40');
+  await expect(getTaskCard(page, task)).toContainText(task.caseTitle);
   await checkScreen(page, 'billing');
 
   expect(await downloadText(page, /^Statement/)).toMatch(/CS DJ\/123\/2024.*439\.4/);

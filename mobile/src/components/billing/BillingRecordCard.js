@@ -2,6 +2,7 @@ import { formatRupees } from '@dasti/domain/money';
 import { useNavigation } from '@react-navigation/native';
 
 import { useFormatters } from '../../hooks/useFormatters';
+import CaseTitleText from '../task/CaseTitleText';
 import Card from '../ui/Card';
 import InfoRow from '../ui/InfoRow';
 import RefundDetails from './RefundDetails';
@@ -16,12 +17,14 @@ export default function BillingRecordCard({ collectionName, record }) {
     // FlashList reuses rows, and the key resets the download state when it does.
     return (
       <Card>
+        <CaseTitleText taskId={record.taskId} />
         <TaxDocumentRow key={record.id} taxDocument={record} />
       </Card>
     );
   }
   return (
     <Card onPress={() => navigation.navigate('TaskDetail', { taskId: record.taskId })}>
+      <CaseTitleText taskId={record.taskId} />
       {collectionName === 'refunds' ? (
         <RefundDetails refund={record} />
       ) : (
