@@ -1,7 +1,8 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@dasti/domain/durations';
-import { createAdvocate } from '../../dev/scenarios/people.js';
+import { createAdvocate, ensureOperator } from '../../dev/scenarios/people.js';
+import { createRefusedRefund } from '../../dev/scenarios/refunds.js';
 import { createDraft, createTaskInStatus, startPayment } from '../../dev/scenarios/tasks.js';
-import { getVisibleText, test } from './operatorFixtures.js';
+import { getVisibleText, submitSheet, test } from './operatorFixtures.js';
 import { checkScreen, expect } from './support/fixtures.js';
 
 test('Needs Attention lists each waiting item with its age', async ({
@@ -84,6 +85,25 @@ test('a stuck refund is retried from its row', async ({ backend, parties, openDe
 
   await backend.gateway.setFaults({});
   await page.getByRole('button', { name: 'Retry refund' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Nothing is waiting' })).toBeVisible();
+});
+
+test('a refund that the gateway refuses is paid by hand', async ({
+  backend,
+  parties,
+  openDesk,
+}) => {
+  const operator = await ensureOperator(backend);
+  await createRefusedRefund(backend, { advocate: parties.advocate, operator });
+  const page = await openDesk('/');
+
+  await page.getByRole('button', { name: 'Refund by hand' }).click();
+  await submitSheet(page, 'Stop retries');
+  await expect(page.getByRole('button', { name: 'Retry refund' })).toBeHidden();
+  await checkScreen(page, 'operator-manual-refund');
+  await page.getByRole('button', { name: 'Record transfer' }).click();
+  await submitSheet(page, 'Mark ₹389.40 refunded', { 'Bank reference': 'UTR42' });
 
   await expect(page.getByRole('heading', { name: 'Nothing is waiting' })).toBeVisible();
 });

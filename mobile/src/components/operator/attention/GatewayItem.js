@@ -9,6 +9,7 @@ import Detail from '../../ui/Detail';
 import ErrorBanner from '../../ui/ErrorBanner';
 import Stack from '../../ui/Stack';
 import WaitingItem from '../WaitingItem';
+import ManualRefundActions from './ManualRefundActions';
 
 const KINDS = {
   payments: {
@@ -46,19 +47,24 @@ export default function GatewayItem({ kind, item }) {
         since={item.createdAt}
       />
       <Detail label={t('money.gatewayReference')} value={item.gatewayRef} />
-      <ErrorBanner message={command.errorText} />
-      {result && isUnresolved(result) && (
-        <Banner tone="warning" message={t(`attention.unresolved.${kind}`)} />
+      {!item.takenOverBy && (
+        <>
+          <ErrorBanner message={command.errorText} />
+          {result && isUnresolved(result) && (
+            <Banner tone="warning" message={t(`attention.unresolved.${kind}`)} />
+          )}
+          <Button
+            title={t(`attention.fix.${kind}`)}
+            variant="secondary"
+            icon="refresh"
+            compact
+            loading={command.isPending}
+            disabledReason={command.disabledReason}
+            onPress={askGateway}
+          />
+        </>
       )}
-      <Button
-        title={t(`attention.fix.${kind}`)}
-        variant="secondary"
-        icon="refresh"
-        compact
-        loading={command.isPending}
-        disabledReason={command.disabledReason}
-        onPress={askGateway}
-      />
+      {kind === 'refunds' && <ManualRefundActions refund={item} />}
     </Stack>
   );
 }
