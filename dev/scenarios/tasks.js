@@ -5,6 +5,9 @@ import { readRecord } from '../../functions/src/core/records.js';
 import { createSamplePdf } from '../sampleFiles.js';
 import { uploadFile } from './uploads.js';
 
+const petitionPromise = createSamplePdf();
+const receiptPromise = createSamplePdf({ text: 'Acknowledgement receipt' });
+
 export function readTask(backend, taskId) {
   return readRecord(backend.db.doc(`taskDetails/${taskId}`));
 }
@@ -26,7 +29,7 @@ export async function attachDocument(
   backend,
   { advocate, taskId, name = 'Petition.pdf', bytes, replacesDocumentId },
 ) {
-  const uploadId = await uploadFile(backend, advocate, bytes ?? (await createSamplePdf()));
+  const uploadId = await uploadFile(backend, advocate, bytes ?? (await petitionPromise));
   await backend.call(advocate, 'files.attachDocument', {
     taskId,
     uploadId,
@@ -78,7 +81,7 @@ export async function runTaskCommand(backend, user, commandName, { taskId, ...in
 }
 
 export async function submitReceipt(backend, { runner, taskId, bytes, ...input }) {
-  const receiptBytes = bytes ?? (await createSamplePdf({ text: 'Acknowledgement receipt' }));
+  const receiptBytes = bytes ?? (await receiptPromise);
   const uploadId = await uploadFile(backend, runner, receiptBytes);
   return runTaskCommand(backend, runner, 'tasks.submitReceipt', { taskId, uploadId, ...input });
 }

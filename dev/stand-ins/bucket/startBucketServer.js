@@ -9,6 +9,8 @@ import { createJsonApiRouter } from './createJsonApiRouter.js';
 import { createObjectStore } from './createObjectStore.js';
 import { createSignedUrlRouter } from './createSignedUrlRouter.js';
 
+let keyPairPromise = null;
+
 function sendError(error, _request, response, next) {
   if (response.headersSent) return next(error);
   const { status = 500, message } = error;
@@ -16,13 +18,12 @@ function sendError(error, _request, response, next) {
 }
 
 /**
- * Starts a stand-in for Cloud Storage with a signing key generated for this run. Objects persist
- * in `directory`; without one they are deleted by `close()`.
+ * Starts a stand-in for Cloud Storage with a signing key generated once for this process. Objects
+ * persist in `directory`; without one they are deleted by `close()`.
  */
 export async function startBucketServer({ port = 0, host = '127.0.0.1', clock, directory }) {
-  const { publicKey, privateKey } = await promisify(generateKeyPair)('rsa', {
-    modulusLength: 2048,
-  });
+  keyPairPromise ??= promisify(generateKeyPair)('rsa', { modulusLength: 2048 });
+  const { publicKey, privateKey } = await keyPairPromise;
   const storeDirectory = directory ?? (await mkdtemp(path.join(tmpdir(), 'dasti-bucket-')));
   const store = createObjectStore({ directory: storeDirectory, clock });
 
