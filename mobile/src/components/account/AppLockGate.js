@@ -3,6 +3,7 @@ import { BackHandler, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import AppLockScreen from '../../screens/account/AppLockScreen';
 import { startAppLock, useAppLockStore } from '../../store/appLock';
+import { IsAppLockedContext } from '../ui/modalContexts';
 
 /** Covers open sheets too. iOS cannot present a second Modal over one that is not its parent. */
 function TopmostOverlay({ children }) {
@@ -28,7 +29,7 @@ export default function AppLockGate({ children }) {
         aria-hidden={isHidden}
         style={[styles.content, isHidden && styles.hidden]}
       >
-        {children}
+        <IsAppLockedContext value={isHidden}>{children}</IsAppLockedContext>
       </View>
       {isLocked && (
         <TopmostOverlay>

@@ -7,6 +7,7 @@ import { LOCK_DELAY_MS, PAUSED_LOCK_DELAY_MS, runWithAppLockPaused } from '../..
 import { mockAppState } from '../../testing/appState';
 import { flushPromises } from '../../testing/flushPromises';
 import { setUpTestApp } from '../../testing/setUpTestApp';
+import Sheet from '../ui/Sheet';
 import AppLockGate from './AppLockGate';
 import AppLockSwitch from './AppLockSwitch';
 
@@ -124,4 +125,21 @@ test('turning the lock on asks for a screen lock when the device has none', asyn
   await renderGate({ isEnabled: false });
   await pressControl('switch', 'App lock');
   expect(screen.getByText("Set a screen lock in your phone's settings first.")).toBeVisible();
+});
+
+test('a sheet that opens while the app is locked is presented only after unlocking', async () => {
+  await accountStorage.setItem('isAppLockEnabled', true);
+  render(
+    <AppLockGate>
+      <Sheet title="Mehta vs. Kapoor" onClose={jest.fn()} />
+    </AppLockGate>,
+  );
+  await flushPromises();
+  await flushPromises(() => new Promise(requestAnimationFrame));
+  expect(screen.queryByText('Mehta vs. Kapoor', { includeHiddenElements: true })).toBeNull();
+
+  authenticateAsync.mockResolvedValueOnce({ success: true });
+  await pressControl('button', 'Unlock');
+
+  expect(await screen.findByText('Mehta vs. Kapoor')).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import BrandScreen from '../../components/account/BrandScreen';
@@ -18,6 +19,7 @@ export default function StartupScreen({ error, onRetry, children }) {
   }
   return (
     <View style={styles.page}>
+      <StatusBar style="light" />
       <ActivityIndicator aria-label={t('loading')} size="large" color={colors.onDark} />
     </View>
   );
