@@ -1,33 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCommand } from '../../hooks/useCommand';
 import { useVerificationDraft } from '../../hooks/useVerificationDraft';
+import CommandSheet from '../operator/CommandSheet';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
-import ConfirmSheet from '../ui/ConfirmSheet';
 import Divider from '../ui/Divider';
 import InfoRow from '../ui/InfoRow';
 
 function DropCourtSheet({ court, onClose }) {
   const { t } = useTranslation('account');
-  const dropCourt = useCommand('account.dropCourt');
   const courtName = t(`terms:court.${court}`);
-
-  async function handleConfirm() {
-    if (await dropCourt.run({ court })) onClose();
-  }
-
   return (
-    <ConfirmSheet
-      visible
+    <CommandSheet
+      commandName="account.dropCourt"
+      input={{ court }}
       destructive
       title={t('courts.dropQuestion', { courtName })}
       message={t('courts.dropMessage')}
       confirmTitle={t('courts.dropCourt', { courtName })}
       cancelTitle={t('courts.keep')}
-      command={dropCourt}
-      onConfirm={handleConfirm}
       onClose={onClose}
     />
   );

@@ -1,18 +1,17 @@
-import { phoneSchema } from '@dasti/domain/accountForms';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStoredSheet } from '../../hooks/forms/useStoredSheet';
 import Card from '../ui/Card';
-import FormTextField from '../ui/FormTextField';
 import InfoRow from '../ui/InfoRow';
-import CommandFormSheet from './CommandFormSheet';
+import PhoneSheet from './PhoneSheet';
 import PortraitSheet from './PortraitSheet';
 import { formatPhone } from './formatPhone';
 
 export default function RunnerDetailsCard({ user, runnerProfile }) {
   const { t } = useTranslation('account');
-  const [openSheet, setOpenSheet] = useState(null);
+  const [isEditingPhone, setIsEditingPhone] = useState(false);
+  const portraitSheet = useStoredSheet('isEditingPortrait');
   const hasPortrait = Boolean(runnerProfile.portraitFileKey);
-  const closeSheet = () => setOpenSheet(null);
 
   return (
     <Card title={t('profile.details')}>
@@ -20,33 +19,18 @@ export default function RunnerDetailsCard({ user, runnerProfile }) {
         icon="call-outline"
         label={t('labels.phone')}
         description={formatPhone(user.phone)}
-        onPress={() => setOpenSheet('phone')}
+        onPress={() => setIsEditingPhone(true)}
       />
       <InfoRow
         icon="camera-outline"
         label={t('labels.portrait')}
         description={t(hasPortrait ? 'portrait.present' : 'portrait.absent')}
-        onPress={() => setOpenSheet('portrait')}
+        onPress={portraitSheet.open}
       />
-      {openSheet === 'phone' && (
-        <CommandFormSheet
-          title={t('profile.changePhone')}
-          commandName="account.updatePhone"
-          schema={phoneSchema}
-          defaultValues={{ phone: formatPhone(user.phone) }}
-          onClose={closeSheet}
-        >
-          {(control) => (
-            <FormTextField
-              control={control}
-              name="phone"
-              label={t('labels.phone')}
-              hint={t('hints.phone')}
-            />
-          )}
-        </CommandFormSheet>
+      {isEditingPhone && <PhoneSheet phone={user.phone} onClose={() => setIsEditingPhone(false)} />}
+      {portraitSheet.isOpen && (
+        <PortraitSheet hasPortrait={hasPortrait} onClose={portraitSheet.close} />
       )}
-      {openSheet === 'portrait' && <PortraitSheet hasPortrait={hasPortrait} onClose={closeSheet} />}
     </Card>
   );
 }
