@@ -1,4 +1,3 @@
-import { MAX_PAGE_SIZE } from '@dasti/domain/limits';
 import * as sdk from 'firebase/firestore';
 import { AppError } from './AppError';
 
@@ -43,7 +42,7 @@ export function createFirestoreClient({ app, configureFirestore }) {
   configureFirestore?.(db, sdk);
   let isNetworkEnabled = true;
 
-  function buildQuery({ path, where = [], orderBy = [] }, rangeConstraints = []) {
+  function buildQuery({ path, where = [], orderBy = [] }, rangeConstraints) {
     return sdk.query(
       sdk.collection(db, path),
       ...where.map((condition) => sdk.where(...condition)),
@@ -66,12 +65,6 @@ export function createFirestoreClient({ app, configureFirestore }) {
         ({ docs }) => ({ data: docs.map(toRecord), lastCursor: docs.at(-1) }),
         observer,
       );
-    },
-
-    async countDocuments(descriptor) {
-      const query = buildQuery(descriptor, [sdk.limit(MAX_PAGE_SIZE)]);
-      const snapshot = await sdk.getCountFromServer(query).catch(throwAppError);
-      return snapshot.data().count;
     },
 
     mergeDocument: (path, fields) =>

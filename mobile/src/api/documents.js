@@ -5,8 +5,3 @@ export async function mergeDocument(path, fields) {
   const client = await getConnection().loadFirestoreClient();
   await client.mergeDocument(path, fields);
 }
-
-export async function countDocuments(descriptor) {
-  const client = await getConnection().loadFirestoreClient();
-  return client.countDocuments(descriptor);
-}

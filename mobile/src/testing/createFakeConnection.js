@@ -25,7 +25,6 @@ export function createFakeConnection() {
   const firestoreClient = {
     watchDocument: (path, observer) => addListener({ path, ...observer }),
     watchQuery: (descriptor, range, observer) => addListener({ ...descriptor, range, ...observer }),
-    countDocuments: jest.fn(async () => 0),
     mergeDocument: jest.fn(async () => {}),
     setNetworkEnabled: jest.fn(async () => {}),
   };
