@@ -1,4 +1,4 @@
 import { getReactNativePersistence } from 'firebase/auth';
-import { secureStorage } from '../device/secureStorage';
+import { credentialStorage } from '../device/credentialStorage';
 
-export const authPersistence = getReactNativePersistence(secureStorage);
+export const authPersistence = getReactNativePersistence(credentialStorage);

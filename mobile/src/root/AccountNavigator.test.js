@@ -1,6 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
-import { showLocalNotification, watchNotificationTaps } from '../device/localNotifications';
+import { showLocalNotification, watchNotificationTaps } from '../device/systemNotifications';
 import { useSessionStore } from '../store/session';
 import { flushPromises } from '../testing/flushPromises';
 import { setUpTestApp } from '../testing/setUpTestApp';
@@ -11,7 +11,7 @@ jest.mock('expo-linking', () => ({
   getLinkingURL: jest.fn(),
   clearInitialURL: jest.fn(),
 }));
-jest.mock('../device/localNotifications', () => ({
+jest.mock('../device/systemNotifications', () => ({
   showLocalNotification: jest.fn(async () => {}),
   watchNotificationTaps: jest.fn(() => () => {}),
   dismissLocalNotifications: jest.fn(),

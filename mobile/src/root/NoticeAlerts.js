@@ -7,7 +7,7 @@ import {
   dismissLocalNotifications,
   showLocalNotification,
   watchNotificationTaps,
-} from '../device/localNotifications';
+} from '../device/systemNotifications';
 import { useUnreadNotices } from '../hooks/useUnreadNotices';
 import { logWarning } from '../store/logWarning';
 

@@ -34,7 +34,7 @@ export async function setAppLockEnabled(isEnabled) {
   useAppLockStore.setState({ isEnabled });
 }
 
-export function unlockApp() {
+export function releaseAppLock() {
   useAppLockStore.setState({ isLocked: false });
 }
 

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { BackHandler, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
-import AppLockScreen from '../../screens/account/AppLockScreen';
+import UnlockScreen from '../../screens/account/UnlockScreen';
 import { startAppLock, useAppLockStore } from '../../store/appLock';
 import { IsAppLockedContext } from '../ui/modalContexts';
 
@@ -33,7 +33,7 @@ export default function AppLockGate({ children }) {
       </View>
       {isLocked && (
         <TopmostOverlay>
-          <AppLockScreen />
+          <UnlockScreen />
         </TopmostOverlay>
       )}
     </>

@@ -4,7 +4,7 @@ import Card from '../ui/Card';
 import LoadError from '../ui/LoadError';
 import Skeleton from '../ui/Skeleton';
 import Text from '../ui/Text';
-import DocumentRow from './DocumentRow';
+import AttachedDocumentRow from './AttachedDocumentRow';
 import UploadRow from './UploadRow';
 
 /** Lists a `useDocumentUploads` result between `header` and `children`. */
@@ -30,7 +30,7 @@ export default function DocumentsCard({ documentUploads, header, lockNotice, onR
         <LoadError error={error} onRetry={refresh} hasData={documents.length > 0} />
       )}
       {documents.map((document) => (
-        <DocumentRow
+        <AttachedDocumentRow
           key={document.id}
           document={document}
           lockNotice={lockNotice}

@@ -4,14 +4,14 @@ import { radii, tones } from '../../constants/theme';
 import Icon from './Icon';
 import Text from './Text';
 
-function getInitials(name) {
+function extractInitials(name) {
   const words = (name ?? '').split(/\s+/).filter(Boolean).slice(0, 2);
   return words.map((word) => Array.from(word)[0].toUpperCase()).join('');
 }
 
 /** Decorative. The initials stay under the photo, so they show until it loads or if it fails. */
 export default function Avatar({ name, uri, size = 44 }) {
-  const initials = getInitials(name);
+  const initials = extractInitials(name);
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size }]}>
       {initials ? (

@@ -4,7 +4,7 @@ import BillingCard from '../../components/account/BillingCard';
 import HelpCard from '../../components/account/HelpCard';
 import LanguageSwitch from '../../components/account/LanguageSwitch';
 import NewTaskAlertsSwitch from '../../components/account/NewTaskAlertsSwitch';
-import ProfileHeader from '../../components/account/ProfileHeader';
+import AccountHeroCard from '../../components/account/AccountHeroCard';
 import RunnerCourtsCard from '../../components/account/RunnerCourtsCard';
 import RunnerDetailsCard from '../../components/account/RunnerDetailsCard';
 import SignOutButton from '../../components/account/SignOutButton';
@@ -19,7 +19,7 @@ export default function ProfileScreen() {
 
   return (
     <Screen>
-      <ProfileHeader />
+      <AccountHeroCard />
       {user.role !== 'operator' && <VerificationCard user={user} />}
       {user.role === 'advocate' && <BillingCard user={user} />}
       {runnerProfile && (

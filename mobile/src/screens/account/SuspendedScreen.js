@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import HelpCard from '../../components/account/HelpCard';
 import LanguageSwitch from '../../components/account/LanguageSwitch';
-import ProfileHeader from '../../components/account/ProfileHeader';
+import AccountHeroCard from '../../components/account/AccountHeroCard';
 import SignOutButton from '../../components/account/SignOutButton';
 import Banner from '../../components/ui/Banner';
 import Card from '../../components/ui/Card';
@@ -21,7 +21,7 @@ export default function SuspendedScreen({ navigation }) {
         title={t('suspended.title')}
         message={t('suspended.message')}
       />
-      <ProfileHeader />
+      <AccountHeroCard />
       {(user.role === 'advocate' || user.role === 'runner') && (
         <Card>
           <InfoRow

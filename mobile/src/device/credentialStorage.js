@@ -61,7 +61,7 @@ async function deleteValue(key) {
 }
 
 /** AsyncStorage's interface on the Keychain or Keystore, for any key and any length of string. */
-export const secureStorage = {
+export const credentialStorage = {
   getItem: (key) => enqueue(readValue, key),
   setItem: (key, value) => enqueue(writeValue, key, value),
   removeItem: (key) => enqueue(deleteValue, key),

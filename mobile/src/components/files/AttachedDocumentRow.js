@@ -14,7 +14,7 @@ import Stack from '../ui/Stack';
 import { describeFile, getFileIcon } from './fileDescriptions';
 
 /** With a `lockNotice` element the row is locked, and a tap shows the notice under it. */
-function DocumentRow({ document, lockNotice, onRemove }) {
+function AttachedDocumentRow({ document, lockNotice, onRemove }) {
   const { t } = useTranslation('files');
   const { open, isPending, errorText, disabledReason } = useOpenFile('files.getFileLink');
   const [wasPressed, setWasPressed] = useState(false);
@@ -64,4 +64,4 @@ function DocumentRow({ document, lockNotice, onRemove }) {
   );
 }
 
-export default memo(DocumentRow);
+export default memo(AttachedDocumentRow);

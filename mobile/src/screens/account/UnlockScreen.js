@@ -8,9 +8,9 @@ import Button from '../../components/ui/Button';
 import ErrorBanner from '../../components/ui/ErrorBanner';
 import Text from '../../components/ui/Text';
 import { authenticateDeviceOwner } from '../../device/deviceAuthentication';
-import { unlockApp } from '../../store/appLock';
+import { releaseAppLock } from '../../store/appLock';
 
-export default function AppLockScreen() {
+export default function UnlockScreen() {
   const { t } = useTranslation('account');
   const [hasFailed, setHasFailed] = useState(false);
   const promptMessage = t('appLock.unlockPrompt');
@@ -19,7 +19,7 @@ export default function AppLockScreen() {
     authenticateDeviceOwner(promptMessage).then((outcome) => {
       // 'unsecured' unlocks too: only someone who knew the screen lock could have removed it.
       if (outcome === 'failed') setHasFailed(true);
-      else unlockApp();
+      else releaseAppLock();
     });
   }, [promptMessage]);
 

@@ -8,7 +8,7 @@ import Row from '../ui/Row';
 import Stack from '../ui/Stack';
 import Text from '../ui/Text';
 
-export default function ProfileHeader() {
+export default function AccountHeroCard() {
   const { t } = useTranslation('account');
   const { user, runnerProfile } = useSession();
   const revision = runnerProfile?.portraitFileKey;
