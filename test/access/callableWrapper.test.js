@@ -2,8 +2,8 @@ import { MAX_REQUEST_BYTES } from '@dasti/domain/limits';
 import { expect, test, vi } from 'vitest';
 import { signUp } from '../../dev/scenarios/people.js';
 import { handleCallable } from '../../functions/src/core/handleCallable.js';
-import { setUpBackend } from '../functions/support/setUpFixture.js';
-import { readUser } from '../functions/support/storedRecords.js';
+import { setUpBackend } from '../support/setUpFixture.js';
+import { readUser } from '../support/storedRecords.js';
 import { buildCallableRequest } from './support/backendViews.js';
 
 const VALID_DATA = { command: 'account.withdrawDeletion' };

@@ -6,9 +6,9 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { signUp } from '../../dev/scenarios/people.js';
 import { advanceTask, readTask, startPayment, submitReceipt } from '../../dev/scenarios/tasks.js';
 import { readDocuments } from '../../functions/src/files/documentStore.js';
-import { downloadBytes, downloadPdfPages } from '../functions/support/downloads.js';
-import { setUpBackend } from '../functions/support/setUpFixture.js';
-import { findRecords, listFileKeys, readUser } from '../functions/support/storedRecords.js';
+import { downloadBytes, downloadPdfPages } from '../support/downloads.js';
+import { setUpBackend } from '../support/setUpFixture.js';
+import { findRecords, listFileKeys, readUser } from '../support/storedRecords.js';
 import { loadDataSet, readDataSetFile } from './loadDataSet.js';
 
 const SAVED_AT = Date.parse('2027-01-11T09:00:00+05:30');

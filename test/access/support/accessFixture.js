@@ -6,7 +6,7 @@ import {
   signUp,
 } from '../../../dev/scenarios/people.js';
 import { createSignInClient } from '../../functions/signIn/createSignInClient.js';
-import { readUser } from '../../functions/support/storedRecords.js';
+import { readUser } from '../../support/storedRecords.js';
 import { createHistory } from './createHistory.js';
 import { createOpenWork } from './createOpenWork.js';
 

@@ -3,7 +3,7 @@ import { getCallableName } from '@dasti/domain/callables';
 import { WriteBatch } from 'firebase-admin/firestore';
 import { vi } from 'vitest';
 import { handleCallable } from '../../../functions/src/core/handleCallable.js';
-import { listFileKeys } from '../../functions/support/storedRecords.js';
+import { listFileKeys } from '../../support/storedRecords.js';
 import { buildTokenClaims } from './accessFixture.js';
 
 export function buildCallableRequest(user, data, headers = {}) {

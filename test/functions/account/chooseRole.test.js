@@ -1,7 +1,7 @@
 import { expect, test, vi } from 'vitest';
 import { signUp } from '../../../dev/scenarios/people.js';
 import { readRecord } from '../../../functions/src/core/records.js';
-import { setUpBackend } from '../support/setUpFixture.js';
+import { setUpBackend } from '../../support/setUpFixture.js';
 
 const backend = await setUpBackend();
 

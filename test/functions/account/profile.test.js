@@ -2,8 +2,8 @@ import { describe, expect, test } from 'vitest';
 import { createRunner, ensureOperator } from '../../../dev/scenarios/people.js';
 import { advanceTask, createTaskInStatus, readTask } from '../../../dev/scenarios/tasks.js';
 import { uploadImage } from '../../../dev/scenarios/uploads.js';
-import { setUpFixture } from '../support/setUpFixture.js';
-import { listFileKeys, readRunnerProfile, readUser } from '../support/storedRecords.js';
+import { setUpFixture } from '../../support/setUpFixture.js';
+import { listFileKeys, readRunnerProfile, readUser } from '../../support/storedRecords.js';
 
 const { backend, advocate } = await setUpFixture();
 

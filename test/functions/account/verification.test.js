@@ -7,13 +7,13 @@ import {
   signUp,
 } from '../../../dev/scenarios/people.js';
 import { uploadFile, uploadImage } from '../../../dev/scenarios/uploads.js';
-import { setUpBackend } from '../support/setUpFixture.js';
+import { setUpBackend } from '../../support/setUpFixture.js';
 import {
   listFileKeys,
   readLatestVerification,
   readRunnerProfile,
   readUser,
-} from '../support/storedRecords.js';
+} from '../../support/storedRecords.js';
 import { submitAdvocateForm, submitRunnerForm } from './verificationForms.js';
 
 const backend = await setUpBackend();

@@ -1,7 +1,7 @@
 import { getIstInstant } from '@dasti/domain/istDates';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { downloadCsv } from '../support/downloads.js';
-import { setUpFixture } from '../support/setUpFixture.js';
+import { downloadCsv } from '../../support/downloads.js';
+import { setUpFixture } from '../../support/setUpFixture.js';
 
 const fixture = await setUpFixture();
 

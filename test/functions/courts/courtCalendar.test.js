@@ -1,7 +1,7 @@
 import { addDaysToDate, getIstInstant, toIstDate } from '@dasti/domain/istDates';
 import { beforeEach, expect, test } from 'vitest';
+import { setUpFixture } from '../../support/setUpFixture.js';
 import { TEST_START_AT } from '../../support/testTime.js';
-import { setUpFixture } from '../support/setUpFixture.js';
 
 const TOMORROW = addDaysToDate(toIstDate(TEST_START_AT), 1);
 const CLOSURES = [{ date: TOMORROW, note: 'Bar election' }];

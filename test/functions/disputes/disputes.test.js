@@ -1,6 +1,6 @@
 import { AUTO_CONFIRM_DELAY_MS } from '@dasti/domain/limits';
 import { expect, test } from 'vitest';
-import { setUpFixture } from '../support/setUpFixture.js';
+import { setUpFixture } from '../../support/setUpFixture.js';
 
 const fixture = await setUpFixture();
 

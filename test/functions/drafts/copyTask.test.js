@@ -3,8 +3,8 @@ import { expect, test } from 'vitest';
 import { createSamplePdf } from '../../../dev/sampleFiles.js';
 import { attachDocument } from '../../../dev/scenarios/tasks.js';
 import { readFile } from '../../../functions/src/files/fileStore.js';
-import { setUpFixture } from '../support/setUpFixture.js';
-import { listFileKeys } from '../support/storedRecords.js';
+import { setUpFixture } from '../../support/setUpFixture.js';
+import { listFileKeys } from '../../support/storedRecords.js';
 
 const fixture = await setUpFixture();
 

@@ -5,8 +5,8 @@ import { expect, test } from 'vitest';
 import { createAdvocate } from '../../../dev/scenarios/people.js';
 import { attachDocument, buildDraftInput } from '../../../dev/scenarios/tasks.js';
 import { readDocuments } from '../../../functions/src/files/documentStore.js';
-import { setUpFixture } from '../support/setUpFixture.js';
-import { listFileKeys } from '../support/storedRecords.js';
+import { setUpFixture } from '../../support/setUpFixture.js';
+import { listFileKeys } from '../../support/storedRecords.js';
 
 const fixture = await setUpFixture();
 

@@ -2,7 +2,7 @@ import { CANCELLATION_WINDOW_MS } from '@dasti/domain/limits';
 import { expect, test } from 'vitest';
 import { createSamplePdf } from '../../../dev/sampleFiles.js';
 import { uploadFile } from '../../../dev/scenarios/uploads.js';
-import { setUpFixture } from '../support/setUpFixture.js';
+import { setUpFixture } from '../../support/setUpFixture.js';
 
 const fixture = await setUpFixture();
 

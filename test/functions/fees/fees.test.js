@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { setUpFixture } from '../support/setUpFixture.js';
+import { setUpFixture } from '../../support/setUpFixture.js';
 
 const fixture = await setUpFixture();
 const FEE = { code: 'PF', baseFeePaise: 450_00, runnerPayoutPaise: 450_00, active: true };

@@ -3,8 +3,8 @@ import { createSamplePdf } from '../../../dev/sampleFiles.js';
 import { uploadFile } from '../../../dev/scenarios/uploads.js';
 import { claimUpload } from '../../../functions/src/files/claimUpload.js';
 import { getIncomingKey, readFile, saveFile } from '../../../functions/src/files/fileStore.js';
-import { setUpFixture } from '../support/setUpFixture.js';
-import { listFileKeys } from '../support/storedRecords.js';
+import { setUpFixture } from '../../support/setUpFixture.js';
+import { listFileKeys } from '../../support/storedRecords.js';
 
 const { backend, advocate, runner } = await setUpFixture();
 const context = { ...backend, actor: advocate };

@@ -3,7 +3,7 @@ import { afterEach, beforeEach, expect, test } from 'vitest';
 import { deleteFiles } from '../../../functions/src/files/deleteFiles.js';
 import { saveFile } from '../../../functions/src/files/fileStore.js';
 import { createTestBackend } from '../../support/createTestBackend.js';
-import { listFileKeys } from '../support/storedRecords.js';
+import { listFileKeys } from '../../support/storedRecords.js';
 
 let backend;
 

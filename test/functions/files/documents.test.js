@@ -11,8 +11,8 @@ import {
 import { uploadFile } from '../../../dev/scenarios/uploads.js';
 import { readRecords } from '../../../functions/src/core/records.js';
 import { readDocuments } from '../../../functions/src/files/documentStore.js';
-import { setUpFixture } from '../support/setUpFixture.js';
-import { listFileKeys } from '../support/storedRecords.js';
+import { setUpFixture } from '../../support/setUpFixture.js';
+import { listFileKeys } from '../../support/storedRecords.js';
 
 const { backend, advocate, runner } = await setUpFixture();
 const pdf = await createSamplePdf({ pageCount: 4 });

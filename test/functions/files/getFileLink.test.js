@@ -6,8 +6,8 @@ import { createTaskInStatus } from '../../../dev/scenarios/tasks.js';
 import { uploadFile } from '../../../dev/scenarios/uploads.js';
 import { readRecord, readRecords } from '../../../functions/src/core/records.js';
 import { readDocuments } from '../../../functions/src/files/documentStore.js';
-import { downloadBytes } from '../support/downloads.js';
-import { setUpFixture } from '../support/setUpFixture.js';
+import { downloadBytes } from '../../support/downloads.js';
+import { setUpFixture } from '../../support/setUpFixture.js';
 import { putBytes } from './putBytes.js';
 
 const { backend, advocate, runner, operator } = await setUpFixture({

@@ -3,7 +3,7 @@ import { DAY_MS, MINUTE_MS } from '@dasti/domain/durations';
 import { MAX_FILE_BYTES } from '@dasti/domain/limits';
 import { expect, test } from 'vitest';
 import { signUp } from '../../../dev/scenarios/people.js';
-import { setUpFixture } from '../support/setUpFixture.js';
+import { setUpFixture } from '../../support/setUpFixture.js';
 import { putBytes } from './putBytes.js';
 
 const { backend, advocate } = await setUpFixture();

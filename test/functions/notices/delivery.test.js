@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@dasti/domain/durations';
 import { expect, test } from 'vitest';
 import { createAdvocate } from '../../../dev/scenarios/people.js';
-import { setUpFixture } from '../support/setUpFixture.js';
+import { setUpFixture } from '../../support/setUpFixture.js';
 
 const fixture = await setUpFixture();
 

@@ -1,8 +1,8 @@
 import { AUTO_CONFIRM_DELAY_MS } from '@dasti/domain/limits';
 import { describe, expect, test } from 'vitest';
 import { submitReceipt } from '../../../dev/scenarios/tasks.js';
-import { collectOutcomes } from '../support/collectOutcomes.js';
-import { setUpFixture } from '../support/setUpFixture.js';
+import { collectOutcomes } from '../../support/collectOutcomes.js';
+import { setUpFixture } from '../../support/setUpFixture.js';
 
 const fixture = await setUpFixture();
 

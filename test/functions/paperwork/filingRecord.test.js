@@ -3,8 +3,8 @@ import sharp from 'sharp';
 import { getDocumentProxy } from 'unpdf';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { createSampleJpeg, createSamplePdf } from '../../../dev/sampleFiles.js';
-import { downloadBytes, downloadPdfPages } from '../support/downloads.js';
-import { setUpFixture } from '../support/setUpFixture.js';
+import { downloadBytes, downloadPdfPages } from '../../support/downloads.js';
+import { setUpFixture } from '../../support/setUpFixture.js';
 
 const fixture = await setUpFixture();
 

@@ -1,8 +1,8 @@
 import { getIstInstant } from '@dasti/domain/istDates';
 import { beforeAll, expect, test } from 'vitest';
 import { createAdvocate } from '../../../dev/scenarios/people.js';
-import { downloadCsv } from '../support/downloads.js';
-import { setUpFixture } from '../support/setUpFixture.js';
+import { downloadCsv } from '../../support/downloads.js';
+import { setUpFixture } from '../../support/setUpFixture.js';
 
 const month = '2027-01';
 const fixture = await setUpFixture();

@@ -2,8 +2,8 @@ import { getIstInstant } from '@dasti/domain/istDates';
 import { expect, test } from 'vitest';
 import { createAdvocate } from '../../../dev/scenarios/people.js';
 import { issueInvoice } from '../../../functions/src/paperwork/issueTaxDocuments.js';
-import { downloadBytes, downloadPdfPages } from '../support/downloads.js';
-import { setUpFixture } from '../support/setUpFixture.js';
+import { downloadBytes, downloadPdfPages } from '../../support/downloads.js';
+import { setUpFixture } from '../../support/setUpFixture.js';
 
 const NOIDA_BILLING = {
   name: 'Sharma Associates',

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import { createBackend } from '../../../dev/scenarios/createBackend.js';
 import { buildDraftInput } from '../../../dev/scenarios/tasks.js';
-import { collectOutcomes } from '../support/collectOutcomes.js';
-import { setUpFixture } from '../support/setUpFixture.js';
+import { collectOutcomes } from '../../support/collectOutcomes.js';
+import { setUpFixture } from '../../support/setUpFixture.js';
 
 const fixture = await setUpFixture();
 

@@ -1,8 +1,8 @@
 import { HOUR_MS } from '@dasti/domain/durations';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { createRefusedRefund } from '../../../dev/scenarios/refunds.js';
-import { collectOutcomes } from '../support/collectOutcomes.js';
-import { setUpFixture } from '../support/setUpFixture.js';
+import { collectOutcomes } from '../../support/collectOutcomes.js';
+import { setUpFixture } from '../../support/setUpFixture.js';
 
 const fixture = await setUpFixture();
 const { backend, advocate, operator } = fixture;

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@dasti/domain/durations';
 import { beforeEach, expect, test } from 'vitest';
-import { setUpFixture } from '../support/setUpFixture.js';
+import { setUpFixture } from '../../support/setUpFixture.js';
 
 const fixture = await setUpFixture();
 const { backend } = fixture;

@@ -3,7 +3,7 @@ import { toIstDate } from '@dasti/domain/istDates';
 import { PAYMENT_CONFIRMATION_TIMEOUT_MS } from '@dasti/domain/limits';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { handleWebhook } from '../../../functions/src/payments/handleWebhook.js';
-import { setUpFixture } from '../support/setUpFixture.js';
+import { setUpFixture } from '../../support/setUpFixture.js';
 
 const fixture = await setUpFixture();
 const { backend } = fixture;

@@ -2,7 +2,7 @@ import { DAY_MS } from '@dasti/domain/durations';
 import { PAYMENT_CONFIRMATION_TIMEOUT_MS } from '@dasti/domain/limits';
 import { beforeEach, expect, test } from 'vitest';
 import { attachDocument, buildDraftInput } from '../../../dev/scenarios/tasks.js';
-import { setUpFixture } from '../support/setUpFixture.js';
+import { setUpFixture } from '../../support/setUpFixture.js';
 
 const fixture = await setUpFixture();
 const { backend, advocate } = fixture;

@@ -1,7 +1,7 @@
 import { beforeEach, expect, test } from 'vitest';
-import { collectOutcomes } from '../support/collectOutcomes.js';
-import { downloadCsv } from '../support/downloads.js';
-import { setUpFixture } from '../support/setUpFixture.js';
+import { collectOutcomes } from '../../support/collectOutcomes.js';
+import { downloadCsv } from '../../support/downloads.js';
+import { setUpFixture } from '../../support/setUpFixture.js';
 
 const fixture = await setUpFixture();
 let runner, task;

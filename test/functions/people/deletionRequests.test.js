@@ -2,8 +2,8 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { createAdvocate, createRunner, signUp } from '../../../dev/scenarios/people.js';
 import { createTaskInStatus, startPayment } from '../../../dev/scenarios/tasks.js';
 import { uploadImage } from '../../../dev/scenarios/uploads.js';
-import { setUpFixture } from '../support/setUpFixture.js';
-import { readUser } from '../support/storedRecords.js';
+import { setUpFixture } from '../../support/setUpFixture.js';
+import { readUser } from '../../support/storedRecords.js';
 
 const { backend, operator } = await setUpFixture();
 

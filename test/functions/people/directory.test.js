@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { createAdvocate, createOperator, createRunner } from '../../../dev/scenarios/people.js';
-import { setUpBackend } from '../support/setUpFixture.js';
-import { readUser } from '../support/storedRecords.js';
+import { setUpBackend } from '../../support/setUpFixture.js';
+import { readUser } from '../../support/storedRecords.js';
 
 const backend = await setUpBackend();
 const operator = await createOperator(backend, { email: 'desk@example.org' });

@@ -2,8 +2,8 @@ import { execaNode } from 'execa';
 import { expect, test } from 'vitest';
 import { signUp } from '../../../dev/scenarios/people.js';
 import { grantOperator } from '../../../functions/src/people/grantOperator.js';
-import { setUpBackend } from '../support/setUpFixture.js';
-import { readUser } from '../support/storedRecords.js';
+import { setUpBackend } from '../../support/setUpFixture.js';
+import { readUser } from '../../support/storedRecords.js';
 
 const backend = await setUpBackend();
 

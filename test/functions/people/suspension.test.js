@@ -4,7 +4,7 @@ import { createTaskInStatus, readTask, runTaskCommand } from '../../../dev/scena
 import { loadCaller } from '../../../functions/src/core/loadCaller.js';
 import { readRecords } from '../../../functions/src/core/records.js';
 import { acceptTask } from '../../../functions/src/tasks/acceptTask.js';
-import { setUpFixture } from '../support/setUpFixture.js';
+import { setUpFixture } from '../../support/setUpFixture.js';
 
 const { backend, operator } = await setUpFixture();
 let advocate;

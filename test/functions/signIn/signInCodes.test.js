@@ -3,7 +3,7 @@ import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { createBackend } from '../../../dev/scenarios/createBackend.js';
 import { readTokenUserId } from '../../../dev/scenarios/people.js';
 import { readRecord, readRecords } from '../../../functions/src/core/records.js';
-import { setUpBackend } from '../support/setUpFixture.js';
+import { setUpBackend } from '../../support/setUpFixture.js';
 import { createSignInClient } from './createSignInClient.js';
 
 const backend = await setUpBackend();

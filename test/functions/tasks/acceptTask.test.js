@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { expect, test } from 'vitest';
-import { collectOutcomes } from '../support/collectOutcomes.js';
-import { setUpFixture } from '../support/setUpFixture.js';
+import { collectOutcomes } from '../../support/collectOutcomes.js';
+import { setUpFixture } from '../../support/setUpFixture.js';
 
 const fixture = await setUpFixture();
 

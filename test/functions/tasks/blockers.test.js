@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import { submitReceipt } from '../../../dev/scenarios/tasks.js';
 import { uploadImage } from '../../../dev/scenarios/uploads.js';
-import { setUpFixture } from '../support/setUpFixture.js';
-import { listFileKeys } from '../support/storedRecords.js';
+import { setUpFixture } from '../../support/setUpFixture.js';
+import { listFileKeys } from '../../support/storedRecords.js';
 
 const fixture = await setUpFixture();
 

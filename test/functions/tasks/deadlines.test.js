@@ -1,6 +1,6 @@
 import { addDaysToDate, getIstInstant, toIstDate } from '@dasti/domain/istDates';
 import { beforeEach, expect, test } from 'vitest';
-import { setUpFixture } from '../support/setUpFixture.js';
+import { setUpFixture } from '../../support/setUpFixture.js';
 
 const fixture = await setUpFixture();
 let today;

@@ -1,4 +1,4 @@
-import { readRecord, readRecords, whereEqual } from '../../../functions/src/core/records.js';
+import { readRecord, readRecords, whereEqual } from '../../functions/src/core/records.js';
 
 export function findRecords({ db }, collectionPath, filters = {}) {
   return readRecords(whereEqual(db.collection(collectionPath), filters));

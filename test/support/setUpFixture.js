@@ -1,10 +1,10 @@
 import { afterAll, afterEach } from 'vitest';
-import { seedFees } from '../../../dev/scenarios/fees.js';
-import { createAdvocate, createOperator, createRunner } from '../../../dev/scenarios/people.js';
-import * as scenarios from '../../../dev/scenarios/tasks.js';
-import { readRecord } from '../../../functions/src/core/records.js';
-import { handleWebhook } from '../../../functions/src/payments/handleWebhook.js';
-import { createTestBackend } from '../../support/createTestBackend.js';
+import { seedFees } from '../../dev/scenarios/fees.js';
+import { createAdvocate, createOperator, createRunner } from '../../dev/scenarios/people.js';
+import * as scenarios from '../../dev/scenarios/tasks.js';
+import { readRecord } from '../../functions/src/core/records.js';
+import { handleWebhook } from '../../functions/src/payments/handleWebhook.js';
+import { createTestBackend } from './createTestBackend.js';
 import { findRecords } from './storedRecords.js';
 
 /** Creates one backend for the calling file or suite, and registers the hooks that clean it up. */
