@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import Button from './Button';
 import EmptyState from './EmptyState';
+import ListCell from './ListCell';
 import LoadError from './LoadError';
 import LoadingState from './LoadingState';
 import Stack from './Stack';
@@ -62,6 +63,7 @@ export default function DataList({ list, items = list.items, header, empty, ...f
       <FlashList
         data={items}
         keyExtractor={getItemKey}
+        CellRendererComponent={ListCell}
         ItemSeparatorComponent={ItemSeparator}
         ListHeaderComponent={listHeader}
         ListEmptyComponent={hasFailed ? null : emptyState}
