@@ -6,6 +6,10 @@ import Icon from './Icon';
 import Row from './Row';
 import Stack from './Stack';
 import Text from './Text';
+import { useIsLargeText } from './useIsLargeText';
+
+/** Above this scale, an amount in lakhs would wrap between its digits at a width of 360. */
+const TITLE_FONT_SCALE_LIMIT = 1.5;
 
 export default function HeroCard({
   label,
@@ -15,6 +19,7 @@ export default function HeroCard({
   titleVariant = 'title',
   children,
 }) {
+  const isLargeText = useIsLargeText();
   return (
     <LinearGradient colors={gradients.hero} start={[0, 0]} end={[1, 1]} style={styles.card}>
       <Row>
@@ -24,7 +29,11 @@ export default function HeroCard({
               {label}
             </Text>
           )}
-          <Text variant={titleVariant} color="onDark">
+          <Text
+            variant={titleVariant}
+            color="onDark"
+            maxFontSizeMultiplier={TITLE_FONT_SCALE_LIMIT}
+          >
             {title}
           </Text>
           {Boolean(subtitle) && (
@@ -33,7 +42,7 @@ export default function HeroCard({
             </Text>
           )}
         </Stack>
-        {icon && (
+        {icon && !isLargeText && (
           <View style={styles.iconCircle}>
             <Icon name={icon} size={24} color="onDark" />
           </View>

@@ -6,6 +6,7 @@ import IconTile from './IconTile';
 import Stack from './Stack';
 import Text from './Text';
 import Touchable from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 export default function InfoRow({
   icon,
@@ -19,6 +20,12 @@ export default function InfoRow({
   emphasized = false,
   ...props
 }) {
+  const isValueStacked = useIsLargeText();
+  const valueText = value !== undefined && (
+    <Text variant={emphasized ? 'heading' : 'strong'} style={!isValueStacked && styles.inlineValue}>
+      {value}
+    </Text>
+  );
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
@@ -29,12 +36,9 @@ export default function InfoRow({
             {description}
           </Text>
         )}
+        {isValueStacked && valueText}
       </Stack>
-      {value !== undefined && (
-        <Text variant={emphasized ? 'heading' : 'strong'} align="right" style={styles.value}>
-          {value}
-        </Text>
-      )}
+      {!isValueStacked && valueText}
       {trailing}
       {onPress && !trailing && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </>
@@ -55,5 +59,5 @@ export default function InfoRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  value: { maxWidth: '55%', fontVariant: ['tabular-nums'] },
+  inlineValue: { maxWidth: '55%', textAlign: 'right', fontVariant: ['tabular-nums'] },
 });
