@@ -52,6 +52,7 @@ test('cancelling moves the amounts that the sheet announced', async ({
   await page.getByRole('button', { name: 'Cancel task' }).click();
   await page.getByRole('button', { name: 'Cancel and refund ₹539.40' }).click();
   await expect(page.getByRole('dialog').getByRole('alert')).toHaveText('Fill this in.');
+  await expect(page.getByRole('dialog').getByRole('alert')).toBeInViewport({ ratio: 1 });
   await page.getByRole('switch', { name: 'Runner is paid ₹200' }).click();
   await page.getByRole('switch', { name: 'Refund the ₹150 court fee' }).click();
   await expect(getPreview(page)).toContainText(

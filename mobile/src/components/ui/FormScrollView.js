@@ -1,8 +1,8 @@
-import { createContext, useImperativeHandle, useRef } from 'react';
+import { createContext, useCallback, useImperativeHandle, useRef } from 'react';
 import { Keyboard, ScrollView } from 'react-native';
 
-/** A TextField calls this with its container and whether it now has focus. */
-export const FocusedFieldContext = createContext(() => {});
+/** A TextField calls these functions with its container view. */
+export const FormScrollContext = createContext({ setFieldFocus() {}, scrollToField() {} });
 
 /** Keeps the focused field, with its label and error, centred in the area above the keyboard. */
 export default function FormScrollView({ ref, children, ...props }) {
@@ -11,12 +11,15 @@ export default function FormScrollView({ ref, children, ...props }) {
   const viewportHeightRef = useRef(0);
   useImperativeHandle(ref, () => scrollViewRef.current);
 
-  function scrollToFocusedField() {
-    if (!Keyboard.isVisible()) return;
+  const scrollToField = useCallback((field) => {
     const scrollView = scrollViewRef.current;
-    focusedFieldRef.current?.measureLayout(scrollView.getInnerViewRef(), (x, y, width, height) => {
+    field?.measureLayout(scrollView.getInnerViewRef(), (x, y, width, height) => {
       scrollView.scrollTo({ y: Math.max(0, y - (viewportHeightRef.current - height) / 2) });
     });
+  }, []);
+
+  function scrollToFocusedField() {
+    if (Keyboard.isVisible()) scrollToField(focusedFieldRef.current);
   }
 
   function setFieldFocus(field, isFocused) {
@@ -42,7 +45,7 @@ export default function FormScrollView({ ref, children, ...props }) {
       tabIndex={0}
       {...props}
     >
-      <FocusedFieldContext value={setFieldFocus}>{children}</FocusedFieldContext>
+      <FormScrollContext value={{ setFieldFocus, scrollToField }}>{children}</FormScrollContext>
     </ScrollView>
   );
 }

@@ -1,10 +1,10 @@
 import { countGraphemes, normalizeText } from '@dasti/domain/text';
-import { useContext, useRef, useState } from 'react';
+import { useContext, useEffect, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { colors, sizes, spacing } from '../../constants/theme';
 import Field, { fieldStyles } from './Field';
-import { FocusedFieldContext } from './FormScrollView';
+import { FormScrollContext } from './FormScrollView';
 import Icon from './Icon';
 import { INPUT_PRESETS } from './inputPresets';
 
@@ -28,8 +28,14 @@ export default function TextField({
   ...inputProps
 }) {
   const [isFocused, setIsFocused] = useState(false);
-  const setFieldFocus = useContext(FocusedFieldContext);
+  const { setFieldFocus, scrollToField } = useContext(FormScrollContext);
   const fieldRef = useRef(null);
+
+  // Focus reveals only the input, which can leave the error under it behind the screen's footer.
+  const hasFocusedError = isFocused && Boolean(error);
+  useEffect(() => {
+    if (hasFocusedError) scrollToField(fieldRef.current);
+  }, [hasFocusedError, scrollToField]);
 
   function handleFocus(event) {
     setIsFocused(true);
