@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@dasti/domain/durations';
 import { CANCELLATION_WINDOW_MS } from '@dasti/domain/limits';
 import {
   advanceTask,
+  createDraft,
   createTaskInStatus,
   postTask,
   readTask,
@@ -95,14 +96,16 @@ test('the task follows the runner live, and Cancel ends with the window', async 
   ).rejects.toMatchObject({ code: 'cancellation_window_closed' });
 });
 
-test("the advocate sees a runner's objection and message, and mends it", async ({
+test("the advocate sees a runner's objection and message, and clears it", async ({
   backend,
   advocate,
   runner,
   openApp,
 }) => {
   const task = await createTaskInStatus(backend, { advocate, runner, status: 'at_court' });
+  await createDraft(backend, { advocate, documents: [] });
   const page = await openApp(advocate);
+  await expect(getVisibleText(page, 'Drafts')).toBeVisible();
   await backend.call(runner, 'tasks.reportBlocker', {
     taskId: task.id,
     reason: 'registry_objection',
@@ -110,6 +113,7 @@ test("the advocate sees a runner's objection and message, and mends it", async (
   });
   await backend.call(runner, 'tasks.sendMessage', { taskId: task.id, text: 'Can you resend it?' });
   await expect(getTaskCard(page, task)).toContainText(/Held up.*New message/);
+  await expect(getTaskCard(page, task)).toBeInViewport({ ratio: 1 });
   await checkScreen(page, 'home-active');
 
   await getTaskCard(page, task).click();

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import VerificationBanner from '../../components/account/VerificationBanner';
@@ -24,8 +24,11 @@ export default function HomeScreen({ navigation }) {
   const searchList = useAdvocateTaskSearch(searchText);
   const { unreadThreadTaskIds } = useUnreadNotices();
   const isSearching = searchText.trim() !== '';
+  const isActiveGroup = !isSearching && groupName === 'active';
+  // A held-up task waits for the advocate, so it comes before the drafts and the other tasks.
+  const blockedTasks = isActiveGroup ? groupList.items.filter((task) => task.blockedAt) : [];
 
-  function renderTask({ item: task }) {
+  function renderTask(task) {
     return (
       <TaskCard
         task={task}
@@ -56,7 +59,10 @@ export default function HomeScreen({ navigation }) {
           onChange={setGroupName}
         />
       )}
-      {!isSearching && groupName === 'active' && <DraftsCard />}
+      {blockedTasks.map((task) => (
+        <Fragment key={task.id}>{renderTask(task)}</Fragment>
+      ))}
+      {isActiveGroup && <DraftsCard />}
     </>
   );
 
@@ -67,8 +73,11 @@ export default function HomeScreen({ navigation }) {
       // A short list of matches is always at its end, which would page through the whole history.
       return { list: searchList, empty, onEndReached: undefined };
     }
+    if (blockedTasks.length > 0) {
+      return { list: groupList, items: groupList.items.filter((task) => !task.blockedAt) };
+    }
     if (groupList.status !== 'ready') return { list: groupList };
-    if (groupName === 'active') return { list: groupList, ListEmptyComponent: NoActiveTasks };
+    if (isActiveGroup) return { list: groupList, ListEmptyComponent: NoActiveTasks };
 
     const title = t(`home.group.${groupName}.emptyTitle`);
     const message = t(`home.group.${groupName}.emptyMessage`);
@@ -77,7 +86,7 @@ export default function HomeScreen({ navigation }) {
 
   return (
     <Screen scroll={false} cachedAt={groupList.cachedAt}>
-      <DataList header={header} renderItem={renderTask} {...getListProps()} />
+      <DataList header={header} renderItem={({ item }) => renderTask(item)} {...getListProps()} />
     </Screen>
   );
 }
