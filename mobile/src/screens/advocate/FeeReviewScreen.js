@@ -35,7 +35,7 @@ function PricedDraft({ task, navigation }) {
   const inactiveServiceState = (
     <EmptyState
       icon="pricetag-outline"
-      title={t('wizard:service.inactive')}
+      title={t(`terms:service.${task.service}`)}
       message={t('errors:service_inactive')}
       action={{
         title: t('changeService'),

@@ -14,12 +14,12 @@ export default function TaxDocumentCard({ taxDocument }) {
   const { t } = useTranslation('operator');
   const { formatDate } = useFormatters();
   const file = useOpenFile('paperwork.getTaxDocumentLink');
-  const { id, kind, serial, totalPaise, issuedAt } = taxDocument;
+  const { id, kind, serial, reference, totalPaise, issuedAt } = taxDocument;
   return (
     <Card onPress={() => file.open({ taxDocumentId: id })} aria-busy={file.isPending}>
       <InfoRow
         label={serial}
-        description={`${t(`books.documentKind.${kind}`)} · ${formatDate(toIstDate(issuedAt))}`}
+        description={`${t(`books.documentKind.${kind}`)} · ${formatDate(toIstDate(issuedAt))}\n${reference}`}
         value={formatRupees(kind === 'invoice' ? totalPaise : -totalPaise, {
           alwaysShowPaise: true,
         })}

@@ -16,6 +16,7 @@ export default function PayoutCard({ payout, onMarkPaid, onRelease }) {
   const { user } = useSession();
   const operatorName = usePerson(payout.startedBy).data?.fullName ?? t('role.operator');
   const changedAt = payout.paidAt ?? payout.releasedAt ?? payout.createdAt;
+  const isDisputed = payout.disputedTaskIds.length > 0;
   return (
     <Card role="group" aria-label={payout.runnerName}>
       <Payee payee={payout} amountPaise={payout.amountPaise} />
@@ -26,17 +27,20 @@ export default function PayoutCard({ payout, onMarkPaid, onRelease }) {
           {payout.startedBy !== user.id && (
             <Banner tone="warning" message={t('payouts.startedByOther', { name: operatorName })} />
           )}
-          {payout.disputedTaskIds.length > 0 && (
-            <Banner tone="danger" message={t('payouts.disputed')} />
-          )}
+          {isDisputed && <Banner tone="danger" message={t('payouts.disputed')} />}
           <ButtonRow>
             <Button
               title={t('payouts.release')}
-              variant="secondary"
+              variant={isDisputed ? 'primary' : 'secondary'}
               compact
               onPress={() => onRelease(payout)}
             />
-            <Button title={t('payouts.markPaid')} compact onPress={() => onMarkPaid(payout)} />
+            <Button
+              title={t('payouts.markPaid')}
+              variant={isDisputed ? 'secondary' : 'primary'}
+              compact
+              onPress={() => onMarkPaid(payout)}
+            />
           </ButtonRow>
         </>
       )}
