@@ -36,3 +36,15 @@ export function getUrls({ host, basePort }) {
     functions: `http://${host}:${ports.functions}/${DEV_PROJECT_ID}/${FUNCTIONS_REGION}`,
   };
 }
+
+/** Browsers resolve `*.localhost` to loopback, and keep a separate session for each origin. */
+export function getAppUrlsByRole({ basePort }) {
+  const { app: port } = getPorts(basePort);
+  const roles = ['advocate', 'runner', 'operator'];
+  return Object.fromEntries(roles.map((role) => [role, `http://${role}.localhost:${port}`]));
+}
+
+/** Returns the loopback address for `localhost` and its subdomains, and any other host unchanged. */
+export function resolveLocalhost(host) {
+  return /(^|\.)localhost$/.test(host) ? LOOPBACK_HOST : host;
+}

@@ -1,3 +1,4 @@
+import { getAppUrlsByRole } from './addresses.js';
 import { parseOptions } from './stack/parseOptions.js';
 import { startDevStack } from './stack/startDevStack.js';
 import { StartupError } from './stack/StartupError.js';
@@ -12,12 +13,14 @@ function waitForStopSignal() {
   });
 }
 
-function printAddresses(urls, { expoHostFlag }) {
-  const { advocate, runner, operator } = TEST_LOGINS;
+function printAddresses(urls, { basePort, expoHostFlag }) {
   console.log(`\nApp       ${urls.app}`);
   if (expoHostFlag === '--lan') console.log(`Expo Go   ${urls.app.replace('http', 'exp')}`);
   console.log(`Dev page  ${urls.devPage} (sign-in codes, mail, payments, clock)`);
-  console.log(`Logins    ${advocate.email}, ${runner.email}, ${operator.email}`);
+  console.log('\nEach of these addresses keeps a session of its own:');
+  for (const [role, url] of Object.entries(getAppUrlsByRole({ basePort }))) {
+    console.log(`  ${url.padEnd(32)} sign in as ${TEST_LOGINS[role].email}`);
+  }
   console.log('\nDasti is running. Press Ctrl-C to stop.');
 }
 

@@ -5,14 +5,14 @@ const DEV_PAGE_DIRECTORY = fileURLToPath(new URL('devPage', import.meta.url));
 
 /**
  * Serves the dev page, and each method of `targets` as `POST /rpc/<target>/<method>` with a JSON
- * array of arguments. `appUrl` is the only other origin that a browser may call it from.
+ * array of arguments. `appUrls` are the only other origins that a browser may call it from.
  */
-export function createStandInApp({ targets, appUrl }) {
+export function createStandInApp({ targets, appUrls }) {
   const app = express().use(express.static(DEV_PAGE_DIRECTORY));
   app
     .route('/rpc/:target/:method')
-    .all((_request, response, next) => {
-      response.set('Access-Control-Allow-Origin', appUrl);
+    .all(({ headers: { origin } }, response, next) => {
+      if (appUrls.includes(origin)) response.set('Access-Control-Allow-Origin', origin);
       response.set('Access-Control-Allow-Headers', 'Content-Type');
       next();
     })

@@ -1,4 +1,4 @@
-import { getPorts, getUrls } from '../addresses.js';
+import { getAppUrlsByRole, getPorts, getUrls } from '../addresses.js';
 import { triggerSweep } from '../stack/emulatorApi.js';
 import { startHttpServer } from '../stack/startHttpServer.js';
 import { createStandInBucket } from './bucket/createStandInBucket.js';
@@ -17,6 +17,7 @@ import { startMailServer } from './startMailServer.js';
 export async function startStandIns(stack, { bucketDirectory, gatewayRecords, logins = [] } = {}) {
   const ports = getPorts(stack.basePort);
   const urls = getUrls(stack);
+  const appUrlsByRole = getAppUrlsByRole(stack);
   const clock = createSharedClock(stack.clockPath);
   const notifier = createRecordingNotifier();
   const gateway = createStandInGateway({ clock, records: gatewayRecords });
@@ -34,7 +35,7 @@ export async function startStandIns(stack, { bucketDirectory, gatewayRecords, lo
 
   const devPage = {
     getState: async () => ({
-      appUrl: urls.app,
+      appUrlsByRole,
       now: clock.now(),
       logins,
       messages: mailServer.messages,
@@ -50,7 +51,8 @@ export async function startStandIns(stack, { bucketDirectory, gatewayRecords, lo
     },
   };
   const targets = { gateway, notifier, devPage, bucket: { getAccess: () => bucketAccess } };
-  const httpServer = await startHttpServer(createStandInApp({ targets, appUrl: urls.app }), {
+  const appUrls = [urls.app, `http://localhost:${ports.app}`, ...Object.values(appUrlsByRole)];
+  const httpServer = await startHttpServer(createStandInApp({ targets, appUrls }), {
     port: ports.devPage,
     host: stack.bindHost,
   });

@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@dasti/domain/durations';
-import { getUrls } from '../../dev/addresses.js';
+import { getAppUrlsByRole, getUrls } from '../../dev/addresses.js';
 import { seedFees } from '../../dev/scenarios/fees.js';
 import { createAdvocate, createRunner, signUp } from '../../dev/scenarios/people.js';
 import {
@@ -9,7 +9,7 @@ import {
   startPayment,
 } from '../../dev/scenarios/tasks.js';
 import { readStack } from '../../dev/stack/stack.js';
-import { checkScreen, expect, readSignInCode, test } from './support/fixtures.js';
+import { checkScreen, expect, readSignInCode, signIn, test } from './support/fixtures.js';
 
 function openDevPage(openApp) {
   return openApp(null, { path: getUrls(readStack()).devPage });
@@ -60,4 +60,20 @@ test('moving the clock on the dev page runs the scheduled sweep at the new time'
   await expect(page.getByText(/Wednesday, 13 January,? 2027/)).toBeVisible();
   await expect(page.getByRole('button', { name: '+1 hour' })).toBeEnabled();
   expect(await readTask(backend, task.id)).toMatchObject({ status: 'done' });
+});
+
+test('two role addresses keep separate sessions in one browser profile', async ({
+  backend,
+  openApp,
+}) => {
+  const appUrls = getAppUrlsByRole(readStack());
+  const advocatePage = await openApp(await createAdvocate(backend), { path: appUrls.advocate });
+  const runnerPage = await advocatePage.context().newPage();
+  await runnerPage.goto(appUrls.runner);
+  await signIn(runnerPage, backend, await createRunner(backend));
+
+  await advocatePage.reload();
+
+  await expect(advocatePage.getByText('No tasks yet')).toBeVisible();
+  await expect(runnerPage.getByText('No open tasks at your courts')).toBeVisible();
 });

@@ -11,7 +11,7 @@
   <body>
     <header>
       <h1>Dasti dev page</h1>
-      <a id="appLink" href="/" target="_blank">Open the app</a>
+      <nav id="appLinks" class="actions" aria-label="App windows"></nav>
     </header>
     <main>
       <p id="error" role="alert"></p>

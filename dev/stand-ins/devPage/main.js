@@ -47,6 +47,10 @@ function createPaymentRow({ gatewayRef, amountPaise }) {
   return createRow(rupeeFormat.format(amountPaise / 100), gatewayRef, actions);
 }
 
+function createAppLink([role, href]) {
+  return Object.assign(createElement('a', '', `Open the ${role}’s window`), { href, target: role });
+}
+
 const renderedItems = new Map();
 
 /** Leaves an unchanged list alone, so that polling does not clear a text selection. */
@@ -57,10 +61,10 @@ function renderList(id, items, createItemRow) {
   getElement(id).replaceChildren(...items.map(createItemRow));
 }
 
-function renderState({ appUrl, now, logins, messages, notifications, pendingPayments }) {
+function renderState({ appUrlsByRole, now, logins, messages, notifications, pendingPayments }) {
   const selectNewest = (items) => items.slice(-MAX_ROW_COUNT).reverse();
   getElement('error').textContent = '';
-  getElement('appLink').href = appUrl;
+  renderList('appLinks', Object.entries(appUrlsByRole), createAppLink);
   getElement('now').textContent = `${timeFormat.format(now)} IST`;
   renderList('pendingPayments', pendingPayments, createPaymentRow);
   renderList('logins', logins, ({ email, description }) => createRow(email, description));

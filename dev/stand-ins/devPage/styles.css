@@ -19,6 +19,7 @@ body {
 }
 header {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
   gap: 16px;
@@ -77,7 +78,7 @@ li + li {
   border-top: 1px solid var(--border);
 }
 button,
-#appLink {
+#appLinks a {
   min-height: 44px;
   padding: 10px 14px;
   font: inherit;

@@ -1,4 +1,4 @@
-import { LOOPBACK_HOST } from '../../../dev/addresses.js';
+import { LOOPBACK_HOST, resolveLocalhost } from '../../../dev/addresses.js';
 
 /** Chromium's own line for a request that was refused (4xx, 503) or cut. A 500 is a failure. */
 const FAILED_REQUEST_PATTERN =
@@ -8,7 +8,7 @@ const FAILED_REQUEST_PATTERN =
 export function watchForProblems(context, problems) {
   context.on('request', (request) => {
     const { protocol, hostname } = new URL(request.url());
-    if (protocol.startsWith('http') && hostname !== LOOPBACK_HOST) {
+    if (protocol.startsWith('http') && resolveLocalhost(hostname) !== LOOPBACK_HOST) {
       problems.push(`Request to another host: ${request.url()}`);
     }
   });
