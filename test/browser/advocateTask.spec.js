@@ -122,11 +122,32 @@ test("the advocate sees a runner's objection and message, and clears it", async 
   await getButton(page, /^Messages/).click();
   await expect(getVisibleText(page, 'Can you resend it?')).toBeVisible();
   await getButton(page, 'Back').click();
-  await getButton(page, /^Mended/).click();
+  await getButton(page, 'Fixed: tell the runner').click();
   await expect(getVisibleText(page, /^Ravi has reached Rohini/)).toBeVisible();
 
   await getButton(page, 'Back').click();
   await expect(getTaskCard(page, task)).not.toContainText(/Held up|New message/);
+});
+
+test("the advocate's report holds confirmation until it is withdrawn", async ({
+  backend,
+  advocate,
+  runner,
+  openApp,
+}) => {
+  const task = await createTaskInStatus(backend, { advocate, runner, status: 'submitted' });
+  const page = await openApp(advocate, { path: `/tasks/${task.id}` });
+
+  await getButton(page, 'Report a problem').click();
+  await page.getByLabel('What went wrong?').fill('The stamp is unreadable.');
+  await getButton(page, 'Send report').click();
+  await expect(getVisibleText(page, 'Reported by you')).toBeInViewport();
+  await expect(getButton(page, 'Confirm filing')).toBeDisabled();
+
+  await getButton(page, 'Withdraw report').click();
+  await getButton(page.getByRole('dialog'), 'Withdraw report').click();
+  await expect(getButton(page, 'Confirm filing')).toBeEnabled();
+  await expect(page.getByRole('dialog')).toBeHidden();
 });
 
 test('Post again reaches the payment sheet in 4 taps, with the documents copied', async ({

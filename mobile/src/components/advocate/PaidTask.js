@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFeeQuote } from '../../hooks/useFeeQuote';
@@ -10,6 +11,7 @@ import ItemisedFeesCard from '../payment/ItemisedFeesCard';
 import BlockerCard from '../task/BlockerCard';
 import CaseDetailsCard from '../task/CaseDetailsCard';
 import DisputesCard from '../task/DisputesCard';
+import ReportProblemButton from '../task/ReportProblemButton';
 import TaskHeaderCard from '../task/TaskHeaderCard';
 import TaskTimeline from '../task/TaskTimeline';
 import DataState from '../ui/DataState';
@@ -28,14 +30,21 @@ export default function PaidTask({ query }) {
   const { data: quote } = useFeeQuote(task.id);
   const canPostAgain = useTaskActions(task).isAllowed('copyToDraft');
   const hasEnded = task.endedAt !== null;
+  const isSubmitted = task.status === 'submitted';
+
+  const scrollRef = useRef(null);
+  // A report is listed near the top of the screen, far from the button that sends it.
+  useEffect(() => {
+    scrollRef.current.scrollTo({ y: 0, animated: false });
+  }, [task.openDisputeCount]);
 
   function renderFooter() {
-    if (task.status === 'submitted') return <TaskCommandButton task={task} action="confirm" />;
+    if (isSubmitted) return <TaskCommandButton task={task} action="confirm" />;
     return canPostAgain && hasEnded ? <PostAgainButton task={task} /> : null;
   }
 
   return (
-    <Screen cachedAt={query.cachedAt} footer={renderFooter()}>
+    <Screen cachedAt={query.cachedAt} footer={renderFooter()} scrollRef={scrollRef}>
       <DataState query={query}>
         {() => (
           <TaskHeaderCard task={task}>
@@ -47,10 +56,13 @@ export default function PaidTask({ query }) {
         )}
       </DataState>
       <BlockerCard task={task} />
-      {/* A blocker is usually mended with a corrected document, so the list moves up beside it. */}
+      {/* A blocker is usually resolved with a corrected document, so the list moves up beside it. */}
       {task.blocker && <DocumentList task={task} />}
+      <DisputesCard task={task} />
       <RefundsCard taskId={task.id} />
       <ReceiptCard task={task} />
+      {/* The alternative to confirming a receipt is offered beside it. */}
+      {isSubmitted && <ReportProblemButton task={task} />}
       <CancellationCard task={task} />
       <RunnerCard task={task} />
       <TaskTimeline task={task} />
@@ -59,7 +71,7 @@ export default function PaidTask({ query }) {
       {quote && <ItemisedFeesCard title={t('task.paid')} quote={quote} />}
       <PaperworkCard task={task} />
       {canPostAgain && !hasEnded && <PostAgainButton task={task} variant="secondary" />}
-      <DisputesCard task={task} />
+      {!isSubmitted && <ReportProblemButton task={task} />}
     </Screen>
   );
 }

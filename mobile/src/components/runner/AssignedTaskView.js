@@ -10,6 +10,7 @@ import ReceiptCard from '../files/ReceiptCard';
 import BlockerCard from '../task/BlockerCard';
 import CaseDetailsCard from '../task/CaseDetailsCard';
 import DisputesCard from '../task/DisputesCard';
+import ReportProblemButton from '../task/ReportProblemButton';
 import TaskTimeline from '../task/TaskTimeline';
 import Screen from '../ui/Screen';
 import AdvocateCard from './AdvocateCard';
@@ -40,7 +41,7 @@ export default function AssignedTaskView({ task, cachedAt, children }) {
   // Each of these changes puts the next thing to do at the top of the screen.
   useEffect(() => {
     scrollRef.current.scrollTo({ y: 0, animated: false });
-  }, [task.status, task.blockedAt, task.receiptId]);
+  }, [task.status, task.blockedAt, task.receiptId, task.openDisputeCount]);
 
   function scrollToReceipt() {
     receiptCardRef.current.measure((x, y) => scrollRef.current.scrollTo({ y: y - spacing.lg }));
@@ -66,17 +67,18 @@ export default function AssignedTaskView({ task, cachedAt, children }) {
       <BlockerCard task={task}>
         {actions.isAllowed('abandon') && <GiveUpButton task={task} />}
       </BlockerCard>
+      <DisputesCard task={task} />
       {(Boolean(receiptAction) || isReceiptEarly) && (
         <ReceiptFormCard ref={receiptCardRef} task={task} form={receiptForm} />
       )}
       <TaskEarnings task={task} />
+      <CourtFeeClaimCard task={task} />
       <AdvocateCard task={task} canReportBlocker={actions.isAllowed('reportBlocker')} />
       <ReceiptCard task={task} />
       <DocumentList task={task} />
       <CaseDetailsCard task={task} />
       <TaskTimeline task={task} />
-      <CourtFeeClaimCard task={task} />
-      <DisputesCard task={task} />
+      <ReportProblemButton task={task} />
     </Screen>
   );
 }

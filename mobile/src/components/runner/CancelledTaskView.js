@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import DisputesCard from '../task/DisputesCard';
+import ReportProblemButton from '../task/ReportProblemButton';
 import TaskHeaderCard from '../task/TaskHeaderCard';
 import Banner from '../ui/Banner';
 import Screen from '../ui/Screen';
@@ -23,6 +24,7 @@ export default function CancelledTaskView({ task, cachedAt, children }) {
       <TaskEarnings task={task} />
       <CourtFeeClaimCard task={task} />
       <DisputesCard task={task} />
+      <ReportProblemButton task={task} />
     </Screen>
   );
 }

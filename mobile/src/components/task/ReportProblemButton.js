@@ -4,28 +4,53 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
-import { useCommand } from '../../hooks/useCommand';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useCommandForm } from '../../hooks/operator/useCommandForm';
+import FormSheet from '../operator/FormSheet';
+import { useSession } from '../../hooks/useSession';
+import { useTaskActions } from '../../hooks/useTaskActions';
+import { useTaskDisputes } from '../../hooks/useTaskDisputes';
 import Button from '../ui/Button';
-import ConfirmSheet from '../ui/ConfirmSheet';
 import FormTextField from '../ui/FormTextField';
 
 const reportSchema = z.object({ text: message });
 
-export default function ReportProblemButton({ taskId }) {
+function ReportProblemSheet({ taskId, onClose }) {
   const { t } = useTranslation('task');
-  const [isOpen, setIsOpen] = useState(false);
-  const openDispute = useCommand('disputes.openDispute');
-  const { control, handleSubmit, reset } = useSchemaForm(reportSchema, {
+  const form = useCommandForm({
+    commandName: 'disputes.openDispute',
+    schema: reportSchema,
     defaultValues: { text: '' },
+    input: { taskId },
+    onSuccess: onClose,
   });
 
-  async function sendReport({ text }) {
-    if (!(await openDispute.run({ taskId, text }))) return;
-    reset();
-    setIsOpen(false);
-  }
+  return (
+    <FormSheet
+      form={form}
+      title={t('disputes.report')}
+      message={t('disputes.reportMessage')}
+      confirmTitle={t('disputes.send')}
+      onClose={onClose}
+    >
+      <FormTextField
+        control={control}
+        name="text"
+        label={t('disputes.textLabel')}
+        maxCount={MAX_TEXT_LENGTHS.message}
+        multiline
+      />
+    </FormSheet>
+  );
+}
 
+export default function ReportProblemButton({ task }) {
+  const { t } = useTranslation('task');
+  const { actor } = useSession();
+  const { isAllowed } = useTaskActions(task);
+  const hasOwnOpenDispute = useTaskDisputes(task).some(
+    ({ state, raisedBy }) => state === 'open' && raisedBy === actor.id,
+  );
+  const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <Button
@@ -34,23 +59,7 @@ export default function ReportProblemButton({ taskId }) {
         icon="flag-outline"
         onPress={() => setIsOpen(true)}
       />
-      <ConfirmSheet
-        visible={isOpen}
-        onClose={() => setIsOpen(false)}
-        title={t('disputes.report')}
-        message={t('disputes.reportMessage')}
-        confirmTitle={t('disputes.send')}
-        command={openDispute}
-        onConfirm={handleSubmit(sendReport)}
-      >
-        <FormTextField
-          control={control}
-          name="text"
-          label={t('disputes.textLabel')}
-          maxCount={MAX_TEXT_LENGTHS.message}
-          multiline
-        />
-      </ConfirmSheet>
+      {isOpen && <ReportProblemSheet taskId={taskId} onClose={() => setIsOpen(false)} />}
     </>
   );
 }
