@@ -88,6 +88,7 @@ test('the advocate is reminded before automatic confirmation and when the copy i
 
   await advanceClock(DAY_MS);
   await runSweepAndJobs(backend);
+  await expect(getNotice(page, 'Please check your receipt', task)).toContainText(task.caseTitle);
   await expect(getNotice(page, 'Please check your receipt', task)).toContainText(
     'confirms itself on 13 Jan 2027',
   );

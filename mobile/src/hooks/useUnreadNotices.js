@@ -8,7 +8,11 @@ import { useSession } from './useSession';
 /** The newest unread notices. A thread is unread while its `message_received` notice is. */
 export function useUnreadNotices() {
   const { user } = useSession();
-  const { items: notices, isLive } = useLiveList(queryUnreadNotices(user.id), {
+  const {
+    items: notices,
+    isLive,
+    hasMore,
+  } = useLiveList(queryUnreadNotices(user.id), {
     pageSize: MAX_PAGE_SIZE,
     persist: true,
   });
@@ -16,6 +20,13 @@ export function useUnreadNotices() {
   return useMemo(() => {
     const messageNotices = notices.filter(({ kind }) => kind === 'message_received');
     const unreadThreadTaskIds = new Set(messageNotices.map(({ taskId }) => taskId));
-    return { notices, isLive, unreadCount: notices.length, messageNotices, unreadThreadTaskIds };
-  }, [notices, isLive]);
+    return {
+      notices,
+      isLive,
+      hasMore,
+      unreadCount: notices.length,
+      messageNotices,
+      unreadThreadTaskIds,
+    };
+  }, [notices, isLive, hasMore]);
 }

@@ -4,6 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { colors } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useSession } from '../../hooks/useSession';
+import CaseTitleText from '../task/CaseTitleText';
 import Card from '../ui/Card';
 import Chip from '../ui/Chip';
 import IconTile from '../ui/IconTile';
@@ -15,7 +17,8 @@ import { getNoticeIcon } from './noticeIcons';
 export default function NoticeCard({ notice, now, onPress }) {
   const { t } = useTranslation('inbox');
   const { formatRelativeTime } = useFormatters();
-  const { kind, params } = notice;
+  const { role } = useSession().actor;
+  const { kind, params, taskId } = notice;
   const isUnread = notice.readAt === null;
   return (
     <Card onPress={() => onPress(notice)} style={isUnread && styles.unread}>
@@ -26,6 +29,7 @@ export default function NoticeCard({ notice, now, onPress }) {
         />
         <Stack gap="xs" fill>
           <Text variant="strong">{t(`notices:${kind}.title`, params)}</Text>
+          {role === 'advocate' && taskId !== null && <CaseTitleText taskId={taskId} />}
           <Text color="textSecondary">{t(`notices:${kind}.body`, params)}</Text>
           <Row justify="space-between" gap="sm" wrap>
             <Text variant="caption" color="textSecondary">

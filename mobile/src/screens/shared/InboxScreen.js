@@ -9,6 +9,7 @@ import Row from '../../components/ui/Row';
 import Screen from '../../components/ui/Screen';
 import Text from '../../components/ui/Text';
 import { useLiveList } from '../../hooks/useLiveList';
+import { useMarkAllNoticesRead } from '../../hooks/useMarkAllNoticesRead';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useSession } from '../../hooks/useSession';
 import { useUnreadNotices } from '../../hooks/useUnreadNotices';
@@ -18,7 +19,9 @@ export default function InboxScreen({ navigation }) {
   const { user } = useSession();
   const now = useServerNow();
   const list = useLiveList(queryNotices(user.id), { persist: true });
-  const { notices: unreadNotices, unreadCount } = useUnreadNotices();
+  const { notices: unreadNotices, unreadCount, hasMore } = useUnreadNotices();
+  const markAllRead = useMarkAllNoticesRead(unreadNotices);
+  const countText = `${unreadCount}${hasMore ? '+' : ''}`;
 
   function openNotice(notice) {
     if (notice.readAt === null) markNoticesRead([notice]);
@@ -28,13 +31,13 @@ export default function InboxScreen({ navigation }) {
 
   const header = unreadCount > 0 && (
     <Row justify="space-between" gap="sm" wrap>
-      <Text variant="heading">{t('unreadCount', { count: unreadCount })}</Text>
+      <Text variant="heading">{t('unreadCount', { count: unreadCount, countText })}</Text>
       <Button
         title={t('markAllRead')}
         variant="secondary"
         icon="checkmark-done"
         compact
-        onPress={() => markNoticesRead(unreadNotices)}
+        onPress={markAllRead}
       />
     </Row>
   );
