@@ -2,7 +2,6 @@ import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import NewTaskProvider, { NewTaskContext } from '../components/advocate/NewTaskProvider';
-import { useRestoreInterruptedTask } from '../hooks/useTaskRestoration';
 import { useUnreadNotices } from '../hooks/useUnreadNotices';
 import { ADVOCATE_DETAIL_ROUTES, ADVOCATE_TABS } from './advocateRoutes';
 import RoleStack from './RoleStack';
@@ -12,7 +11,6 @@ function AdvocateTabs() {
   const { t } = useTranslation('advocate');
   const { unreadCount } = useUnreadNotices();
   const startTask = useContext(NewTaskContext);
-  useRestoreInterruptedTask();
   return (
     <RoleTabs
       routes={ADVOCATE_TABS}

@@ -4,7 +4,6 @@ import DocumentUploader from '../../components/files/DocumentUploader';
 import DraftGuard from '../../components/wizard/DraftGuard';
 import WizardStep from '../../components/wizard/WizardStep';
 import { useDocumentUploads } from '../../hooks/useDocumentUploads';
-import { useRecordInterruptedTask } from '../../hooks/useTaskRestoration';
 
 export default function DraftDocumentsScreen({ navigation }) {
   return (
@@ -15,7 +14,6 @@ export default function DraftDocumentsScreen({ navigation }) {
 function DocumentsStep({ draft, navigation }) {
   const { t } = useTranslation('wizard');
   const documentUploads = useDocumentUploads(draft.id);
-  useRecordInterruptedTask(draft.id, 'DraftDocuments');
 
   function getDisabledReason() {
     if (documentUploads.pendingCount > 0) return t('documents.uploading');

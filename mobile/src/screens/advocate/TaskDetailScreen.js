@@ -9,13 +9,11 @@ import Button from '../../components/ui/Button';
 import DataState from '../../components/ui/DataState';
 import Screen from '../../components/ui/Screen';
 import { useTask } from '../../hooks/useTask';
-import { useRecordInterruptedTask } from '../../hooks/useTaskRestoration';
 
 export default function TaskDetailScreen({ route, navigation }) {
   const { t } = useTranslation('advocate');
   const { taskId } = route.params;
   const query = useTask(taskId);
-  useRecordInterruptedTask(taskId);
   const task = query.data;
   if (task && task.status !== 'draft') return <PaidTask query={query} />;
 

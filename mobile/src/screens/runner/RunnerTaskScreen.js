@@ -6,14 +6,12 @@ import DataState from '../../components/ui/DataState';
 import LoadError from '../../components/ui/LoadError';
 import Screen from '../../components/ui/Screen';
 import { useRunnerTask } from '../../hooks/useRunnerTask';
-import { useRecordInterruptedTask } from '../../hooks/useTaskRestoration';
 
 const TASK_VIEWS = { open: OpenTaskView, assigned: AssignedTaskView, cancelled: CancelledTaskView };
 
 export default function RunnerTaskScreen({ route }) {
   const { taskId } = route.params;
   const { view, query } = useRunnerTask(taskId);
-  useRecordInterruptedTask(taskId);
 
   if (view === 'taken') return <TakenTaskView />;
   if (!query.data) {
