@@ -34,7 +34,7 @@ test('acceptance 8: documents are locked until the window ends', async ({
   await documentButton.click();
 
   await expect(getVisibleText(page, /Locked\. Opens in (10:00|9:\d\d)/).last()).toBeVisible();
-  await expect(getVisibleText(page, 'Spend nothing until the window ends')).toBeVisible();
+  await expect(getVisibleText(page, 'Spend nothing yet')).toBeVisible();
   await checkScreen(page, 'runner-documents-locked');
   const [document] = await backend.db.collection(`tasks/${task.id}/documents`).listDocuments();
   await expect(

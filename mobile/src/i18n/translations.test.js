@@ -10,6 +10,7 @@ import { SIGNED_IN_RESOURCES } from './signedInResources';
 const APP_DIRECTORY = path.resolve(__dirname, '..');
 const FUNCTIONS_DIRECTORY = path.resolve(__dirname, '../../../functions');
 const PLURAL_SUFFIX_PATTERN = /_(zero|one|other)$/;
+const NUKTA = '\u093C';
 
 addResources(SIGNED_IN_RESOURCES);
 
@@ -60,6 +61,17 @@ test('English and Hindi have the same keys', () => {
 
 test('no text is blank', () => {
   expect([...englishTexts, ...hindiTexts].filter(([, text]) => !text.trim())).toEqual([]);
+});
+
+test('no Hindi word is spelled both with and without a nukta', () => {
+  const words = new Set(
+    [...hindiTexts.values()]
+      .join(' ')
+      .normalize()
+      .match(/[\p{L}\p{M}]+/gu),
+  );
+  const nuktaWords = [...words].filter((word) => word.includes(NUKTA));
+  expect(nuktaWords.filter((word) => words.has(word.replaceAll(NUKTA, '')))).toEqual([]);
 });
 
 test('both languages use the same placeholders in each text', () => {
