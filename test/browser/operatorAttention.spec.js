@@ -96,6 +96,7 @@ test('a refund that the gateway refuses is paid by hand', async ({
 }) => {
   const operator = await ensureOperator(backend);
   await createRefusedRefund(backend, { advocate: parties.advocate, operator });
+  await backend.runSweep();
   const page = await openDesk('/');
 
   await page.getByRole('button', { name: 'Refund by hand' }).click();
@@ -113,6 +114,7 @@ test('a stopped sweep is reported until it runs again', async ({ backend, openDe
   backend.clock.advance(HOUR_MS);
   const page = await openDesk('/');
   await expect(page.getByRole('alert')).toContainText('The sweep has stopped');
+  await expect(getVisibleText(page, 'All clear')).toBeHidden();
   await checkScreen(page, 'operator-stopped-sweep');
 
   await backend.runSweep();

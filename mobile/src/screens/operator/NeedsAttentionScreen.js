@@ -11,6 +11,7 @@ import LoadError from '../../components/ui/LoadError';
 import LoadingState from '../../components/ui/LoadingState';
 import Screen from '../../components/ui/Screen';
 import { useAttentionLists } from '../../hooks/operator/useAttentionLists';
+import { useSweepStatus } from '../../hooks/operator/useSweepStatus';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServerNow } from '../../hooks/useServerNow';
 
@@ -41,6 +42,7 @@ export default function NeedsAttentionScreen() {
   const { formatDate } = useFormatters();
   const now = useServerNow();
   const listsByKind = useAttentionLists(now);
+  const sweepStatus = useSweepStatus(now);
   const lists = Object.values(listsByKind);
   const itemCount = countItems(lists);
   const isLoading = lists.some((list) => list.status === 'loading');
@@ -53,6 +55,7 @@ export default function NeedsAttentionScreen() {
       onRetry={() => failedLists.forEach((list) => list.refresh())}
     />
   );
+  const sweepBanner = <SweepBanner {...sweepStatus} />;
 
   const stats = Object.entries(KINDS_BY_CATEGORY).map(([category, kinds]) => ({
     label: t(`attention.category.${category}`),
@@ -71,6 +74,7 @@ export default function NeedsAttentionScreen() {
       </Screen>
     );
   if (loadError && itemCount === 0) return <Screen>{loadError}</Screen>;
+  if (sweepStatus.isStopped && itemCount === 0) return <Screen>{sweepBanner}</Screen>;
   return (
     <Screen cachedAt={listsByKind.unaccepted.cachedAt}>
       <HeroCard
@@ -83,7 +87,7 @@ export default function NeedsAttentionScreen() {
       >
         <HeroStats stats={stats} />
       </HeroCard>
-      <SweepBanner now={now} />
+      {sweepBanner}
       {loadError}
       {itemCount > 0 && (
         <Columns left={groups.slice(0, middleIndex)} right={groups.slice(middleIndex)} />
