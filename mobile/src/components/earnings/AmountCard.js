@@ -2,21 +2,13 @@ import { formatRupees } from '@dasti/domain/money';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { MONEY_STATE_APPEARANCES } from '../payment/moneyStateAppearances';
 import Card from '../ui/Card';
 import Chip from '../ui/Chip';
 import InfoRow from '../ui/InfoRow';
 import Row from '../ui/Row';
 import Stack from '../ui/Stack';
 import Text from '../ui/Text';
-
-const STATE_APPEARANCES = {
-  awaiting: { tone: 'info', icon: 'hourglass' },
-  pending: { tone: 'warning', icon: 'time' },
-  held: { tone: 'danger', icon: 'pause' },
-  started: { tone: 'info', icon: 'sync' },
-  paid: { tone: 'success', icon: 'checkmark-circle' },
-  released: { tone: 'neutral', icon: 'arrow-undo' },
-};
 
 /** The layout of every line in Earnings. Falsy `notes` are skipped. */
 export default function AmountCard({ icon, title, subtitle, amountPaise, state, notes, onPress }) {
@@ -33,7 +25,7 @@ export default function AmountCard({ icon, title, subtitle, amountPaise, state, 
         emphasized
       />
       <Row justify="space-between" gap="sm" wrap>
-        <Chip label={t(`state.${state}`)} {...STATE_APPEARANCES[state]} />
+        <Chip label={t(`state.${state}`)} {...MONEY_STATE_APPEARANCES[state]} />
         <Stack gap="none" style={styles.notes}>
           {visibleNotes.map((note) => (
             <Text key={note} variant="caption" color="textSecondary">

@@ -46,7 +46,7 @@ export default function PayoutAccountCard({ summary, onEdit }) {
           />
         </>
       )}
-      <UpiIdSheet currentUpiId={upiId} visible={isEditing} onClose={() => setIsEditing(false)} />
+      {isEditing && <UpiIdSheet currentUpiId={upiId} onClose={() => setIsEditing(false)} />}
     </Card>
   );
 }

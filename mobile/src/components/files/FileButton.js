@@ -3,19 +3,24 @@ import Button from '../ui/Button';
 import ErrorBanner from '../ui/ErrorBanner';
 import Stack from '../ui/Stack';
 
-/** Opens `file`, which is the input of `files.getFileLink`. */
-export default function FileButton({ file, title }) {
-  const { open, isPending, errorText, disabledReason } = useOpenFile('files.getFileLink');
+/** Runs a command that returns a file link, and opens the file. */
+export default function FileButton({
+  commandName = 'files.getFileLink',
+  input,
+  title,
+  icon = 'document-attach-outline',
+}) {
+  const { open, isPending, errorText, disabledReason } = useOpenFile(commandName);
   return (
     <Stack gap="sm">
       <Button
         title={title}
-        icon="document-attach-outline"
+        icon={icon}
         variant="secondary"
         compact
         loading={isPending}
         disabledReason={disabledReason}
-        onPress={() => open(file)}
+        onPress={() => open(input)}
       />
       <ErrorBanner message={errorText} />
     </Stack>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAccountStorage } from '../../hooks/useAccountStorage';
+import { useStoredSheet } from '../../hooks/forms/useStoredSheet';
 import MessagesButton from '../task/MessagesButton';
 import Avatar from '../ui/Avatar';
 import Card from '../ui/Card';
@@ -11,10 +11,7 @@ import BlockerSheet from './BlockerSheet';
 /** Who the task is for, and the two ways to reach them. */
 export default function AdvocateCard({ task, canReportBlocker }) {
   const { t } = useTranslation('runner');
-  // Stored, so that the sheet reopens when Android destroys the app behind the camera.
-  const { value: isReporting, setValue: setIsReporting } = useAccountStorage(
-    `isReportingBlocker/${task.id}`,
-  );
+  const blockerSheet = useStoredSheet(`isReportingBlocker/${task.id}`);
 
   return (
     <Card>
@@ -32,13 +29,13 @@ export default function AdvocateCard({ task, canReportBlocker }) {
           tone="danger"
           label={t('blocker.title')}
           description={t('blocker.description')}
-          onPress={() => setIsReporting(true)}
+          onPress={blockerSheet.open}
         />
       )}
       <BlockerSheet
         task={task}
-        visible={Boolean(isReporting) && canReportBlocker}
-        onClose={() => setIsReporting(null)}
+        visible={blockerSheet.isOpen && canReportBlocker}
+        onClose={blockerSheet.close}
       />
     </Card>
   );

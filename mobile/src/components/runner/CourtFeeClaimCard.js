@@ -2,7 +2,7 @@ import { checkCourtFeeClaim } from '@dasti/domain/settlement';
 import { useTranslation } from 'react-i18next';
 
 import { queryCourtFeeClaim } from '../../api/earnings';
-import { useAccountStorage } from '../../hooks/useAccountStorage';
+import { useStoredSheet } from '../../hooks/forms/useStoredSheet';
 import { useLiveList } from '../../hooks/useLiveList';
 import { useTaskActions } from '../../hooks/useTaskActions';
 import FileButton from '../files/FileButton';
@@ -16,10 +16,7 @@ const CLAIM_TONES = { open: 'info', settled: 'success', rejected: 'warning' };
 
 export default function CourtFeeClaimCard({ task }) {
   const { t } = useTranslation('runner');
-  // Stored, so that the sheet reopens when Android destroys the app behind the camera.
-  const { value: isClaiming, setValue: setIsClaiming } = useAccountStorage(
-    `isClaimingCourtFee/${task.id}`,
-  );
+  const claimSheet = useStoredSheet(`isClaimingCourtFee/${task.id}`);
   const isClaimable =
     useTaskActions(task).isAllowed('claimCourtFee') && checkCourtFeeClaim(task) === null;
   const claims = useLiveList(isClaimable ? queryCourtFeeClaim(task.runnerId, task.id) : null, {
@@ -40,7 +37,7 @@ export default function CourtFeeClaimCard({ task }) {
             })}
             message={claim.reason}
           />
-          <FileButton file={{ kind: 'proof', taskId: task.id }} title={t('claim.openProof')} />
+          <FileButton input={{ kind: 'proof', taskId: task.id }} title={t('claim.openProof')} />
         </>
       ) : (
         <Text color="textSecondary">
@@ -52,13 +49,13 @@ export default function CourtFeeClaimCard({ task }) {
           title={t('claim.action')}
           variant="secondary"
           icon="cash-outline"
-          onPress={() => setIsClaiming(true)}
+          onPress={claimSheet.open}
         />
       )}
       <CourtFeeClaimSheet
         task={task}
-        visible={Boolean(isClaiming) && canClaim}
-        onClose={() => setIsClaiming(null)}
+        visible={claimSheet.isOpen && canClaim}
+        onClose={claimSheet.close}
       />
     </Card>
   );

@@ -1,17 +1,15 @@
 import { formatRupees } from '@dasti/domain/money';
 import { useTranslation } from 'react-i18next';
 
+import { useKeptFile } from '../../hooks/useKeptFile';
 import { getReceiptStorageKey } from '../../hooks/useReceiptForm';
-import { useUploads } from '../../hooks/useUploads';
 import TaskCard from '../task/TaskCard';
 import Chip from '../ui/Chip';
 import Text from '../ui/Text';
 
 export default function RunnerTaskCard({ task, ...cardProps }) {
   const { t } = useTranslation('runner');
-  const hasKeptReceipt = useUploads(getReceiptStorageKey(task.id)).some(
-    ({ status }) => status !== 'refused',
-  );
+  const hasKeptReceipt = useKeptFile(getReceiptStorageKey(task.id)).hasFile;
   const needsReceipt = !task.receiptId && (hasKeptReceipt || task.status === 'submitted');
   return (
     <TaskCard task={task} {...cardProps}>

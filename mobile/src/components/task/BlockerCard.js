@@ -34,7 +34,7 @@ export default function BlockerCard({ task, children }) {
       />
       {Boolean(blocker.note) && <Text selectable>{blocker.note}</Text>}
       {Boolean(blocker.slipFileKey) && (
-        <FileButton file={{ kind: 'slip', taskId: task.id }} title={t('blocker.openSlip')} />
+        <FileButton input={{ kind: 'slip', taskId: task.id }} title={t('blocker.openSlip')} />
       )}
       {isAllowed('clearBlocker') && (
         <>

@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCommand } from '../../hooks/useCommand';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSession } from '../../hooks/useSession';
+import CommandSheet from '../operator/CommandSheet';
 import Banner from '../ui/Banner';
 import Button from '../ui/Button';
 import Chip from '../ui/Chip';
-import ConfirmSheet from '../ui/ConfirmSheet';
 import InfoRow from '../ui/InfoRow';
 import Stack from '../ui/Stack';
 import Text from '../ui/Text';
@@ -15,7 +14,6 @@ import Text from '../ui/Text';
 function WithdrawButton({ disputeId }) {
   const { t } = useTranslation('task');
   const [isConfirming, setIsConfirming] = useState(false);
-  const withdrawDispute = useCommand('disputes.withdrawDispute');
   return (
     <>
       <Button
@@ -24,15 +22,16 @@ function WithdrawButton({ disputeId }) {
         compact
         onPress={() => setIsConfirming(true)}
       />
-      <ConfirmSheet
-        visible={isConfirming}
-        onClose={() => setIsConfirming(false)}
-        title={t('disputes.withdrawTitle')}
-        message={t('disputes.withdrawMessage')}
-        confirmTitle={t('disputes.withdraw')}
-        command={withdrawDispute}
-        onConfirm={() => withdrawDispute.run({ disputeId })}
-      />
+      {isConfirming && (
+        <CommandSheet
+          commandName="disputes.withdrawDispute"
+          input={{ disputeId }}
+          onClose={() => setIsConfirming(false)}
+          title={t('disputes.withdrawTitle')}
+          message={t('disputes.withdrawMessage')}
+          confirmTitle={t('disputes.withdraw')}
+        />
+      )}
     </>
   );
 }

@@ -33,7 +33,7 @@ function ReportProblemSheet({ taskId, onClose }) {
       onClose={onClose}
     >
       <FormTextField
-        control={control}
+        control={form.control}
         name="text"
         label={t('disputes.textLabel')}
         maxCount={MAX_TEXT_LENGTHS.message}

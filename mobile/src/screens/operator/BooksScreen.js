@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { buildTaxDocumentsQuery } from '../../api/operator';
+import FileButton from '../../components/files/FileButton';
 import MonthSummary from '../../components/operator/books/MonthSummary';
 import TaxDocumentCard from '../../components/operator/books/TaxDocumentCard';
-import ExportButton from '../../components/operator/ExportButton';
 import DataList from '../../components/ui/DataList';
 import DataState from '../../components/ui/DataState';
 import MonthSwitcher from '../../components/ui/MonthSwitcher';
@@ -38,7 +38,8 @@ export default function BooksScreen() {
         <Text variant="heading" role="heading" aria-level={2}>
           {t('books.register')}
         </Text>
-        <ExportButton
+        <FileButton
+          icon="download-outline"
           commandName="paperwork.getStatementLink"
           input={{ month }}
           title={t('books.exportRegister')}

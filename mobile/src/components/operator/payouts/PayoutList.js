@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { buildPayoutsQuery } from '../../../api/operator';
 import { useLiveList } from '../../../hooks/useLiveList';
 import { useSession } from '../../../hooks/useSession';
+import FileButton from '../../files/FileButton';
 import DataList from '../../ui/DataList';
-import ExportButton from '../ExportButton';
 import ReasonSheet from '../ReasonSheet';
 import MarkPaidSheet from './MarkPaidSheet';
 import PayoutCard from './PayoutCard';
@@ -24,7 +24,8 @@ export default function PayoutList({ state, empty }) {
     .map((payout) => payout.id)
     .slice(0, MAX_PAGE_SIZE);
   const exportButton = state === 'started' && payoutIds.length > 0 && (
-    <ExportButton
+    <FileButton
+      icon="download-outline"
       commandName="payouts.getPayoutCsvLink"
       input={{ payoutIds }}
       title={t('payouts.export', { count: payoutIds.length })}

@@ -35,7 +35,7 @@ export default function CourtFeeClaimCard({ task }) {
         <InfoRow label={t('claim.approved')} value={formatRupees(claim.approvedPaise)} />
       )}
       <Detail label={t('reason.label')} value={claim.reason} />
-      <FileButton file={{ kind: 'proof', taskId: task.id }} title={t('claim.openProof')} />
+      <FileButton input={{ kind: 'proof', taskId: task.id }} title={t('claim.openProof')} />
       {claim.state === 'open' && (
         <ButtonRow>
           <Button

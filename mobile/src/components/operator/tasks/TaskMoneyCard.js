@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { buildTaskRecordsQuery } from '../../../api/operator';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useLiveList } from '../../../hooks/useLiveList';
+import { MONEY_STATE_APPEARANCES } from '../../payment/moneyStateAppearances';
 import Card from '../../ui/Card';
 import Divider from '../../ui/Divider';
 import InfoRow from '../../ui/InfoRow';
@@ -12,13 +13,6 @@ import LoadError from '../../ui/LoadError';
 import Skeleton from '../../ui/Skeleton';
 import Stack from '../../ui/Stack';
 import Text from '../../ui/Text';
-
-const PAYMENT_TONES = {
-  created: 'warning',
-  paid: 'success',
-  failed: 'danger',
-  refunded: 'neutral',
-};
 
 function getEarningState({ state, isHeld, payoutId }) {
   if (state === 'paid') return 'paid';
@@ -43,7 +37,7 @@ export default function TaskMoneyCard({ task }) {
     ...payments.items.map((record) => ({
       record,
       icon: 'card-outline',
-      tone: PAYMENT_TONES[record.state],
+      tone: MONEY_STATE_APPEARANCES[record.state].tone,
       label: t('money.payment'),
       stateText: t(`money.paymentState.${record.state}`),
       externalReference: record.gatewayRef,
