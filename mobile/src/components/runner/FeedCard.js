@@ -12,12 +12,19 @@ import IconTile from '../ui/IconTile';
 import Row from '../ui/Row';
 import Stack from '../ui/Stack';
 import Text from '../ui/Text';
+import { useIsLargeText } from '../ui/useIsLargeText';
 
 /** A task with `isRemoved` is covered in place, so the cards below it do not move. */
 function FeedCard({ task, today, onPress }) {
   const { t } = useTranslation('runner');
   const getDayLabel = useDayLabel(today);
   const isDueToday = task.filingDate === today;
+  const isPayoutStacked = useIsLargeText();
+  const payoutText = (
+    <Text variant="title" color="success" style={styles.payout}>
+      {formatRupees(task.payoutPaise)}
+    </Text>
+  );
   return (
     <Card onPress={() => onPress(task)} label={task.isRemoved ? t('feed.removed') : undefined}>
       <Row>
@@ -27,10 +34,9 @@ function FeedCard({ task, today, onPress }) {
           <Text variant="caption" color="textSecondary">
             {`${t(`terms:court.${task.court}`)} · ${task.reference}`}
           </Text>
+          {isPayoutStacked && payoutText}
         </Stack>
-        <Text variant="title" color="success" style={styles.payout}>
-          {formatRupees(task.payoutPaise)}
-        </Text>
+        {!isPayoutStacked && payoutText}
       </Row>
       <Row justify="space-between" gap="sm" wrap>
         <Chip
