@@ -2,24 +2,20 @@
 import { COURT_CODES } from '@dasti/domain/courts';
 import { MAX_PAGE_SIZE } from '@dasti/domain/limits';
 import * as firestore from 'firebase/firestore';
-import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { afterAll, beforeAll, expect, test } from 'vitest';
 import { seedFees } from '../../dev/scenarios/fees.js';
 import { createAdvocate, createOperator, createRunner } from '../../dev/scenarios/people.js';
 import { createTaskInStatus } from '../../dev/scenarios/tasks.js';
-import * as accountApi from '../../mobile/src/api/account.js';
-import * as advocateApi from '../../mobile/src/api/advocate.js';
-import * as earningsApi from '../../mobile/src/api/earnings.js';
-import * as filesApi from '../../mobile/src/api/files.js';
-import * as noticesApi from '../../mobile/src/api/notices.js';
-import * as operatorApi from '../../mobile/src/api/operator.js';
-import * as runnerTasksApi from '../../mobile/src/api/runnerTasks.js';
-import * as tasksApi from '../../mobile/src/api/tasks.js';
+import * as accountApi from '../../mobile/src/api/queries/account.js';
+import * as advocateApi from '../../mobile/src/api/queries/advocate.js';
+import * as earningsApi from '../../mobile/src/api/queries/earnings.js';
+import * as filesApi from '../../mobile/src/api/queries/files.js';
+import * as noticesApi from '../../mobile/src/api/queries/notices.js';
+import * as operatorApi from '../../mobile/src/api/queries/operator.js';
+import * as runnerTasksApi from '../../mobile/src/api/queries/runner.js';
+import * as tasksApi from '../../mobile/src/api/queries/tasks.js';
 import { createTestBackend } from '../support/createTestBackend.js';
 import { createRulesEnvironment, isPermitted } from './rulesEnvironment.js';
-
-// These two modules need React Native. No query descriptor uses them.
-vi.mock('../../mobile/src/api/documents.js', () => ({}));
-vi.mock('../../mobile/src/store/serverClock.js', () => ({}));
 
 const DATE = '2027-01-11';
 const MONTH = '2027-01';
@@ -53,41 +49,41 @@ function buildPageQuery(db, { path, where = [], orderBy = [] }) {
 }
 
 const listSharedQueries = (user) => [
-  tasksApi.queryStatusEvents(taskId),
-  tasksApi.queryMessages(taskId),
-  tasksApi.queryTaskDisputes(taskId, user),
+  tasksApi.buildStatusEventsQuery(taskId),
+  tasksApi.buildMessagesQuery(taskId),
+  tasksApi.buildTaskDisputesQuery(taskId, user),
   filesApi.buildDocumentsQuery(taskId),
-  noticesApi.queryNotices(user.id),
-  noticesApi.queryUnreadNotices(user.id),
+  noticesApi.buildNoticesQuery(user.id),
+  noticesApi.buildUnreadNoticesQuery(user.id),
 ];
 
 const listAdvocateQueries = (user) => [
   ...['active', 'completed', 'cancelled', 'drafts'].map((group) =>
-    advocateApi.queryTaskGroup(user.id, group),
+    advocateApi.buildTaskGroupQuery(user.id, group),
   ),
   ...['payments', 'refunds', 'taxDocuments'].map((name) =>
-    advocateApi.queryBillingMonth(user.id, name, MONTH),
+    advocateApi.buildBillingMonthQuery(user.id, name, MONTH),
   ),
-  advocateApi.queryTasksBySearchToken(user.id, 'mehta'),
-  advocateApi.queryTasksByReference(user.id, 'DS-7K3M9Q'),
-  advocateApi.queryTaskRefunds(user.id, taskId),
-  advocateApi.queryTaskTaxDocuments(user.id, taskId),
-  advocateApi.queryActiveServiceTypes(),
-  accountApi.getOwnMoneyQuery('payments', user),
+  advocateApi.buildTasksBySearchTokenQuery(user.id, 'mehta'),
+  advocateApi.buildTasksByReferenceQuery(user.id, 'DS-7K3M9Q'),
+  advocateApi.buildTaskRefundsQuery(user.id, taskId),
+  advocateApi.buildTaskTaxDocumentsQuery(user.id, taskId),
+  advocateApi.buildActiveServiceTypesQuery(),
+  accountApi.buildOwnMoneyQuery('payments', user),
 ];
 
 const listRunnerQueries = (user) => [
-  runnerTasksApi.queryFeed({ courts: COURT_CODES, fromDate: DATE }),
-  runnerTasksApi.queryFeed({ courts: ['ROHINI'], fromDate: DATE, toDate: DATE }),
-  runnerTasksApi.queryAssignedTasks(user.id),
-  runnerTasksApi.queryCompletedTasks(user.id),
-  runnerTasksApi.queryCancellationNotices(user.id),
-  earningsApi.queryMonthEarnings(user.id, MONTH),
-  earningsApi.queryMonthAdjustments(user.id, MONTH),
-  earningsApi.queryRunnerPayouts(user.id),
-  earningsApi.queryTaskAdjustments(user.id, taskId),
-  earningsApi.queryCourtFeeClaim(user.id, taskId),
-  accountApi.getOwnMoneyQuery('earnings', user),
+  runnerTasksApi.buildFeedQuery({ courts: COURT_CODES, fromDate: DATE }),
+  runnerTasksApi.buildFeedQuery({ courts: ['ROHINI'], fromDate: DATE, toDate: DATE }),
+  runnerTasksApi.buildAssignedTasksQuery(user.id),
+  runnerTasksApi.buildCompletedTasksQuery(user.id),
+  runnerTasksApi.buildCancellationNoticesQuery(user.id),
+  earningsApi.buildMonthEarningsQuery(user.id, MONTH),
+  earningsApi.buildMonthAdjustmentsQuery(user.id, MONTH),
+  earningsApi.buildRunnerPayoutsQuery(user.id),
+  earningsApi.buildTaskAdjustmentsQuery(user.id, taskId),
+  earningsApi.buildCourtFeeClaimQuery(user.id, taskId),
+  accountApi.buildOwnMoneyQuery('earnings', user),
 ];
 
 const listOperatorQueries = () => [

@@ -2,7 +2,7 @@ import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import NewTaskProvider, { NewTaskContext } from '../components/advocate/NewTaskProvider';
-import { useUnreadNotices } from '../hooks/useUnreadNotices';
+import { useUnreadNotices } from '../hooks/inbox/useUnreadNotices';
 import { ADVOCATE_DETAIL_ROUTES, ADVOCATE_TABS } from './advocateRoutes';
 import RoleStack from './RoleStack';
 import RoleTabs from './RoleTabs';

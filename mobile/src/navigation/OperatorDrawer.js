@@ -5,16 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { OPEN_DISPUTES_QUERY, PENDING_VERIFICATIONS_QUERY } from '../api/operator';
+import { OPEN_DISPUTES_QUERY, PENDING_VERIFICATIONS_QUERY } from '../api/queries/operator';
 import BrandMark from '../components/ui/BrandMark';
 import Divider from '../components/ui/Divider';
 import Stack from '../components/ui/Stack';
 import Text from '../components/ui/Text';
-import { useIsWideLayout } from '../components/ui/useIsWideLayout';
+import { useIsWideLayout } from '../hooks/layout/useIsWideLayout';
 import { colors, gradients, radii, spacing } from '../constants/theme';
-import { useLiveList } from '../hooks/useLiveList';
-import { useSession } from '../hooks/useSession';
-import { useUnreadNotices } from '../hooks/useUnreadNotices';
+import { useLiveList } from '../hooks/server/useLiveList';
+import { useSession } from '../hooks/account/useSession';
+import { useUnreadNotices } from '../hooks/inbox/useUnreadNotices';
 import DrawerItem from './DrawerItem';
 import { OPERATOR_SECTIONS } from './operatorRoutes';
 

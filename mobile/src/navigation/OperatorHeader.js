@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import IconButton from '../components/ui/IconButton';
-import { useIsWideLayout } from '../components/ui/useIsWideLayout';
+import { useIsWideLayout } from '../hooks/layout/useIsWideLayout';
 import AppHeader from './AppHeader';
 
 export default function OperatorHeader({ options, navigation }) {

@@ -1,7 +1,7 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import { useTranslation } from 'react-i18next';
 
-import { useIsWideLayout } from '../components/ui/useIsWideLayout';
+import { useIsWideLayout } from '../hooks/layout/useIsWideLayout';
 import { colors } from '../constants/theme';
 import NavigationRoot from './NavigationRoot';
 import OperatorDrawer from './OperatorDrawer';

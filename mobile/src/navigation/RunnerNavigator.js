@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAssignedTasks } from '../hooks/useAssignedTasks';
-import { useUnreadNotices } from '../hooks/useUnreadNotices';
+import { useAssignedTasks } from '../hooks/runner/useAssignedTasks';
+import { useUnreadNotices } from '../hooks/inbox/useUnreadNotices';
 import RoleStack from './RoleStack';
 import RoleTabs from './RoleTabs';
 import { RUNNER_DETAIL_ROUTES, RUNNER_TABS } from './runnerRoutes';

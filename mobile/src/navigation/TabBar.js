@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import Icon from '../components/ui/Icon';
 import Touchable from '../components/ui/Touchable';
-import { useIsKeyboardVisible } from '../components/ui/useIsKeyboardVisible';
+import { useIsKeyboardVisible } from '../hooks/layout/useIsKeyboardVisible';
 import { colors, radii, shadows, sizes, spacing } from '../constants/theme';
 import TabBarItem from './TabBarItem';
 

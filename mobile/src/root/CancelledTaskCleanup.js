@@ -1,8 +1,8 @@
 import { useCallback, useEffect } from 'react';
-import { getFeedTaskPath } from '../api/tasks';
-import { useAccountStorage } from '../hooks/useAccountStorage';
-import { useAssignedTasks } from '../hooks/useAssignedTasks';
-import { useLiveDocument } from '../hooks/useLiveDocument';
+import { getFeedTaskPath } from '../api/queries/paths';
+import { useAccountStorage } from '../hooks/account/useAccountStorage';
+import { useAssignedTasks } from '../hooks/runner/useAssignedTasks';
+import { useLiveDocument } from '../hooks/server/useLiveDocument';
 import { logStorageError } from '../store/deviceStorage';
 import { wipeTaskData } from '../store/wipe';
 

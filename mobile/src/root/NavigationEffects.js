@@ -1,5 +1,5 @@
-import PickerRedirect from '../components/files/PickerRedirect';
-import { useSession } from '../hooks/useSession';
+import PickerRedirect from './PickerRedirect';
+import { useSession } from '../hooks/account/useSession';
 import NoticeAlerts from './NoticeAlerts';
 import VerificationRedirect from './VerificationRedirect';
 

@@ -1,14 +1,14 @@
 import { useLinkTo, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { markNoticesRead } from '../api/notices';
+import { markNoticesRead } from '../api/writes';
 import { getNoticeTarget } from '../components/inbox/noticeTargets';
 import {
   dismissLocalNotifications,
   showLocalNotification,
   watchNotificationTaps,
 } from '../device/systemNotifications';
-import { useUnreadNotices } from '../hooks/useUnreadNotices';
+import { useUnreadNotices } from '../hooks/inbox/useUnreadNotices';
 import { logWarning } from '../store/logWarning';
 
 /** A thread has one notice, which each new message writes again with a later `createdAt`. */

@@ -2,8 +2,9 @@ import { SECOND_MS } from '@dasti/domain/durations';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { ensureRoleClaim, watchAuthUserId } from '../api/auth';
-import { useIsOnline } from '../hooks/useIsOnline';
-import { useLiveDocument } from '../hooks/useLiveDocument';
+import { getRunnerProfilePath, getUserPath } from '../api/queries/paths';
+import { useIsOnline } from '../hooks/server/useIsOnline';
+import { useLiveDocument } from '../hooks/server/useLiveDocument';
 import { logStorageError } from '../store/deviceStorage';
 import { closeIdleLiveSources } from '../store/liveSources';
 import { queryClient } from '../store/queryClient';
@@ -54,10 +55,10 @@ function useIsRoleUsable(user) {
 /** Keeps the session's copy of the account current. Returns `{ error, retry }` of that read. */
 export function useAccountSync() {
   const userId = useSessionStore((session) => session.userId);
-  const userQuery = useLiveDocument(`users/${userId}`);
+  const userQuery = useLiveDocument(getUserPath(userId));
   const user = userQuery.data;
   const hasProfile = user?.role === 'runner' && user.state === 'active';
-  const profileQuery = useLiveDocument(hasProfile ? `runnerProfiles/${userId}` : null);
+  const profileQuery = useLiveDocument(hasProfile ? getRunnerProfilePath(userId) : null);
   const runnerProfile = profileQuery.data;
   const isRoleUsable = useIsRoleUsable(user);
   const isComplete = userQuery.isLive && isRoleUsable && (!hasProfile || profileQuery.isLive);

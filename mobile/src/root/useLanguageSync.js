@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { savePreferences } from '../api/account';
-import { useAccountStorage } from '../hooks/useAccountStorage';
-import { useIsOnline } from '../hooks/useIsOnline';
+import { savePreferences } from '../api/writes';
+import { useAccountStorage } from '../hooks/account/useAccountStorage';
+import { useIsOnline } from '../hooks/server/useIsOnline';
 import { logWarning } from '../store/logWarning';
 
 /** Tells the server this device's language, once for each change, so that e-mails follow it. */

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { gradients, radii, shadows, spacing } from '../../constants/theme';
-import { useSession } from '../../hooks/useSession';
+import { useSession } from '../../hooks/account/useSession';
 import PortraitAvatar from '../files/PortraitAvatar';
 import Row from '../ui/Row';
 import Stack from '../ui/Stack';

@@ -2,8 +2,8 @@ import { billingSchema } from '@dasti/domain/accountForms';
 import { STATE_CODES, getStateName } from '@dasti/domain/indianStates';
 import { MAX_TEXT_LENGTHS } from '@dasti/domain/limits';
 import { useTranslation } from 'react-i18next';
-import { useCommandForm } from '../../hooks/operator/useCommandForm';
-import FormSheet from '../operator/FormSheet';
+import { useCommandForm } from '../../hooks/forms/useCommandForm';
+import FormSheet from '../ui/FormSheet';
 import FormTextField from '../ui/FormTextField';
 import FormSelectField from './FormSelectField';
 

@@ -4,7 +4,7 @@ import BrandMark from '../ui/BrandMark';
 import Screen from '../ui/Screen';
 import Stack from '../ui/Stack';
 import Text from '../ui/Text';
-import { useIsKeyboardVisible } from '../ui/useIsKeyboardVisible';
+import { useIsKeyboardVisible } from '../../hooks/layout/useIsKeyboardVisible';
 
 /** A narrow column on the navy gradient, under the emblem, which gives way to the keyboard. */
 export default function BrandScreen({ children }) {

@@ -5,15 +5,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { isRetryableError } from '../../api/AppError';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useVerifyCode } from '../../hooks/useVerifyCode';
+import { useAsyncAction } from '../../hooks/server/useAsyncAction';
+import { useVerifyCode } from '../../hooks/account/useVerifyCode';
 import { clearCodeRequest, requestSignInCode } from '../../store/signIn';
 import Banner from '../ui/Banner';
 import Button from '../ui/Button';
 import ErrorBanner from '../ui/ErrorBanner';
 import Stack from '../ui/Stack';
 import TextField from '../ui/TextField';
-import { useFieldErrorText } from '../ui/useFieldErrorText';
+import { useFieldErrorText } from '../../hooks/text/useFieldErrorText';
 import BrandCard from './BrandCard';
 import ResendCodeButton from './ResendCodeButton';
 

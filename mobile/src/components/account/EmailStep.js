@@ -1,12 +1,12 @@
 import { parseEmail } from '@dasti/domain/fields/parseEmail';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncAction } from '../../hooks/server/useAsyncAction';
 import { requestSignInCode } from '../../store/signIn';
 import Button from '../ui/Button';
 import ErrorBanner from '../ui/ErrorBanner';
 import TextField from '../ui/TextField';
-import { useFieldErrorText } from '../ui/useFieldErrorText';
+import { useFieldErrorText } from '../../hooks/text/useFieldErrorText';
 import BrandCard from './BrandCard';
 
 export default function EmailStep({ typedEmail, onChangeEmail }) {

@@ -9,7 +9,7 @@ import Icon from '../ui/Icon';
 import Sheet from '../ui/Sheet';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
-import { useFieldErrorText } from '../ui/useFieldErrorText';
+import { useFieldErrorText } from '../../hooks/text/useFieldErrorText';
 
 /** One choice from a list too long to show inline. `options` are `{ value, label }`. */
 export default function FormSelectField({ control, name, label, options }) {

@@ -1,8 +1,9 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getPreferencesPath, savePreferences } from '../../api/account';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useLiveDocument } from '../../hooks/useLiveDocument';
+import { getPreferencesPath } from '../../api/queries/paths';
+import { savePreferences } from '../../api/writes';
+import { useAsyncAction } from '../../hooks/server/useAsyncAction';
+import { useLiveDocument } from '../../hooks/server/useLiveDocument';
 import SwitchRow from '../ui/SwitchRow';
 
 export default function NewTaskAlertsSwitch({ userId }) {

@@ -1,7 +1,7 @@
 import { phoneSchema } from '@dasti/domain/accountForms';
 import { useTranslation } from 'react-i18next';
-import { useCommandForm } from '../../hooks/operator/useCommandForm';
-import FormSheet from '../operator/FormSheet';
+import { useCommandForm } from '../../hooks/forms/useCommandForm';
+import FormSheet from '../ui/FormSheet';
 import FormTextField from '../ui/FormTextField';
 import { formatPhone } from './formatPhone';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCommand } from '../../hooks/useCommand';
+import { useCommand } from '../../hooks/server/useCommand';
 import { discardKeptFile } from '../../store/uploadStore';
 import FileField from '../files/FileField';
 import Button from '../ui/Button';

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@dasti/domain/durations';
 import { useTranslation } from 'react-i18next';
-import { useServerNow } from '../../hooks/useServerNow';
+import { useServerNow } from '../../hooks/time/useServerNow';
 import Button from '../ui/Button';
 
 export default function ResendCodeButton({ resendAt, loading, onPress }) {

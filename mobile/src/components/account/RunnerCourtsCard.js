@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useVerificationDraft } from '../../hooks/useVerificationDraft';
-import CommandSheet from '../operator/CommandSheet';
+import { useVerificationDraft } from '../../hooks/account/useVerificationDraft';
+import CommandSheet from '../ui/CommandSheet';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Divider from '../ui/Divider';

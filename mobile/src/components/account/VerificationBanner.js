@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useOwnVerification } from '../../hooks/useOwnVerification';
-import { useSession } from '../../hooks/useSession';
+import { useOwnVerification } from '../../hooks/account/useOwnVerification';
+import { useSession } from '../../hooks/account/useSession';
 import Banner from '../ui/Banner';
 import { describeVerification } from './verificationStates';
 

@@ -2,9 +2,9 @@ import { advocateVerificationSchema, runnerVerificationSchema } from '@dasti/dom
 import { aadhaarLast4 } from '@dasti/domain/fields/aadhaarLast4';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCommand } from '../../hooks/useCommand';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useSession } from '../../hooks/useSession';
+import { useCommand } from '../../hooks/server/useCommand';
+import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
+import { useSession } from '../../hooks/account/useSession';
 import Banner from '../ui/Banner';
 import Button from '../ui/Button';
 import ErrorBanner from '../ui/ErrorBanner';

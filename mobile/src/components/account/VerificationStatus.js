@@ -1,6 +1,6 @@
 import { getStateBarName } from '@dasti/domain/indianStates';
 import { useTranslation } from 'react-i18next';
-import { useSession } from '../../hooks/useSession';
+import { useSession } from '../../hooks/account/useSession';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import DataState from '../ui/DataState';

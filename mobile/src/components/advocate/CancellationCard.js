@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useTaskActions } from '../../hooks/useTaskActions';
+import { useTaskActions } from '../../hooks/task/useTaskActions';
 import Countdown from '../task/Countdown';
 import Card from '../ui/Card';
 import InfoRow from '../ui/InfoRow';

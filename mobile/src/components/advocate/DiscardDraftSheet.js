@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useCommand } from '../../hooks/useCommand';
-import { useLocalDrafts } from '../../hooks/useLocalDrafts';
+import { useCommand } from '../../hooks/server/useCommand';
+import { useLocalDrafts } from '../../hooks/advocate/useLocalDrafts';
 import ConfirmSheet from '../ui/ConfirmSheet';
 
 export default function DiscardDraftSheet({ draft, onClose }) {
@@ -15,7 +15,7 @@ export default function DiscardDraftSheet({ draft, onClose }) {
     deleteLocalDraft(draft.id);
     onClose();
     // Required here so that Home does not evaluate the picker and upload modules at start.
-    await require('../../hooks/useDocumentUploads').discardDocumentUploads(draft.id);
+    await require('../../hooks/files/useDocumentUploads').discardDocumentUploads(draft.id);
   }
 
   return (

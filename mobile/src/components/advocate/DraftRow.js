@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useTaskActions } from '../../hooks/useTaskActions';
+import { useTaskActions } from '../../hooks/task/useTaskActions';
 import Chip from '../ui/Chip';
 import IconButton from '../ui/IconButton';
 import Row from '../ui/Row';

@@ -1,7 +1,7 @@
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDraftList } from '../../hooks/useDraftList';
+import { useDraftList } from '../../hooks/advocate/useDraftList';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Divider from '../ui/Divider';

@@ -3,8 +3,8 @@ import { createContext, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import uuid from 'react-native-uuid';
 
-import { useLocalDrafts } from '../../hooks/useLocalDrafts';
-import { useSession } from '../../hooks/useSession';
+import { useLocalDrafts } from '../../hooks/advocate/useLocalDrafts';
+import { useSession } from '../../hooks/account/useSession';
 import ConfirmSheet from '../ui/ConfirmSheet';
 import { EMPTY_FORM_VALUES } from '../wizard/draftValues';
 

@@ -1,10 +1,10 @@
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { queryTaskGroup } from '../../api/advocate';
-import { useDraftList } from '../../hooks/useDraftList';
-import { useLiveList } from '../../hooks/useLiveList';
-import { useSession } from '../../hooks/useSession';
+import { buildTaskGroupQuery } from '../../api/queries/advocate';
+import { useDraftList } from '../../hooks/advocate/useDraftList';
+import { useLiveList } from '../../hooks/server/useLiveList';
+import { useSession } from '../../hooks/account/useSession';
 import EmptyState from '../ui/EmptyState';
 import { NewTaskContext } from './NewTaskProvider';
 
@@ -14,7 +14,10 @@ export default function NoActiveTasks() {
   const { user } = useSession();
   const startTask = useContext(NewTaskContext);
   const { drafts } = useDraftList();
-  const endedList = useLiveList(queryTaskGroup(user.id, 'ended'), { pageSize: 1, persist: true });
+  const endedList = useLiveList(buildTaskGroupQuery(user.id, 'ended'), {
+    pageSize: 1,
+    persist: true,
+  });
   if (drafts.length > 0) return null;
 
   return (

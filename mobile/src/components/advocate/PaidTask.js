@@ -1,8 +1,8 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFeeQuote } from '../../hooks/useFeeQuote';
-import { useTaskActions } from '../../hooks/useTaskActions';
+import { useFeeQuote } from '../../hooks/advocate/useFeeQuote';
+import { useTaskActions } from '../../hooks/task/useTaskActions';
 import PaperworkCard from '../billing/PaperworkCard';
 import RefundsCard from '../billing/RefundsCard';
 import DocumentList from '../files/DocumentList';

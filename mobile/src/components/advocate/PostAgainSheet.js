@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import uuid from 'react-native-uuid';
 
-import { useCommand } from '../../hooks/useCommand';
-import { useCourtDays } from '../../hooks/useCourtDays';
+import { useCommand } from '../../hooks/server/useCommand';
+import { useCourtDays } from '../../hooks/advocate/useCourtDays';
 import CheckboxRow from '../ui/CheckboxRow';
 import ConfirmSheet from '../ui/ConfirmSheet';
 import FilingDateField from '../wizard/FilingDateField';

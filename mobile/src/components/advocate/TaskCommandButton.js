@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorText } from '../../hooks/useErrorText';
-import { useFeeQuote } from '../../hooks/useFeeQuote';
-import { useTaskActions } from '../../hooks/useTaskActions';
-import { useTaskCommand } from '../../hooks/useTaskCommand';
+import { useErrorText } from '../../hooks/text/useErrorText';
+import { useFeeQuote } from '../../hooks/advocate/useFeeQuote';
+import { useTaskActions } from '../../hooks/task/useTaskActions';
+import { useTaskCommand } from '../../hooks/task/useTaskCommand';
 import Button from '../ui/Button';
 import ConfirmSheet from '../ui/ConfirmSheet';
 

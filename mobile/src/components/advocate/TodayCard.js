@@ -2,9 +2,9 @@ import { UNSUBMITTED_STATUSES } from '@dasti/domain/taskStatuses';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAdvocateTasks } from '../../hooks/useAdvocateTasks';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useToday } from '../../hooks/useToday';
+import { useAdvocateTasks } from '../../hooks/advocate/useAdvocateTasks';
+import { useFormatters } from '../../hooks/text/useFormatters';
+import { useToday } from '../../hooks/time/useToday';
 import HeroCard from '../ui/HeroCard';
 
 export default function TodayCard() {

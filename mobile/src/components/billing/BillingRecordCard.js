@@ -1,7 +1,7 @@
 import { formatRupees } from '@dasti/domain/money';
 import { useNavigation } from '@react-navigation/native';
 
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks/text/useFormatters';
 import CaseTitleText from '../task/CaseTitleText';
 import Card from '../ui/Card';
 import InfoRow from '../ui/InfoRow';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { colors } from '../../constants/theme';
-import { useOpenFile } from '../../hooks/useOpenFile';
+import { useOpenFile } from '../../hooks/files/useOpenFile';
 import ErrorBanner from '../ui/ErrorBanner';
 import Icon from '../ui/Icon';
 import IconButton from '../ui/IconButton';

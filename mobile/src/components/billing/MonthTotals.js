@@ -2,7 +2,7 @@ import { formatRupees } from '@dasti/domain/money';
 import { useFocusEffect } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useCommandQuery } from '../../hooks/useCommandQuery';
+import { useCommandQuery } from '../../hooks/server/useCommandQuery';
 import Card from '../ui/Card';
 import DataState from '../ui/DataState';
 import HeroCard from '../ui/HeroCard';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { queryTaskTaxDocuments } from '../../api/advocate';
-import { useLiveList } from '../../hooks/useLiveList';
-import { useTaskActions } from '../../hooks/useTaskActions';
+import { buildTaskTaxDocumentsQuery } from '../../api/queries/advocate';
+import { useLiveList } from '../../hooks/server/useLiveList';
+import { useTaskActions } from '../../hooks/task/useTaskActions';
 import Card from '../ui/Card';
 import DownloadRow from './DownloadRow';
 import TaxDocumentRow from './TaxDocumentRow';
@@ -10,7 +10,9 @@ import TaxDocumentRow from './TaxDocumentRow';
 export default function PaperworkCard({ task }) {
   const { t } = useTranslation('billing');
   const hasFilingRecord = useTaskActions(task).isAllowed('exportFilingRecord');
-  const { items } = useLiveList(queryTaskTaxDocuments(task.advocateId, task.id), { persist: true });
+  const { items } = useLiveList(buildTaskTaxDocumentsQuery(task.advocateId, task.id), {
+    persist: true,
+  });
   if (!hasFilingRecord && items.length === 0) return null;
 
   const taxDocuments = [...items].sort((first, second) => first.issuedAt - second.issuedAt);

@@ -1,12 +1,12 @@
-import { queryTaskRefunds } from '../../api/advocate';
-import { useLiveList } from '../../hooks/useLiveList';
-import { useSession } from '../../hooks/useSession';
+import { buildTaskRefundsQuery } from '../../api/queries/advocate';
+import { useLiveList } from '../../hooks/server/useLiveList';
+import { useSession } from '../../hooks/account/useSession';
 import Card from '../ui/Card';
 import RefundDetails from './RefundDetails';
 
 export default function RefundsCard({ taskId }) {
   const { user } = useSession();
-  const { items: refunds } = useLiveList(queryTaskRefunds(user.id, taskId), { persist: true });
+  const { items: refunds } = useLiveList(buildTaskRefundsQuery(user.id, taskId), { persist: true });
   if (refunds.length === 0) return null;
 
   return (

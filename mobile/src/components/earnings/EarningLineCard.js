@@ -1,7 +1,7 @@
 import { toIstDate } from '@dasti/domain/istDates';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks/text/useFormatters';
 import { getServiceIcon } from '../task/serviceIcons';
 import AmountCard from './AmountCard';
 

@@ -2,8 +2,8 @@ import { addMonthsToMonth } from '@dasti/domain/istDates';
 import { formatRupees } from '@dasti/domain/money';
 import { useTranslation } from 'react-i18next';
 
-import { useEarningsSummary } from '../../hooks/useEarnings';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useEarningsSummary } from '../../hooks/runner/useEarnings';
+import { useFormatters } from '../../hooks/text/useFormatters';
 import BarChart from '../ui/BarChart';
 import Card from '../ui/Card';
 import MonthSwitcher from '../ui/MonthSwitcher';

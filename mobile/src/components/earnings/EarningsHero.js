@@ -1,7 +1,7 @@
 import { formatRupees } from '@dasti/domain/money';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks/text/useFormatters';
 import HeroAmounts from '../runner/HeroAmounts';
 import DataState from '../ui/DataState';
 import HeroCard from '../ui/HeroCard';

@@ -2,7 +2,7 @@ import { formatRupees } from '@dasti/domain/money';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSession } from '../../hooks/useSession';
+import { useSession } from '../../hooks/account/useSession';
 import Card from '../ui/Card';
 import Divider from '../ui/Divider';
 import InfoRow from '../ui/InfoRow';

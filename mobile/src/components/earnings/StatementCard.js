@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useOpenFile } from '../../hooks/useOpenFile';
+import { useOpenFile } from '../../hooks/files/useOpenFile';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import ErrorBanner from '../ui/ErrorBanner';

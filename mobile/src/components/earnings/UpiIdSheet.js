@@ -2,8 +2,8 @@ import { upiId } from '@dasti/domain/fields/upiId';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
-import { useCommandForm } from '../../hooks/operator/useCommandForm';
-import FormSheet from '../operator/FormSheet';
+import { useCommandForm } from '../../hooks/forms/useCommandForm';
+import FormSheet from '../ui/FormSheet';
 import FormTextField from '../ui/FormTextField';
 
 const upiIdSchema = z.object({ upiId });

@@ -3,7 +3,7 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { colors } from '../../constants/theme';
-import { useOpenFile } from '../../hooks/useOpenFile';
+import { useOpenFile } from '../../hooks/files/useOpenFile';
 import Chip from '../ui/Chip';
 import ErrorBanner from '../ui/ErrorBanner';
 import Icon from '../ui/Icon';

@@ -1,9 +1,9 @@
 import { checkFileAccess } from '@dasti/domain/fileAccess';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDocumentUploads } from '../../hooks/useDocumentUploads';
-import { useSession } from '../../hooks/useSession';
-import { useTaskActions } from '../../hooks/useTaskActions';
+import { useDocumentUploads } from '../../hooks/files/useDocumentUploads';
+import { useSession } from '../../hooks/account/useSession';
+import { useTaskActions } from '../../hooks/task/useTaskActions';
 import Button from '../ui/Button';
 import CorrectedDocumentForm from './CorrectedDocumentForm';
 import DocumentLockText from './DocumentLockText';

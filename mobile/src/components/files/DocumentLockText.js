@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useErrorText } from '../../hooks/useErrorText';
+import { useErrorText } from '../../hooks/text/useErrorText';
 import Countdown from '../task/Countdown';
 import Text from '../ui/Text';
 

@@ -1,7 +1,7 @@
 import { MAX_DOCUMENT_COUNT } from '@dasti/domain/limits';
 import { useTranslation } from 'react-i18next';
-import { useErrorText } from '../../hooks/useErrorText';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useErrorText } from '../../hooks/text/useErrorText';
+import { useIsOnline } from '../../hooks/server/useIsOnline';
 import FileSourceButtons from './FileSourceButtons';
 
 /** Picks further documents for a `useDocumentUploads` result, or one replacement. */

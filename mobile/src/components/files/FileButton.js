@@ -1,4 +1,4 @@
-import { useOpenFile } from '../../hooks/useOpenFile';
+import { useOpenFile } from '../../hooks/files/useOpenFile';
 import Button from '../ui/Button';
 import ErrorBanner from '../ui/ErrorBanner';
 import Stack from '../ui/Stack';

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
-import { useFilePicker } from '../../hooks/useFilePicker';
-import { useKeptFile } from '../../hooks/useKeptFile';
-import { useUploads } from '../../hooks/useUploads';
+import { useFilePicker } from '../../hooks/files/useFilePicker';
+import { useKeptFile } from '../../hooks/files/useKeptFile';
+import { useUploads } from '../../hooks/files/useUploads';
 import { addUploads, discardKeptFile } from '../../store/uploadStore';
 import Field from '../ui/Field';
 import Stack from '../ui/Stack';

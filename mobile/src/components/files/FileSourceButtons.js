@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
 import { colors, COMPACT_FONT_SCALE_LIMIT, radii, spacing } from '../../constants/theme';
-import { useErrorText } from '../../hooks/useErrorText';
+import { useErrorText } from '../../hooks/text/useErrorText';
 import Banner from '../ui/Banner';
 import ErrorBanner from '../ui/ErrorBanner';
 import Icon from '../ui/Icon';

@@ -1,4 +1,4 @@
-import { useRemoteImage } from '../../hooks/useRemoteImage';
+import { useRemoteImage } from '../../hooks/files/useRemoteImage';
 import Avatar from '../ui/Avatar';
 
 /** `file` is the input of `files.getFileLink`, or null for a person without a portrait. */

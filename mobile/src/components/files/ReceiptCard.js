@@ -1,8 +1,8 @@
 import { IMAGE_MIMES } from '@dasti/domain/fileRules';
 import { useTranslation } from 'react-i18next';
-import { getReceiptPath } from '../../api/files';
-import { useLiveDocument } from '../../hooks/useLiveDocument';
-import { useOpenFile } from '../../hooks/useOpenFile';
+import { getReceiptPath } from '../../api/queries/paths';
+import { useLiveDocument } from '../../hooks/server/useLiveDocument';
+import { useOpenFile } from '../../hooks/files/useOpenFile';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Detail from '../ui/Detail';

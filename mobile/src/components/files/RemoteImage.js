@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { colors } from '../../constants/theme';
-import { useErrorText } from '../../hooks/useErrorText';
-import { useRemoteImage } from '../../hooks/useRemoteImage';
+import { useErrorText } from '../../hooks/text/useErrorText';
+import { useRemoteImage } from '../../hooks/files/useRemoteImage';
 import Button from '../ui/Button';
 import Stack from '../ui/Stack';
 import Text from '../ui/Text';

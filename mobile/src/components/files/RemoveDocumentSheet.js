@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import CommandSheet from '../operator/CommandSheet';
+import CommandSheet from '../ui/CommandSheet';
 
 export default function RemoveDocumentSheet({ document, onClose }) {
   const { t } = useTranslation('files');

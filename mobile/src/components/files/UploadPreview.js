@@ -1,7 +1,7 @@
 import { IMAGE_MIMES, PDF_MIME } from '@dasti/domain/fileRules';
 import { useTranslation } from 'react-i18next';
 import { openFile } from '../../device/openFile';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncAction } from '../../hooks/server/useAsyncAction';
 import Button from '../ui/Button';
 import ErrorBanner from '../ui/ErrorBanner';
 import ImagePreview from './ImagePreview';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { colors } from '../../constants/theme';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useSession } from '../../hooks/useSession';
+import { useFormatters } from '../../hooks/text/useFormatters';
+import { useSession } from '../../hooks/account/useSession';
 import CaseTitleText from '../task/CaseTitleText';
 import Card from '../ui/Card';
 import Chip from '../ui/Chip';

@@ -1,8 +1,8 @@
 import { DAY_MS } from '@dasti/domain/durations';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../hooks/useFormatters';
-import { useServerNow } from '../../hooks/useServerNow';
+import { useFormatters } from '../../hooks/text/useFormatters';
+import { useServerNow } from '../../hooks/time/useServerNow';
 import Text from '../ui/Text';
 
 /** How long an item has waited since the instant `since`. It turns red after a day. */

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import Stack from '../ui/Stack';
-import { useIsWideLayout } from '../ui/useIsWideLayout';
+import { useIsWideLayout } from '../../hooks/layout/useIsWideLayout';
 
 /** Two columns on a wide screen; on a phone, `right` follows `left`. */
 export default function Columns({ left, right }) {

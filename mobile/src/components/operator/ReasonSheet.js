@@ -1,8 +1,8 @@
 import { reason } from '@dasti/domain/fields/freeText';
 import * as z from 'zod/mini';
 
-import { useCommandForm } from '../../hooks/operator/useCommandForm';
-import FormSheet from './FormSheet';
+import { useCommandForm } from '../../hooks/forms/useCommandForm';
+import FormSheet from '../ui/FormSheet';
 import ReasonField from './ReasonField';
 
 const schema = z.object({ reason });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useTaskActions } from '../../hooks/useTaskActions';
+import { useTaskActions } from '../../hooks/task/useTaskActions';
 import Card from '../ui/Card';
 import InfoRow from '../ui/InfoRow';
 

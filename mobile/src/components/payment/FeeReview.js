@@ -3,11 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDocuments } from '../../hooks/useDocuments';
-import { useErrorText } from '../../hooks/useErrorText';
-import { useFilingDateCheck } from '../../hooks/useFilingDateCheck';
-import { usePayment } from '../../hooks/usePayment';
-import { useTaskActions } from '../../hooks/useTaskActions';
+import { useDocuments } from '../../hooks/files/useDocuments';
+import { useErrorText } from '../../hooks/text/useErrorText';
+import { useFilingDateCheck } from '../../hooks/advocate/useFilingDateCheck';
+import { usePayment } from '../../hooks/advocate/usePayment';
+import { useTaskActions } from '../../hooks/task/useTaskActions';
 import { getServiceIcon } from '../task/serviceIcons';
 import Banner from '../ui/Banner';
 import Button from '../ui/Button';

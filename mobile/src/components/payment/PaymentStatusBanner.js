@@ -2,8 +2,8 @@ import { PAYMENT_CONFIRMATION_TIMEOUT_MS } from '@dasti/domain/limits';
 import { isPaymentConfirming } from '@dasti/domain/taskGuards';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../hooks/useFormatters';
-import { useTaskActions } from '../../hooks/useTaskActions';
+import { useFormatters } from '../../hooks/text/useFormatters';
+import { useTaskActions } from '../../hooks/task/useTaskActions';
 import Banner from '../ui/Banner';
 import Button from '../ui/Button';
 import Stack from '../ui/Stack';

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDayLabel } from '../../hooks/useDayLabel';
-import { useToday } from '../../hooks/useToday';
-import { useUnreadNotices } from '../../hooks/useUnreadNotices';
+import { useDayLabel } from '../../hooks/runner/useDayLabel';
+import { useToday } from '../../hooks/time/useToday';
+import { useUnreadNotices } from '../../hooks/inbox/useUnreadNotices';
 import Chip from '../ui/Chip';
 import DataList from '../ui/DataList';
 import HeroCard from '../ui/HeroCard';

@@ -2,9 +2,9 @@ import { isCancellationWindowOpen } from '@dasti/domain/taskGuards';
 import { useEffect, useRef } from 'react';
 
 import { spacing } from '../../constants/theme';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useReceiptForm } from '../../hooks/useReceiptForm';
-import { useTaskActions } from '../../hooks/useTaskActions';
+import { useIsOnline } from '../../hooks/server/useIsOnline';
+import { useReceiptForm } from '../../hooks/runner/useReceiptForm';
+import { useTaskActions } from '../../hooks/task/useTaskActions';
 import DocumentList from '../files/DocumentList';
 import ReceiptCard from '../files/ReceiptCard';
 import BlockerCard from '../task/BlockerCard';

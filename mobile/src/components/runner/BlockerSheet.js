@@ -7,13 +7,13 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
-import { useCommand } from '../../hooks/useCommand';
-import { useFileForm } from '../../hooks/useFileForm';
+import { useCommand } from '../../hooks/server/useCommand';
+import { useFileForm } from '../../hooks/forms/useFileForm';
 import FileField from '../files/FileField';
 import ChoicePills from '../ui/ChoicePills';
 import ConfirmSheet from '../ui/ConfirmSheet';
 import FormTextField from '../ui/FormTextField';
-import { useFieldErrorText } from '../ui/useFieldErrorText';
+import { useFieldErrorText } from '../../hooks/text/useFieldErrorText';
 
 const blockerSchema = z.object({
   reason: z.enum(BLOCKER_REASONS, 'choice_required'),

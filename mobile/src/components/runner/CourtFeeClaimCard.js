@@ -1,10 +1,10 @@
 import { checkCourtFeeClaim } from '@dasti/domain/settlement';
 import { useTranslation } from 'react-i18next';
 
-import { queryCourtFeeClaim } from '../../api/earnings';
+import { buildCourtFeeClaimQuery } from '../../api/queries/earnings';
 import { useStoredSheet } from '../../hooks/forms/useStoredSheet';
-import { useLiveList } from '../../hooks/useLiveList';
-import { useTaskActions } from '../../hooks/useTaskActions';
+import { useLiveList } from '../../hooks/server/useLiveList';
+import { useTaskActions } from '../../hooks/task/useTaskActions';
 import FileButton from '../files/FileButton';
 import Banner from '../ui/Banner';
 import Button from '../ui/Button';
@@ -19,7 +19,7 @@ export default function CourtFeeClaimCard({ task }) {
   const claimSheet = useStoredSheet(`isClaimingCourtFee/${task.id}`);
   const isClaimable =
     useTaskActions(task).isAllowed('claimCourtFee') && checkCourtFeeClaim(task) === null;
-  const claims = useLiveList(isClaimable ? queryCourtFeeClaim(task.runnerId, task.id) : null, {
+  const claims = useLiveList(isClaimable ? buildCourtFeeClaimQuery(task.runnerId, task.id) : null, {
     persist: true,
   });
   if (!isClaimable || claims.status === 'loading') return null;

@@ -2,8 +2,8 @@ import { rupees } from '@dasti/domain/fields/rupees';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
-import { useCommand } from '../../hooks/useCommand';
-import { useFileForm } from '../../hooks/useFileForm';
+import { useCommand } from '../../hooks/server/useCommand';
+import { useFileForm } from '../../hooks/forms/useFileForm';
 import FileField from '../files/FileField';
 import ConfirmSheet from '../ui/ConfirmSheet';
 import FormTextField from '../ui/FormTextField';

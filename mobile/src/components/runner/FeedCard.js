@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, tones } from '../../constants/theme';
-import { useDayLabel } from '../../hooks/useDayLabel';
+import { useDayLabel } from '../../hooks/runner/useDayLabel';
 import { getServiceIcon } from '../task/serviceIcons';
 import Card from '../ui/Card';
 import Chip from '../ui/Chip';
@@ -12,7 +12,7 @@ import IconTile from '../ui/IconTile';
 import Row from '../ui/Row';
 import Stack from '../ui/Stack';
 import Text from '../ui/Text';
-import { useIsLargeText } from '../ui/useIsLargeText';
+import { useIsLargeText } from '../../hooks/layout/useIsLargeText';
 
 /** A task with `isRemoved` is covered in place, so the cards below it do not move. */
 function FeedCard({ task, today, onPress }) {

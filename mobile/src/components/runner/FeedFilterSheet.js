@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useSession } from '../../hooks/useSession';
+import { useSession } from '../../hooks/account/useSession';
 import Button from '../ui/Button';
 import ChoicePills from '../ui/ChoicePills';
 import DateField from '../ui/DateField';

@@ -1,8 +1,8 @@
 import { addDaysToDate } from '@dasti/domain/istDates';
 import { useTranslation } from 'react-i18next';
 
-import { useDayLabel } from '../../hooks/useDayLabel';
-import { useSession } from '../../hooks/useSession';
+import { useDayLabel } from '../../hooks/runner/useDayLabel';
+import { useSession } from '../../hooks/account/useSession';
 import HeroCard from '../ui/HeroCard';
 import IconButton from '../ui/IconButton';
 import Row from '../ui/Row';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useTaskCommand } from '../../hooks/useTaskCommand';
+import { useTaskCommand } from '../../hooks/task/useTaskCommand';
 import Banner from '../ui/Banner';
 import Button from '../ui/Button';
 import ConfirmSheet from '../ui/ConfirmSheet';

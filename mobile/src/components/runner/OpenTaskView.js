@@ -2,9 +2,9 @@ import { MINUTE_MS } from '@dasti/domain/durations';
 import { CANCELLATION_WINDOW_MS } from '@dasti/domain/limits';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorText } from '../../hooks/useErrorText';
-import { useTaskActions } from '../../hooks/useTaskActions';
-import { useTaskCommand } from '../../hooks/useTaskCommand';
+import { useErrorText } from '../../hooks/text/useErrorText';
+import { useTaskActions } from '../../hooks/task/useTaskActions';
+import { useTaskCommand } from '../../hooks/task/useTaskCommand';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import ErrorBanner from '../ui/ErrorBanner';

@@ -1,8 +1,8 @@
 import { formatRupees } from '@dasti/domain/money';
 import { useTranslation } from 'react-i18next';
 
-import { useKeptFile } from '../../hooks/useKeptFile';
-import { getReceiptStorageKey } from '../../hooks/useReceiptForm';
+import { useKeptFile } from '../../hooks/files/useKeptFile';
+import { getReceiptStorageKey } from '../../hooks/runner/useReceiptForm';
 import TaskCard from '../task/TaskCard';
 import Chip from '../ui/Chip';
 import Text from '../ui/Text';

@@ -1,7 +1,7 @@
 import { TASK_ACTIONS } from '@dasti/domain/transitions';
 import { useTranslation } from 'react-i18next';
 
-import { useTaskCommand } from '../../hooks/useTaskCommand';
+import { useTaskCommand } from '../../hooks/task/useTaskCommand';
 import { STATUS_APPEARANCES } from '../task/statusAppearances';
 import Button from '../ui/Button';
 import ErrorBanner from '../ui/ErrorBanner';

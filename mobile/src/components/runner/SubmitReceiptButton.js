@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useTaskCommand } from '../../hooks/useTaskCommand';
+import { useTaskCommand } from '../../hooks/task/useTaskCommand';
 import Button from '../ui/Button';
 import ErrorBanner from '../ui/ErrorBanner';
 

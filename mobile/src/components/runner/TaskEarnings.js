@@ -1,9 +1,10 @@
 import { ACTIVE_STATUSES } from '@dasti/domain/taskStatuses';
 import { useTranslation } from 'react-i18next';
 
-import { getEarningPath, queryTaskAdjustments } from '../../api/earnings';
-import { useLiveDocument } from '../../hooks/useLiveDocument';
-import { useLiveList } from '../../hooks/useLiveList';
+import { buildTaskAdjustmentsQuery } from '../../api/queries/earnings';
+import { getEarningPath } from '../../api/queries/paths';
+import { useLiveDocument } from '../../hooks/server/useLiveDocument';
+import { useLiveList } from '../../hooks/server/useLiveList';
 import AwaitingLineCard from '../earnings/AwaitingLineCard';
 import EarningLineCard from '../earnings/EarningLineCard';
 import { isAwaitingConfirmation } from './agenda';
@@ -15,9 +16,12 @@ export default function TaskEarnings({ task }) {
   const earning = useLiveDocument(task.status === 'done' ? getEarningPath(task.id) : null, {
     persist: true,
   });
-  const adjustments = useLiveList(hasEnded ? queryTaskAdjustments(task.runnerId, task.id) : null, {
-    persist: true,
-  });
+  const adjustments = useLiveList(
+    hasEnded ? buildTaskAdjustmentsQuery(task.runnerId, task.id) : null,
+    {
+      persist: true,
+    },
+  );
   const title = t('amounts.earning');
   if (isAwaitingConfirmation(task)) return <AwaitingLineCard task={task} title={title} />;
 

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { tones } from '../../constants/theme';
-import { useCommand } from '../../hooks/useCommand';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useSession } from '../../hooks/useSession';
-import { useTaskActions } from '../../hooks/useTaskActions';
+import { useCommand } from '../../hooks/server/useCommand';
+import { useFormatters } from '../../hooks/text/useFormatters';
+import { useSession } from '../../hooks/account/useSession';
+import { useTaskActions } from '../../hooks/task/useTaskActions';
 import FileButton from '../files/FileButton';
 import Button from '../ui/Button';
 import Card from '../ui/Card';

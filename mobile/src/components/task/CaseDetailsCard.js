@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks/text/useFormatters';
 import Card from '../ui/Card';
 import Detail from '../ui/Detail';
 import Text from '../ui/Text';

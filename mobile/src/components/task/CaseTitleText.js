@@ -1,5 +1,5 @@
-import { getTaskDetailsPath } from '../../api/tasks';
-import { useLiveDocument } from '../../hooks/useLiveDocument';
+import { getTaskDetailsPath } from '../../api/queries/paths';
+import { useLiveDocument } from '../../hooks/server/useLiveDocument';
 import Text from '../ui/Text';
 
 /**

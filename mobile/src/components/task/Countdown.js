@@ -3,7 +3,7 @@ import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { secondsInMinute } from 'date-fns/constants';
 import { StyleSheet } from 'react-native';
 
-import { useScheduledNow } from '../../hooks/useScheduledNow';
+import { useScheduledNow } from '../../hooks/time/useScheduledNow';
 import Text from '../ui/Text';
 
 function getRemainingSeconds(endsAt, now) {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../hooks/useFormatters';
-import { useSession } from '../../hooks/useSession';
-import CommandSheet from '../operator/CommandSheet';
+import { useFormatters } from '../../hooks/text/useFormatters';
+import { useSession } from '../../hooks/account/useSession';
+import CommandSheet from '../ui/CommandSheet';
 import Banner from '../ui/Banner';
 import Button from '../ui/Button';
 import Chip from '../ui/Chip';

@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useTaskDisputes } from '../../hooks/useTaskDisputes';
+import { useTaskDisputes } from '../../hooks/task/useTaskDisputes';
 import Card from '../ui/Card';
 import Divider from '../ui/Divider';
 import DisputeItem from './DisputeItem';

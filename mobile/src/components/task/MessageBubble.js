@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks/text/useFormatters';
 import Stack from '../ui/Stack';
 import Text from '../ui/Text';
 

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { sizes } from '../../constants/theme';
-import { useMessageDraft } from '../../hooks/useMessageDraft';
+import { useMessageDraft } from '../../hooks/task/useMessageDraft';
 import Button from '../ui/Button';
 import ErrorBanner from '../ui/ErrorBanner';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
 import TextField from '../ui/TextField';
-import { useFieldErrorText } from '../ui/useFieldErrorText';
+import { useFieldErrorText } from '../../hooks/text/useFieldErrorText';
 
 export default function MessageComposer({ taskId }) {
   const { t } = useTranslation('task');

@@ -1,7 +1,7 @@
 import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSession } from '../../hooks/useSession';
+import { useSession } from '../../hooks/account/useSession';
 import Button from '../ui/Button';
 import DataList from '../ui/DataList';
 import MessageBubble from './MessageBubble';

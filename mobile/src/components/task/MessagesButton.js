@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useSession } from '../../hooks/useSession';
-import { useTaskActions } from '../../hooks/useTaskActions';
-import { useUnreadNotices } from '../../hooks/useUnreadNotices';
+import { useSession } from '../../hooks/account/useSession';
+import { useTaskActions } from '../../hooks/task/useTaskActions';
+import { useUnreadNotices } from '../../hooks/inbox/useUnreadNotices';
 import Chip from '../ui/Chip';
 import InfoRow from '../ui/InfoRow';
 

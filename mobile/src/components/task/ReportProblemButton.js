@@ -4,11 +4,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
-import { useCommandForm } from '../../hooks/operator/useCommandForm';
-import FormSheet from '../operator/FormSheet';
-import { useSession } from '../../hooks/useSession';
-import { useTaskActions } from '../../hooks/useTaskActions';
-import { useTaskDisputes } from '../../hooks/useTaskDisputes';
+import { useCommandForm } from '../../hooks/forms/useCommandForm';
+import FormSheet from '../ui/FormSheet';
+import { useSession } from '../../hooks/account/useSession';
+import { useTaskActions } from '../../hooks/task/useTaskActions';
+import { useTaskDisputes } from '../../hooks/task/useTaskDisputes';
 import Button from '../ui/Button';
 import FormTextField from '../ui/FormTextField';
 

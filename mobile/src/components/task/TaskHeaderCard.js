@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks/text/useFormatters';
 import HeroCard from '../ui/HeroCard';
 import { getServiceIcon } from './serviceIcons';
 import TaskStatusChip from './TaskStatusChip';

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { queryStatusEvents } from '../../api/tasks';
-import { useLiveList } from '../../hooks/useLiveList';
+import { buildStatusEventsQuery } from '../../api/queries/tasks';
+import { useLiveList } from '../../hooks/server/useLiveList';
 import Card from '../ui/Card';
 import TimelineStep from './TimelineStep';
 import { buildTimelineSteps } from './timelineSteps';
 
 export default function TaskTimeline({ task }) {
   const { t } = useTranslation('task');
-  const statusEvents = useLiveList(queryStatusEvents(task.id), { persist: true });
+  const statusEvents = useLiveList(buildStatusEventsQuery(task.id), { persist: true });
   const steps = buildTimelineSteps(task.status, statusEvents.items);
   return (
     <Card title={t('timeline')}>

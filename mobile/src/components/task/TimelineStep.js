@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing, tones } from '../../constants/theme';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../../hooks/text/useFormatters';
 import Icon from '../ui/Icon';
 import Row from '../ui/Row';
 import Text from '../ui/Text';

@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 
 import TextField from './TextField';
-import { useFieldErrorText } from './useFieldErrorText';
+import { useFieldErrorText } from '../../hooks/text/useFieldErrorText';
 
 export default function FormTextField({ control, name, preset = name, ...props }) {
   const { field, fieldState } = useController({ control, name });

@@ -6,7 +6,7 @@ import Icon from './Icon';
 import Row from './Row';
 import Stack from './Stack';
 import Text from './Text';
-import { useIsLargeText } from './useIsLargeText';
+import { useIsLargeText } from '../../hooks/layout/useIsLargeText';
 
 /** Above this scale, an amount in lakhs would wrap between its digits at a width of 360. */
 const TITLE_FONT_SCALE_LIMIT = 1.5;

@@ -6,7 +6,7 @@ import IconTile from './IconTile';
 import Stack from './Stack';
 import Text from './Text';
 import Touchable from './Touchable';
-import { useIsLargeText } from './useIsLargeText';
+import { useIsLargeText } from '../../hooks/layout/useIsLargeText';
 
 export default function InfoRow({
   icon,

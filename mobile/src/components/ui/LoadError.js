@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useErrorText } from '../../hooks/useErrorText';
+import { useErrorText } from '../../hooks/text/useErrorText';
 import Banner from './Banner';
 import EmptyState from './EmptyState';
 

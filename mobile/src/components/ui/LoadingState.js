@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsOnline } from '../../hooks/server/useIsOnline';
 import EmptyState from './EmptyState';
 import Skeleton from './Skeleton';
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing, tones } from '../../constants/theme';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsOnline } from '../../hooks/server/useIsOnline';
 import Icon from './Icon';
 import Row from './Row';
 import Text from './Text';

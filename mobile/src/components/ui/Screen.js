@@ -8,7 +8,7 @@ import { colors, gradients, sizes, spacing } from '../../constants/theme';
 import FormScrollView from './FormScrollView';
 import OfflineBanner from './OfflineBanner';
 import { ScreenContext } from './ScreenContext';
-import { useIsKeyboardVisible } from './useIsKeyboardVisible';
+import { useIsKeyboardVisible } from '../../hooks/layout/useIsKeyboardVisible';
 
 /** The root of every screen. Pass `scroll={false}` when a child, such as DataList, scrolls itself. */
 export default function Screen({

@@ -17,7 +17,7 @@ import IconButton from './IconButton';
 import Row from './Row';
 import Stack from './Stack';
 import Text from './Text';
-import { useIsKeyboardVisible } from './useIsKeyboardVisible';
+import { useIsKeyboardVisible } from '../../hooks/layout/useIsKeyboardVisible';
 
 const ENTRY_OFFSET = 32;
 const ENTRY_ANIMATION = { toValue: 0, duration: 140, useNativeDriver: Platform.OS !== 'web' };

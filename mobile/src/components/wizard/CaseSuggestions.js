@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
-import { useAdvocateTaskSearch } from '../../hooks/useAdvocateTaskSearch';
+import { useAdvocateTaskSearch } from '../../hooks/advocate/useAdvocateTaskSearch';
 import Icon from '../ui/Icon';
 import Stack from '../ui/Stack';
 import Text from '../ui/Text';

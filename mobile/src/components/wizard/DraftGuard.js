@@ -2,8 +2,8 @@ import { isPaymentConfirming } from '@dasti/domain/taskGuards';
 import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { useDraft } from '../../hooks/useDraft';
-import { useSession } from '../../hooks/useSession';
+import { useDraft } from '../../hooks/advocate/useDraft';
+import { useSession } from '../../hooks/account/useSession';
 import { getServerNow } from '../../store/serverClock';
 import VerificationBanner from '../account/VerificationBanner';
 import DataState from '../ui/DataState';

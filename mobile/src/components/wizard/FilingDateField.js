@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useErrorText } from '../../hooks/useErrorText';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useErrorText } from '../../hooks/text/useErrorText';
+import { useFormatters } from '../../hooks/text/useFormatters';
 import DateField from '../ui/DateField';
 
 /** `courtDays` is a useCourtDays result. Closed days are marked, but can be chosen. */

@@ -3,7 +3,7 @@ import { getDetailFields } from '@dasti/domain/services';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../hooks/time/useToday';
 import Card from '../ui/Card';
 import ChoicePills from '../ui/ChoicePills';
 import DateField from '../ui/DateField';

@@ -6,9 +6,9 @@ import Button from '../ui/Button';
 import ErrorBanner from '../ui/ErrorBanner';
 import Screen from '../ui/Screen';
 import Text from '../ui/Text';
-import { useIsKeyboardVisible } from '../ui/useIsKeyboardVisible';
+import { useIsKeyboardVisible } from '../../hooks/layout/useIsKeyboardVisible';
 import StepProgress from './StepProgress';
-import { useStepBack } from './useStepBack';
+import { useStepBack } from '../../hooks/advocate/useStepBack';
 import { WIZARD_STEPS } from './wizardSteps';
 
 /** The frame of a wizard step. `next` holds the props of its footer Button. */

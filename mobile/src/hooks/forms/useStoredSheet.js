@@ -1,4 +1,4 @@
-import { useAccountStorage } from '../useAccountStorage';
+import { useAccountStorage } from '../account/useAccountStorage';
 
 /** The open state of a sheet with a FileField. It survives Android destroying the app meanwhile. */
 export function useStoredSheet(storageKey) {

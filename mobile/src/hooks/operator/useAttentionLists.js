@@ -1,8 +1,8 @@
 import { getWarningDueAt } from '@dasti/domain/deadlineWarnings';
 import { toIstDate } from '@dasti/domain/istDates';
 
-import { buildAttentionQueries } from '../../api/operator';
-import { useLiveList } from '../useLiveList';
+import { buildAttentionQueries } from '../../api/queries/operator';
+import { useLiveList } from '../server/useLiveList';
 
 /** Returns a useLiveList result for each key of `buildAttentionQueries`. */
 export function useAttentionLists(now) {

@@ -1,5 +1,6 @@
-import { useLiveDocument } from '../useLiveDocument';
+import { getUserPath } from '../../api/queries/paths';
+import { useLiveDocument } from '../server/useLiveDocument';
 
 export function usePerson(userId) {
-  return useLiveDocument(userId ? `users/${userId}` : null);
+  return useLiveDocument(userId ? getUserPath(userId) : null);
 }

@@ -1,6 +1,7 @@
-import { useLiveDocument } from '../useLiveDocument';
+import { getPaymentPath } from '../../api/queries/paths';
+import { useLiveDocument } from '../server/useLiveDocument';
 
 /** The payment that posted `task`. A draft has none. */
 export function useTaskPayment(task) {
-  return useLiveDocument(task.paymentId ? `payments/${task.paymentId}` : null);
+  return useLiveDocument(task.paymentId ? getPaymentPath(task.paymentId) : null);
 }

@@ -8,8 +8,8 @@ import ConfirmSheet from '../../components/ui/ConfirmSheet';
 import ErrorBanner from '../../components/ui/ErrorBanner';
 import InfoRow from '../../components/ui/InfoRow';
 import Screen from '../../components/ui/Screen';
-import { useCommand } from '../../hooks/useCommand';
-import { useSession } from '../../hooks/useSession';
+import { useCommand } from '../../hooks/server/useCommand';
+import { useSession } from '../../hooks/account/useSession';
 
 const CONSEQUENCES = [
   { name: 'settled', icon: 'hourglass-outline', tone: 'warning' },

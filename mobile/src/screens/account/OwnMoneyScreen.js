@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getOwnMoneyQuery } from '../../api/account';
+import { buildOwnMoneyQuery } from '../../api/queries/account';
 import MoneyRecordCard from '../../components/account/MoneyRecordCard';
 import DataList from '../../components/ui/DataList';
 import Screen from '../../components/ui/Screen';
 import SegmentedTabs from '../../components/ui/SegmentedTabs';
-import { useLiveList } from '../../hooks/useLiveList';
-import { useSession } from '../../hooks/useSession';
+import { useLiveList } from '../../hooks/server/useLiveList';
+import { useSession } from '../../hooks/account/useSession';
 
 const COLLECTIONS = {
   advocate: ['payments', 'refunds'],
@@ -19,7 +19,7 @@ export default function OwnMoneyScreen() {
   const { user } = useSession();
   const collections = user.role === 'runner' ? COLLECTIONS.runner : COLLECTIONS.advocate;
   const [collection, setCollection] = useState(collections[0]);
-  const list = useLiveList(getOwnMoneyQuery(collection, user));
+  const list = useLiveList(buildOwnMoneyQuery(collection, user));
 
   const header = (
     <SegmentedTabs

@@ -11,7 +11,7 @@ import SignOutButton from '../../components/account/SignOutButton';
 import VerificationCard from '../../components/account/VerificationCard';
 import Card from '../../components/ui/Card';
 import Screen from '../../components/ui/Screen';
-import { useSession } from '../../hooks/useSession';
+import { useSession } from '../../hooks/account/useSession';
 
 export default function ProfileScreen() {
   const { t } = useTranslation('account');

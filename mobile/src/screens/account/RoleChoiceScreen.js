@@ -6,8 +6,8 @@ import RoleOption from '../../components/account/RoleOption';
 import SignOutButton from '../../components/account/SignOutButton';
 import ConfirmSheet from '../../components/ui/ConfirmSheet';
 import Stack from '../../components/ui/Stack';
-import { useCommand } from '../../hooks/useCommand';
-import { useSession } from '../../hooks/useSession';
+import { useCommand } from '../../hooks/server/useCommand';
+import { useSession } from '../../hooks/account/useSession';
 
 const ROLE_ICONS = { advocate: 'briefcase-outline', runner: 'walk-outline' };
 

@@ -7,7 +7,7 @@ import Banner from '../../components/ui/Banner';
 import Card from '../../components/ui/Card';
 import InfoRow from '../../components/ui/InfoRow';
 import Screen from '../../components/ui/Screen';
-import { useSession } from '../../hooks/useSession';
+import { useSession } from '../../hooks/account/useSession';
 
 export default function SuspendedScreen({ navigation }) {
   const { t } = useTranslation('account');

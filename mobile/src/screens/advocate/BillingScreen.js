@@ -2,16 +2,16 @@ import { toIstMonth } from '@dasti/domain/istDates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { queryBillingMonth } from '../../api/advocate';
+import { buildBillingMonthQuery } from '../../api/queries/advocate';
 import BillingRecordCard from '../../components/billing/BillingRecordCard';
 import MonthTotals from '../../components/billing/MonthTotals';
 import DataList from '../../components/ui/DataList';
 import MonthSwitcher from '../../components/ui/MonthSwitcher';
 import Screen from '../../components/ui/Screen';
 import SegmentedTabs from '../../components/ui/SegmentedTabs';
-import { useDeadlineNow } from '../../hooks/useDeadlineNow';
-import { useLiveList } from '../../hooks/useLiveList';
-import { useSession } from '../../hooks/useSession';
+import { useDeadlineNow } from '../../hooks/time/useDeadlineNow';
+import { useLiveList } from '../../hooks/server/useLiveList';
+import { useSession } from '../../hooks/account/useSession';
 
 const COLLECTION_NAMES = ['payments', 'refunds', 'taxDocuments'];
 
@@ -22,7 +22,9 @@ export default function BillingScreen() {
   const [chosenMonth, setChosenMonth] = useState(null);
   const [collectionName, setCollectionName] = useState('payments');
   const month = chosenMonth ?? currentMonth;
-  const list = useLiveList(queryBillingMonth(user.id, collectionName, month), { persist: true });
+  const list = useLiveList(buildBillingMonthQuery(user.id, collectionName, month), {
+    persist: true,
+  });
 
   const header = (
     <>

@@ -6,7 +6,7 @@ import FeeAndInstructionsCard from '../../components/wizard/FeeAndInstructionsCa
 import FilingDateCard from '../../components/wizard/FilingDateCard';
 import ServiceFieldsCard from '../../components/wizard/ServiceFieldsCard';
 import WizardStep from '../../components/wizard/WizardStep';
-import { useCaseForm } from '../../hooks/useCaseForm';
+import { useCaseForm } from '../../hooks/advocate/useCaseForm';
 
 export default function DraftCaseScreen({ navigation }) {
   return <DraftGuard>{(draft) => <CaseStep draft={draft} navigation={navigation} />}</DraftGuard>;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import DocumentUploader from '../../components/files/DocumentUploader';
 import DraftGuard from '../../components/wizard/DraftGuard';
 import WizardStep from '../../components/wizard/WizardStep';
-import { useDocumentUploads } from '../../hooks/useDocumentUploads';
+import { useDocumentUploads } from '../../hooks/files/useDocumentUploads';
 
 export default function DraftDocumentsScreen({ navigation }) {
   return (

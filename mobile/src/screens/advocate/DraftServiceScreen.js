@@ -6,7 +6,7 @@ import Stack from '../../components/ui/Stack';
 import DraftGuard from '../../components/wizard/DraftGuard';
 import ServiceOption from '../../components/wizard/ServiceOption';
 import WizardStep from '../../components/wizard/WizardStep';
-import { useBaseFees } from '../../hooks/useBaseFees';
+import { useBaseFees } from '../../hooks/advocate/useBaseFees';
 
 export default function DraftServiceScreen({ navigation }) {
   return (

@@ -6,9 +6,9 @@ import EmptyState from '../../components/ui/EmptyState';
 import LoadingState from '../../components/ui/LoadingState';
 import Screen from '../../components/ui/Screen';
 import DraftGuard from '../../components/wizard/DraftGuard';
-import { useBaseFees } from '../../hooks/useBaseFees';
-import { useFrozenBaseFee } from '../../hooks/useFrozenBaseFee';
-import { usePaymentSheet } from '../../hooks/usePaymentSheet';
+import { useBaseFees } from '../../hooks/advocate/useBaseFees';
+import { useFrozenBaseFee } from '../../hooks/advocate/useFrozenBaseFee';
+import { usePaymentSheet } from '../../hooks/advocate/usePaymentSheet';
 
 export default function FeeReviewScreen({ navigation }) {
   function renderDraft({ task }) {

@@ -10,9 +10,9 @@ import DataList from '../../components/ui/DataList';
 import Screen from '../../components/ui/Screen';
 import SearchField from '../../components/ui/SearchField';
 import SegmentedTabs from '../../components/ui/SegmentedTabs';
-import { useAdvocateTaskSearch } from '../../hooks/useAdvocateTaskSearch';
-import { useAdvocateTasks } from '../../hooks/useAdvocateTasks';
-import { useUnreadNotices } from '../../hooks/useUnreadNotices';
+import { useAdvocateTaskSearch } from '../../hooks/advocate/useAdvocateTaskSearch';
+import { useAdvocateTasks } from '../../hooks/advocate/useAdvocateTasks';
+import { useUnreadNotices } from '../../hooks/inbox/useUnreadNotices';
 
 const GROUP_NAMES = ['active', 'completed', 'cancelled'];
 

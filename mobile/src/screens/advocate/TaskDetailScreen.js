@@ -8,7 +8,7 @@ import TaskHeaderCard from '../../components/task/TaskHeaderCard';
 import Button from '../../components/ui/Button';
 import DataState from '../../components/ui/DataState';
 import Screen from '../../components/ui/Screen';
-import { useTask } from '../../hooks/useTask';
+import { useTask } from '../../hooks/task/useTask';
 
 export default function TaskDetailScreen({ route, navigation }) {
   const { t } = useTranslation('advocate');

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { buildAuditLogQuery } from '../../api/operator';
+import { buildAuditLogQuery } from '../../api/queries/operator';
 import AuditEntry from '../../components/operator/audit/AuditEntry';
 import Card from '../../components/ui/Card';
 import DataList from '../../components/ui/DataList';
 import Screen from '../../components/ui/Screen';
-import { useLiveList } from '../../hooks/useLiveList';
+import { useLiveList } from '../../hooks/server/useLiveList';
 
 function renderEntry({ item }) {
   return (

@@ -3,7 +3,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { buildTaxDocumentsQuery } from '../../api/operator';
+import { buildTaxDocumentsQuery } from '../../api/queries/operator';
 import FileButton from '../../components/files/FileButton';
 import MonthSummary from '../../components/operator/books/MonthSummary';
 import TaxDocumentCard from '../../components/operator/books/TaxDocumentCard';
@@ -13,9 +13,9 @@ import MonthSwitcher from '../../components/ui/MonthSwitcher';
 import Row from '../../components/ui/Row';
 import Screen from '../../components/ui/Screen';
 import Text from '../../components/ui/Text';
-import { useCommandQuery } from '../../hooks/useCommandQuery';
-import { useLiveList } from '../../hooks/useLiveList';
-import { useServerNow } from '../../hooks/useServerNow';
+import { useCommandQuery } from '../../hooks/server/useCommandQuery';
+import { useLiveList } from '../../hooks/server/useLiveList';
+import { useServerNow } from '../../hooks/time/useServerNow';
 
 export default function BooksScreen() {
   const { t } = useTranslation('operator');

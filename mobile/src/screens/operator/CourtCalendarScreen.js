@@ -2,13 +2,13 @@ import { COURT_CODES } from '@dasti/domain/courts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { COURT_CALENDARS_QUERY } from '../../api/operator';
+import { COURT_CALENDARS_QUERY } from '../../api/queries/operator';
 import CalendarEditor from '../../components/operator/calendar/CalendarEditor';
 import { buildCalendars } from '../../components/operator/calendar/calendarEdits';
 import DataState from '../../components/ui/DataState';
 import Screen from '../../components/ui/Screen';
 import SegmentedTabs from '../../components/ui/SegmentedTabs';
-import { useLiveList } from '../../hooks/useLiveList';
+import { useLiveList } from '../../hooks/server/useLiveList';
 
 export default function CourtCalendarScreen() {
   const { t } = useTranslation('operator');

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OPEN_DISPUTES_QUERY, RESOLVED_DISPUTES_QUERY } from '../../api/operator';
+import { OPEN_DISPUTES_QUERY, RESOLVED_DISPUTES_QUERY } from '../../api/queries/operator';
 import DisputeSummary from '../../components/operator/attention/DisputeSummary';
 import Card from '../../components/ui/Card';
 import Chip from '../../components/ui/Chip';
@@ -11,8 +11,8 @@ import Row from '../../components/ui/Row';
 import Screen from '../../components/ui/Screen';
 import SegmentedTabs from '../../components/ui/SegmentedTabs';
 import Text from '../../components/ui/Text';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useLiveList } from '../../hooks/useLiveList';
+import { useFormatters } from '../../hooks/text/useFormatters';
+import { useLiveList } from '../../hooks/server/useLiveList';
 
 const QUERIES = { open: OPEN_DISPUTES_QUERY, resolved: RESOLVED_DISPUTES_QUERY };
 

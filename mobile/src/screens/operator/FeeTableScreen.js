@@ -9,7 +9,7 @@ import Card from '../../components/ui/Card';
 import LoadError from '../../components/ui/LoadError';
 import LoadingState from '../../components/ui/LoadingState';
 import Screen from '../../components/ui/Screen';
-import { useLiveList } from '../../hooks/useLiveList';
+import { useLiveList } from '../../hooks/server/useLiveList';
 
 export default function FeeTableScreen() {
   const { t } = useTranslation('operator');

@@ -12,8 +12,8 @@ import LoadingState from '../../components/ui/LoadingState';
 import Screen from '../../components/ui/Screen';
 import { useAttentionLists } from '../../hooks/operator/useAttentionLists';
 import { useSweepStatus } from '../../hooks/operator/useSweepStatus';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useServerNow } from '../../hooks/useServerNow';
+import { useFormatters } from '../../hooks/text/useFormatters';
+import { useServerNow } from '../../hooks/time/useServerNow';
 
 const KINDS_BY_CATEGORY = {
   tasks: [

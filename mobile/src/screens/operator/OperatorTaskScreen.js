@@ -16,7 +16,7 @@ import TaskTimeline from '../../components/task/TaskTimeline';
 import Card from '../../components/ui/Card';
 import DataState from '../../components/ui/DataState';
 import Screen from '../../components/ui/Screen';
-import { useTask } from '../../hooks/useTask';
+import { useTask } from '../../hooks/task/useTask';
 
 function renderTask(task) {
   const caseColumn = (

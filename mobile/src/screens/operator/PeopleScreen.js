@@ -2,16 +2,16 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PEOPLE_QUERIES } from '../../api/operator';
+import { PEOPLE_QUERIES } from '../../api/queries/operator';
 import PersonRow from '../../components/operator/people/PersonRow';
 import Card from '../../components/ui/Card';
 import DataList from '../../components/ui/DataList';
 import Screen from '../../components/ui/Screen';
 import SearchField from '../../components/ui/SearchField';
 import SegmentedTabs from '../../components/ui/SegmentedTabs';
-import { useCommandQuery } from '../../hooks/useCommandQuery';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useLiveList } from '../../hooks/useLiveList';
+import { useCommandQuery } from '../../hooks/server/useCommandQuery';
+import { useDebouncedValue } from '../../hooks/forms/useDebouncedValue';
+import { useLiveList } from '../../hooks/server/useLiveList';
 
 function renderPerson({ item }) {
   return (

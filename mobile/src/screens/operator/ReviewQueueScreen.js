@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { PENDING_VERIFICATIONS_QUERY } from '../../api/operator';
+import { PENDING_VERIFICATIONS_QUERY } from '../../api/queries/operator';
 import VerificationItem from '../../components/operator/attention/VerificationItem';
 import Card from '../../components/ui/Card';
 import DataList from '../../components/ui/DataList';
 import Screen from '../../components/ui/Screen';
-import { useLiveList } from '../../hooks/useLiveList';
+import { useLiveList } from '../../hooks/server/useLiveList';
 
 function renderVerification({ item }) {
   return (

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { getVerificationPath } from '../../api/queries/paths';
 import Columns from '../../components/operator/Columns';
 import DuplicateWarning from '../../components/operator/review/DuplicateWarning';
 import IdImagesCard from '../../components/operator/review/IdImagesCard';
@@ -7,11 +8,11 @@ import ReviewActions from '../../components/operator/review/ReviewActions';
 import SubmissionCard from '../../components/operator/review/SubmissionCard';
 import DataState from '../../components/ui/DataState';
 import Screen from '../../components/ui/Screen';
-import { useLiveDocument } from '../../hooks/useLiveDocument';
+import { useLiveDocument } from '../../hooks/server/useLiveDocument';
 
 export default function ReviewScreen({ route, navigation }) {
   const { t } = useTranslation('operator');
-  const query = useLiveDocument(`verifications/${route.params.verificationId}`);
+  const query = useLiveDocument(getVerificationPath(route.params.verificationId));
   const missing = {
     title: t('review.replacedTitle'),
     message: t('review.replacedMessage'),

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { buildFilteredTasksQuery } from '../../api/operator';
+import { buildFilteredTasksQuery } from '../../api/queries/operator';
 import { parseTaskSearch } from '../../components/operator/tasks/parseTaskSearch';
 import TaskFilters from '../../components/operator/tasks/TaskFilters';
 import TaskCard from '../../components/task/TaskCard';
 import DataList from '../../components/ui/DataList';
 import Screen from '../../components/ui/Screen';
 import SearchField from '../../components/ui/SearchField';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useLiveList } from '../../hooks/useLiveList';
+import { useDebouncedValue } from '../../hooks/forms/useDebouncedValue';
+import { useLiveList } from '../../hooks/server/useLiveList';
 
 const NO_FILTERS = { status: null, court: null, filingDate: null };
 

@@ -13,10 +13,10 @@ import { isAwaitingConfirmation } from '../../components/runner/agenda';
 import DataList from '../../components/ui/DataList';
 import Screen from '../../components/ui/Screen';
 import SegmentedTabs from '../../components/ui/SegmentedTabs';
-import { useAssignedTasks } from '../../hooks/useAssignedTasks';
-import { useDeadlineNow } from '../../hooks/useDeadlineNow';
-import { useEarnings } from '../../hooks/useEarnings';
-import { useSession } from '../../hooks/useSession';
+import { useAssignedTasks } from '../../hooks/runner/useAssignedTasks';
+import { useDeadlineNow } from '../../hooks/time/useDeadlineNow';
+import { useEarnings } from '../../hooks/runner/useEarnings';
+import { useSession } from '../../hooks/account/useSession';
 
 const TABS = ['lines', 'payouts'];
 

@@ -8,10 +8,10 @@ import FeedHeader from '../../components/runner/FeedHeader';
 import DataList from '../../components/ui/DataList';
 import EmptyState from '../../components/ui/EmptyState';
 import Screen from '../../components/ui/Screen';
-import { NO_FEED_FILTER, useFeed } from '../../hooks/useFeed';
-import { useSession } from '../../hooks/useSession';
-import { useStableRows } from '../../hooks/useStableRows';
-import { useToday } from '../../hooks/useToday';
+import { NO_FEED_FILTER, useFeed } from '../../hooks/runner/useFeed';
+import { useSession } from '../../hooks/account/useSession';
+import { useStableRows } from '../../hooks/runner/useStableRows';
+import { useToday } from '../../hooks/time/useToday';
 
 /** Drops a date that has passed and a court that the runner has left since choosing them. */
 function getValidFilter({ court, date }, { courts, today }) {

@@ -1,19 +1,22 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { queryCancellationNotices, queryCompletedTasks } from '../../api/runnerTasks';
+import { buildCancellationNoticesQuery, buildCompletedTasksQuery } from '../../api/queries/runner';
 import AgendaList from '../../components/runner/AgendaList';
 import CancelledTaskCard from '../../components/runner/CancelledTaskCard';
 import TaskCard from '../../components/task/TaskCard';
 import DataList from '../../components/ui/DataList';
 import Screen from '../../components/ui/Screen';
 import SegmentedTabs from '../../components/ui/SegmentedTabs';
-import { useAssignedTasks } from '../../hooks/useAssignedTasks';
-import { useLiveList } from '../../hooks/useLiveList';
-import { useSession } from '../../hooks/useSession';
+import { useAssignedTasks } from '../../hooks/runner/useAssignedTasks';
+import { useLiveList } from '../../hooks/server/useLiveList';
+import { useSession } from '../../hooks/account/useSession';
 
 const TABS = ['active', 'completed', 'cancelled'];
-const HISTORY_QUERIES = { completed: queryCompletedTasks, cancelled: queryCancellationNotices };
+const HISTORY_QUERIES = {
+  completed: buildCompletedTasksQuery,
+  cancelled: buildCancellationNoticesQuery,
+};
 
 export default function MyTasksScreen({ navigation }) {
   const { t } = useTranslation('runner');

@@ -5,7 +5,7 @@ import TakenTaskView from '../../components/runner/TakenTaskView';
 import DataState from '../../components/ui/DataState';
 import LoadError from '../../components/ui/LoadError';
 import Screen from '../../components/ui/Screen';
-import { useRunnerTask } from '../../hooks/useRunnerTask';
+import { useRunnerTask } from '../../hooks/runner/useRunnerTask';
 
 const TASK_VIEWS = { open: OpenTaskView, assigned: AssignedTaskView, cancelled: CancelledTaskView };
 

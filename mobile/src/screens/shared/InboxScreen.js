@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { markNoticesRead, queryNotices } from '../../api/notices';
+import { buildNoticesQuery } from '../../api/queries/notices';
+import { markNoticesRead } from '../../api/writes';
 import NoticeCard from '../../components/inbox/NoticeCard';
 import { getNoticeTarget } from '../../components/inbox/noticeTargets';
 import Button from '../../components/ui/Button';
@@ -8,17 +9,17 @@ import DataList from '../../components/ui/DataList';
 import Row from '../../components/ui/Row';
 import Screen from '../../components/ui/Screen';
 import Text from '../../components/ui/Text';
-import { useLiveList } from '../../hooks/useLiveList';
-import { useMarkAllNoticesRead } from '../../hooks/useMarkAllNoticesRead';
-import { useServerNow } from '../../hooks/useServerNow';
-import { useSession } from '../../hooks/useSession';
-import { useUnreadNotices } from '../../hooks/useUnreadNotices';
+import { useLiveList } from '../../hooks/server/useLiveList';
+import { useMarkAllNoticesRead } from '../../hooks/inbox/useMarkAllNoticesRead';
+import { useServerNow } from '../../hooks/time/useServerNow';
+import { useSession } from '../../hooks/account/useSession';
+import { useUnreadNotices } from '../../hooks/inbox/useUnreadNotices';
 
 export default function InboxScreen({ navigation }) {
   const { t } = useTranslation('inbox');
   const { user } = useSession();
   const now = useServerNow();
-  const list = useLiveList(queryNotices(user.id), { persist: true });
+  const list = useLiveList(buildNoticesQuery(user.id), { persist: true });
   const { notices: unreadNotices, unreadCount, hasMore } = useUnreadNotices();
   const markAllRead = useMarkAllNoticesRead(unreadNotices);
   const countText = `${unreadCount}${hasMore ? '+' : ''}`;

@@ -1,17 +1,17 @@
 import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { queryMessages } from '../../api/tasks';
+import { buildMessagesQuery } from '../../api/queries/tasks';
 import MessageComposer from '../../components/task/MessageComposer';
 import MessageThread from '../../components/task/MessageThread';
 import Banner from '../../components/ui/Banner';
 import DataState from '../../components/ui/DataState';
 import Screen from '../../components/ui/Screen';
-import { useLiveList } from '../../hooks/useLiveList';
-import { useMarkThreadRead } from '../../hooks/useMarkThreadRead';
-import { useSession } from '../../hooks/useSession';
-import { useTask } from '../../hooks/useTask';
-import { useTaskActions } from '../../hooks/useTaskActions';
+import { useLiveList } from '../../hooks/server/useLiveList';
+import { useMarkThreadRead } from '../../hooks/task/useMarkThreadRead';
+import { useSession } from '../../hooks/account/useSession';
+import { useTask } from '../../hooks/task/useTask';
+import { useTaskActions } from '../../hooks/task/useTaskActions';
 
 function getReadOnlyKey(task, actor) {
   if (actor.role === 'operator') return 'messages.operatorView';
@@ -22,7 +22,7 @@ function ThreadScreen({ task }) {
   const { t } = useTranslation('task');
   const { actor } = useSession();
   const canSend = useTaskActions(task).isAllowed('sendMessage');
-  const messages = useLiveList(queryMessages(task.id), { persist: true });
+  const messages = useLiveList(buildMessagesQuery(task.id), { persist: true });
   const footer = canSend ? (
     <MessageComposer taskId={task.id} />
   ) : (

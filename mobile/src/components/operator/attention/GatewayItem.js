@@ -2,7 +2,7 @@ import { formatRupees } from '@dasti/domain/money';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCommand } from '../../../hooks/useCommand';
+import { useCommand } from '../../../hooks/server/useCommand';
 import Banner from '../../ui/Banner';
 import Button from '../../ui/Button';
 import Detail from '../../ui/Detail';

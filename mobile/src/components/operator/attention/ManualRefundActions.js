@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePerson } from '../../../hooks/operator/usePerson';
-import { useSession } from '../../../hooks/useSession';
+import { useSession } from '../../../hooks/account/useSession';
 import Banner from '../../ui/Banner';
 import Button from '../../ui/Button';
 import Detail from '../../ui/Detail';
-import CommandSheet from '../CommandSheet';
+import CommandSheet from '../../ui/CommandSheet';
 import ManualRefundSheet from './ManualRefundSheet';
 
 function TakeOverButton({ refund }) {

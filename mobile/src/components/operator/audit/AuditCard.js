@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { buildAuditLogQuery } from '../../../api/operator';
-import { useLiveList } from '../../../hooks/useLiveList';
+import { buildAuditLogQuery } from '../../../api/queries/operator';
+import { useLiveList } from '../../../hooks/server/useLiveList';
 import ListCard from '../ListCard';
 import AuditEntry from './AuditEntry';
 

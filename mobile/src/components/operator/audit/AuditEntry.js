@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { getFeedTaskPath } from '../../../api/queries/paths';
 import { usePerson } from '../../../hooks/operator/usePerson';
-import { useFormatters } from '../../../hooks/useFormatters';
-import { useLiveDocument } from '../../../hooks/useLiveDocument';
+import { useFormatters } from '../../../hooks/text/useFormatters';
+import { useLiveDocument } from '../../../hooks/server/useLiveDocument';
 import InfoRow from '../../ui/InfoRow';
 import Stack from '../../ui/Stack';
 import Text from '../../ui/Text';
@@ -17,7 +18,7 @@ export default function AuditEntry({ entry, showsSubject = false }) {
   const { taskId, userId } = showsSubject ? entry : {};
   const operator = usePerson(entry.operatorId).data;
   const person = usePerson(userId).data;
-  const task = useLiveDocument(taskId ? `tasks/${taskId}` : null).data;
+  const task = useLiveDocument(taskId ? getFeedTaskPath(taskId) : null).data;
 
   const summary = [task?.reference, person?.fullName, ...describeAuditDetails(entry.details, t)]
     .filter(Boolean)

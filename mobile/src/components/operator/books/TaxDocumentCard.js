@@ -2,8 +2,8 @@ import { toIstDate } from '@dasti/domain/istDates';
 import { formatRupees } from '@dasti/domain/money';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../../hooks/useFormatters';
-import { useOpenFile } from '../../../hooks/useOpenFile';
+import { useFormatters } from '../../../hooks/text/useFormatters';
+import { useOpenFile } from '../../../hooks/files/useOpenFile';
 import Card from '../../ui/Card';
 import ErrorBanner from '../../ui/ErrorBanner';
 import Icon from '../../ui/Icon';

@@ -2,8 +2,8 @@ import { formatTimeOfDay } from '@dasti/domain/dateFormat';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../../hooks/useFormatters';
-import { useToday } from '../../../hooks/useToday';
+import { useFormatters } from '../../../hooks/text/useFormatters';
+import { useToday } from '../../../hooks/time/useToday';
 import Card from '../../ui/Card';
 import InfoRow from '../../ui/InfoRow';
 import MonthCalendar from '../../ui/MonthCalendar';

@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
-import { useCommand } from '../../../hooks/useCommand';
-import { useFormatters } from '../../../hooks/useFormatters';
-import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useCommand } from '../../../hooks/server/useCommand';
+import { useFormatters } from '../../../hooks/text/useFormatters';
+import { useSchemaForm } from '../../../hooks/forms/useSchemaForm';
 import CheckboxRow from '../../ui/CheckboxRow';
 import ConfirmSheet from '../../ui/ConfirmSheet';
 import FormTextField from '../../ui/FormTextField';

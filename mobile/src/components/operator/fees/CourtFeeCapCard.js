@@ -5,15 +5,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
-import { useCommandForm } from '../../../hooks/operator/useCommandForm';
-import { useLiveDocument } from '../../../hooks/useLiveDocument';
+import { FEE_CONFIG_PATH } from '../../../api/queries/paths';
+import { useCommandForm } from '../../../hooks/forms/useCommandForm';
+import { useLiveDocument } from '../../../hooks/server/useLiveDocument';
 import Card from '../../ui/Card';
 import FormTextField from '../../ui/FormTextField';
 import InfoRow from '../../ui/InfoRow';
 import LoadError from '../../ui/LoadError';
 import Skeleton from '../../ui/Skeleton';
 import { formatRupeesInput } from '../formatRupeesInput';
-import FormSheet from '../FormSheet';
+import FormSheet from '../../ui/FormSheet';
 
 const schema = z.object({ courtFeeCapPaise: wholeRupees });
 
@@ -40,7 +41,7 @@ function CourtFeeCapSheet({ capPaise, onClose }) {
 
 export default function CourtFeeCapCard() {
   const { t } = useTranslation('operator');
-  const config = useLiveDocument('config/fees', { persist: true });
+  const config = useLiveDocument(FEE_CONFIG_PATH, { persist: true });
   const [isEditing, setIsEditing] = useState(false);
   if (config.status === 'loading') return <Skeleton count={1} />;
   if (config.error && !config.data)

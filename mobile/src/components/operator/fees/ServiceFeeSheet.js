@@ -4,11 +4,11 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
-import { useCommandForm } from '../../../hooks/operator/useCommandForm';
+import { useCommandForm } from '../../../hooks/forms/useCommandForm';
 import FormTextField from '../../ui/FormTextField';
 import SwitchRow from '../../ui/SwitchRow';
 import { formatRupeesInput } from '../formatRupeesInput';
-import FormSheet from '../FormSheet';
+import FormSheet from '../../ui/FormSheet';
 
 const schema = z.object({
   baseFeePaise: wholeRupees,

@@ -2,9 +2,9 @@ import { bankReference } from '@dasti/domain/fields/freeText';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
-import { useCommandForm } from '../../../hooks/operator/useCommandForm';
+import { useCommandForm } from '../../../hooks/forms/useCommandForm';
 import FormTextField from '../../ui/FormTextField';
-import FormSheet from '../FormSheet';
+import FormSheet from '../../ui/FormSheet';
 import Payee from './Payee';
 
 const schema = z.object({ bankReference });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useOwedRunners } from '../../../hooks/operator/useOwedRunners';
 import DataList from '../../ui/DataList';
-import CommandSheet from '../CommandSheet';
+import CommandSheet from '../../ui/CommandSheet';
 import OwedRunnerCard from './OwedRunnerCard';
 import Payee from './Payee';
 

@@ -2,7 +2,7 @@ import { DAY_MS } from '@dasti/domain/durations';
 import { formatRupees } from '@dasti/domain/money';
 import { useTranslation } from 'react-i18next';
 
-import { useServerNow } from '../../../hooks/useServerNow';
+import { useServerNow } from '../../../hooks/time/useServerNow';
 import Avatar from '../../ui/Avatar';
 import Detail from '../../ui/Detail';
 import InfoRow from '../../ui/InfoRow';

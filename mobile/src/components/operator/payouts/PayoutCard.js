@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { usePerson } from '../../../hooks/operator/usePerson';
-import { useFormatters } from '../../../hooks/useFormatters';
-import { useSession } from '../../../hooks/useSession';
+import { useFormatters } from '../../../hooks/text/useFormatters';
+import { useSession } from '../../../hooks/account/useSession';
 import Banner from '../../ui/Banner';
 import Button from '../../ui/Button';
 import ButtonRow from '../../ui/ButtonRow';

@@ -2,9 +2,9 @@ import { MAX_PAGE_SIZE } from '@dasti/domain/limits';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { buildPayoutsQuery } from '../../../api/operator';
-import { useLiveList } from '../../../hooks/useLiveList';
-import { useSession } from '../../../hooks/useSession';
+import { buildPayoutsQuery } from '../../../api/queries/operator';
+import { useLiveList } from '../../../hooks/server/useLiveList';
+import { useSession } from '../../../hooks/account/useSession';
 import FileButton from '../../files/FileButton';
 import DataList from '../../ui/DataList';
 import ReasonSheet from '../ReasonSheet';

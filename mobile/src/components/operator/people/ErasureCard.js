@@ -3,14 +3,14 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCommandQuery } from '../../../hooks/useCommandQuery';
+import { useCommandQuery } from '../../../hooks/server/useCommandQuery';
 import Button from '../../ui/Button';
 import Card from '../../ui/Card';
 import DataState from '../../ui/DataState';
 import InfoRow from '../../ui/InfoRow';
 import Text from '../../ui/Text';
 import AgeText from '../AgeText';
-import CommandSheet from '../CommandSheet';
+import CommandSheet from '../../ui/CommandSheet';
 
 /** Blockers of the other kinds are settled on their task's screen. */
 const SECTION_BY_BLOCKER_KIND = {

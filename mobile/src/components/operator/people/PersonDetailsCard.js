@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../../hooks/useFormatters';
-import { useLiveDocument } from '../../../hooks/useLiveDocument';
+import { getRunnerProfilePath } from '../../../api/queries/paths';
+import { useFormatters } from '../../../hooks/text/useFormatters';
+import { useLiveDocument } from '../../../hooks/server/useLiveDocument';
 import { formatPhone } from '../../account/formatPhone';
 import Card from '../../ui/Card';
 import Chip from '../../ui/Chip';
@@ -16,7 +17,7 @@ export default function PersonDetailsCard({ person }) {
   const { formatInstant } = useFormatters();
   const navigation = useNavigation();
   const runnerProfile = useLiveDocument(
-    person.role === 'runner' ? `runnerProfiles/${person.id}` : null,
+    person.role === 'runner' ? getRunnerProfilePath(person.id) : null,
   ).data;
   const { verificationId } = person;
   return (

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { buildPersonTasksQuery } from '../../../api/operator';
-import { useFormatters } from '../../../hooks/useFormatters';
-import { useLiveList } from '../../../hooks/useLiveList';
+import { buildPersonTasksQuery } from '../../../api/queries/operator';
+import { useFormatters } from '../../../hooks/text/useFormatters';
+import { useLiveList } from '../../../hooks/server/useLiveList';
 import TaskStatusChip from '../../task/TaskStatusChip';
 import InfoRow from '../../ui/InfoRow';
 import ListCard from '../ListCard';

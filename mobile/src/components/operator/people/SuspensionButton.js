@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSession } from '../../../hooks/useSession';
+import { useSession } from '../../../hooks/account/useSession';
 import Button from '../../ui/Button';
-import CommandSheet from '../CommandSheet';
+import CommandSheet from '../../ui/CommandSheet';
 import ReasonSheet from '../ReasonSheet';
 
 export default function SuspensionButton({ person }) {

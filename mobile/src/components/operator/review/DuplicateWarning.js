@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useCommandQuery } from '../../../hooks/useCommandQuery';
+import { useCommandQuery } from '../../../hooks/server/useCommandQuery';
 import Banner from '../../ui/Banner';
 import PersonRow from '../people/PersonRow';
 

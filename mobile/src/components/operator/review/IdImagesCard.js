@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useLiveDocument } from '../../../hooks/useLiveDocument';
+import { getRunnerProfilePath } from '../../../api/queries/paths';
+import { useLiveDocument } from '../../../hooks/server/useLiveDocument';
 import RemoteImage from '../../files/RemoteImage';
 import Card from '../../ui/Card';
 import Text from '../../ui/Text';
@@ -10,7 +11,7 @@ const IMAGE_NAMES = { bar_council: ['idCard'], aadhaar: ['front', 'back'] };
 export default function IdImagesCard({ verification }) {
   const { t } = useTranslation('operator');
   const { id: verificationId, kind, userId } = verification;
-  const runnerProfile = useLiveDocument(kind === 'aadhaar' ? `runnerProfiles/${userId}` : null);
+  const runnerProfile = useLiveDocument(kind === 'aadhaar' ? getRunnerProfilePath(userId) : null);
 
   const images = IMAGE_NAMES[kind].map((name, imageIndex) => ({
     name,

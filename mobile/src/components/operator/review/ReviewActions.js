@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import Banner from '../../ui/Banner';
 import Button from '../../ui/Button';
 import ButtonRow from '../../ui/ButtonRow';
-import CommandSheet from '../CommandSheet';
+import CommandSheet from '../../ui/CommandSheet';
 import ReasonSheet from '../ReasonSheet';
 
 export default function ReviewActions({ verification, onDecided }) {

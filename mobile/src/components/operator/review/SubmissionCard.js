@@ -1,7 +1,7 @@
 import { getStateBarName } from '@dasti/domain/indianStates';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../../hooks/useFormatters';
+import { useFormatters } from '../../../hooks/text/useFormatters';
 import { formatPhone } from '../../account/formatPhone';
 import Avatar from '../../ui/Avatar';
 import Card from '../../ui/Card';

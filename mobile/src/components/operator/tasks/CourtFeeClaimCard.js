@@ -3,8 +3,8 @@ import { ACTIVE_STATUSES } from '@dasti/domain/taskStatuses';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { buildTaskRecordsQuery } from '../../../api/operator';
-import { useLiveList } from '../../../hooks/useLiveList';
+import { buildTaskRecordsQuery } from '../../../api/queries/operator';
+import { useLiveList } from '../../../hooks/server/useLiveList';
 import FileButton from '../../files/FileButton';
 import Button from '../../ui/Button';
 import ButtonRow from '../../ui/ButtonRow';

@@ -2,7 +2,7 @@ import { OPERATOR_TASK_ACTIONS } from '@dasti/domain/settlement';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useTaskActions } from '../../../hooks/useTaskActions';
+import { useTaskActions } from '../../../hooks/task/useTaskActions';
 import Button from '../../ui/Button';
 import ChoicePills from '../../ui/ChoicePills';
 import SettlementSheet from './SettlementSheet';

@@ -5,11 +5,11 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
-import { useCommandForm } from '../../../hooks/operator/useCommandForm';
+import { useCommandForm } from '../../../hooks/forms/useCommandForm';
 import { useTaskPayment } from '../../../hooks/operator/useTaskPayment';
 import FormTextField from '../../ui/FormTextField';
 import { formatRupeesInput } from '../formatRupeesInput';
-import FormSheet from '../FormSheet';
+import FormSheet from '../../ui/FormSheet';
 import ReasonField from '../ReasonField';
 import SettlementPreview from './SettlementPreview';
 

@@ -2,8 +2,8 @@ import { COURT_CODES } from '@dasti/domain/courts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PAID_TASK_STATUSES } from '../../../api/operator';
-import { useFormatters } from '../../../hooks/useFormatters';
+import { PAID_TASK_STATUSES } from '../../../api/queries/operator';
+import { useFormatters } from '../../../hooks/text/useFormatters';
 import Button from '../../ui/Button';
 import ChoicePills from '../../ui/ChoicePills';
 import DateField from '../../ui/DateField';

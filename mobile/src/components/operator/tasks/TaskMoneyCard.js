@@ -2,9 +2,9 @@ import { formatRupees } from '@dasti/domain/money';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { buildTaskRecordsQuery } from '../../../api/operator';
-import { useFormatters } from '../../../hooks/useFormatters';
-import { useLiveList } from '../../../hooks/useLiveList';
+import { buildTaskRecordsQuery } from '../../../api/queries/operator';
+import { useFormatters } from '../../../hooks/text/useFormatters';
+import { useLiveList } from '../../../hooks/server/useLiveList';
 import { MONEY_STATE_APPEARANCES } from '../../payment/moneyStateAppearances';
 import Card from '../../ui/Card';
 import Divider from '../../ui/Divider';

@@ -1,7 +1,7 @@
 import { parseReference } from '@dasti/domain/reference';
 import { matchesSearch, parseSearchQuery } from '@dasti/domain/search';
 
-import { buildTaskByIdQuery, buildTasksByTokensQuery } from '../../../api/operator';
+import { buildTaskByIdQuery, buildTasksByTokensQuery } from '../../../api/queries/operator';
 
 const UUID_PATTERN = /^([\da-f]{8})([\da-f]{4})([\da-f]{4})([\da-f]{4})([\da-f]{12})$/;
 

@@ -1,0 +1,3 @@
+export function buildDocumentsQuery(taskId) {
+  return { path: `tasks/${taskId}/documents`, orderBy: [['uploadedAt', 'asc']] };
+}

@@ -1,0 +1,14 @@
+import { getServerNow } from '../../store/serverClock';
+import { mergeDocument } from '../documents';
+
+export function buildNoticesQuery(userId, filters = []) {
+  return {
+    path: 'notices',
+    where: [['userId', '==', userId], ...filters],
+    orderBy: [['createdAt', 'desc']],
+  };
+}
+
+export function buildUnreadNoticesQuery(userId) {
+  return buildNoticesQuery(userId, [['readAt', '==', null]]);
+}

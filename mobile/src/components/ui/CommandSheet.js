@@ -1,0 +1,27 @@
+import { useCommand } from '../../hooks/server/useCommand';
+import ConfirmSheet from './ConfirmSheet';
+
+/** Confirms a command that takes no typed input. Mount it to open it. */
+export default function CommandSheet({
+  commandName,
+  input,
+  onClose,
+  onSuccess = onClose,
+  ...sheetProps
+}) {
+  const command = useCommand(commandName);
+
+  async function runCommand() {
+    if (await command.run(input)) onSuccess();
+  }
+
+  return (
+    <ConfirmSheet
+      visible
+      command={command}
+      onConfirm={runCommand}
+      onClose={onClose}
+      {...sheetProps}
+    />
+  );
+}

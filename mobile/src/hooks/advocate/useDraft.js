@@ -1,0 +1,38 @@
+import { toFormValues } from '../../components/wizard/draftValues';
+import { useLocalDrafts } from './useLocalDrafts';
+import { useTask } from '../task/useTask';
+
+function getCurrentValues(localDraft, task) {
+  if (!task) return localDraft.values;
+  const isLocalNewer =
+    localDraft && (localDraft.savedVersion === null || localDraft.savedVersion > task.version);
+  return isLocalNewer ? localDraft.values : toFormValues(task);
+}
+
+/**
+ * Merges the device's input with the server's draft. Returns a `useLiveDocument` result whose `data`
+ * is `{ id, values, task, isSaved, updateValues, markSaved }`. `task` is null until the first save.
+ */
+export function useDraft(taskId) {
+  const taskQuery = useTask(taskId);
+  const { localDrafts, isLoaded, putLocalDraft } = useLocalDrafts();
+  const task = taskQuery.data;
+  const localDraft = localDrafts.find(({ id }) => id === taskId);
+  if (!isLoaded) return { ...taskQuery, data: null, status: 'loading' };
+  if (!task && !localDraft) return taskQuery;
+
+  const values = getCurrentValues(localDraft, task);
+  const isSaved = !localDraft || localDraft.savedVersion !== null;
+
+  function updateValues(changes) {
+    if (Object.keys(changes).every((name) => changes[name] === values[name])) return;
+    putLocalDraft({ id: taskId, values: { ...values, ...changes }, isOnServer: task !== null });
+  }
+
+  function markSaved(savedVersion) {
+    putLocalDraft({ id: taskId, values, isOnServer: true, savedVersion });
+  }
+
+  const data = { id: taskId, values, task, isSaved, updateValues, markSaved };
+  return { ...taskQuery, data, status: 'ready' };
+}

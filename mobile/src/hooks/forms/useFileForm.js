@@ -1,0 +1,42 @@
+import { useCallback, useState } from 'react';
+
+import { discardKeptFile } from '../../store/uploadStore';
+import { useKeptFile } from '../files/useKeptFile';
+import { useStoredForm } from './useStoredForm';
+
+/**
+ * A form with one FileField of the same `storageKey`. The values and the file stay on the device
+ * until `discard`. `submit` calls either `onValid(values, uploadId)` or the optional `onInvalid`.
+ */
+export function useFileForm(schema, { storageKey, defaultValues, isFileRequired }) {
+  const {
+    control,
+    handleSubmit,
+    discard: discardValues,
+  } = useStoredForm(schema, { storageKey: `form/${storageKey}`, defaultValues });
+  const { hasFile, uploadId } = useKeptFile(storageKey);
+  const [wasSubmittedEmpty, setWasSubmittedEmpty] = useState(false);
+  const isFileMissing = isFileRequired && !hasFile;
+
+  const discard = useCallback(() => {
+    discardValues();
+    discardKeptFile(storageKey);
+  }, [discardValues, storageKey]);
+
+  function submit(onValid, onInvalid) {
+    setWasSubmittedEmpty(isFileMissing);
+    const handleValidValues = (values) =>
+      isFileMissing ? onInvalid?.() : onValid(values, uploadId);
+    return handleSubmit(handleValidValues, onInvalid)();
+  }
+
+  return {
+    control,
+    storageKey,
+    hasFile,
+    isUploading: hasFile && uploadId === null,
+    hasFileError: wasSubmittedEmpty && isFileMissing,
+    discard,
+    submit,
+  };
+}

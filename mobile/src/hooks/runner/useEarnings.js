@@ -1,0 +1,53 @@
+import { MAX_PAGE_SIZE } from '@dasti/domain/limits';
+import { useEffect, useRef } from 'react';
+
+import {
+  buildMonthAdjustmentsQuery,
+  buildMonthEarningsQuery,
+  buildRunnerPayoutsQuery,
+} from '../../api/queries/earnings';
+import { useCommandQuery } from '../server/useCommandQuery';
+import { useLiveList } from '../server/useLiveList';
+import { useSession } from '../account/useSession';
+
+const PERSISTED = { persist: true };
+
+/** Returns a string that changes with the server's totals, or null until all lists are live. */
+function getRevision(lists) {
+  if (!lists.every(({ isLive }) => isLive)) return null;
+  return JSON.stringify(
+    lists.map(({ items }) => [
+      items[0]?.id,
+      items[0]?.state,
+      items.filter(({ isHeld }) => isHeld).length,
+    ]),
+  );
+}
+
+export function useEarningsSummary(month) {
+  return useCommandQuery('earnings.getSummary', { month }, PERSISTED);
+}
+
+/** A month's totals and lines, and all payouts. The totals reload when a line changes. */
+export function useEarnings(month) {
+  const { user } = useSession();
+  const summary = useEarningsSummary(month);
+  const earnings = useLiveList(buildMonthEarningsQuery(user.id, month), PERSISTED);
+  const adjustments = useLiveList(buildMonthAdjustmentsQuery(user.id, month), {
+    ...PERSISTED,
+    pageSize: MAX_PAGE_SIZE,
+  });
+  const payouts = useLiveList(buildRunnerPayoutsQuery(user.id), PERSISTED);
+
+  const revision = getRevision([earnings, adjustments, payouts]);
+  const previousRef = useRef(null);
+  const { retry: reloadSummary } = summary;
+  useEffect(() => {
+    if (revision === null) return;
+    const previous = previousRef.current;
+    previousRef.current = { month, revision };
+    if (previous?.month === month && previous.revision !== revision) reloadSummary();
+  }, [month, revision, reloadSummary]);
+
+  return { summary, earnings, adjustments, payouts };
+}

@@ -1,0 +1,37 @@
+import { useCallback, useSyncExternalStore } from 'react';
+import { OFFLINE_ERROR } from '../../api/AppError';
+import { INITIAL_SOURCE_STATE } from '../../store/createLiveSource';
+import { findLiveSource, subscribeToLiveSource } from '../../store/liveSources';
+import { probeNetwork } from '../../store/network';
+import { useIsOnline } from './useIsOnline';
+
+/** The shared part of `useLiveDocument` and `useLiveList`. `watch` must change only with `key`. */
+export function useLiveSource({ key, persist, watch }) {
+  const cacheKey = persist === true ? key : persist;
+
+  const subscribe = useCallback(
+    (onChange) => (key ? subscribeToLiveSource({ key, cacheKey, watch }, onChange) : () => {}),
+    [key, cacheKey, watch],
+  );
+  const { isCacheChecked, ...state } = useSyncExternalStore(
+    subscribe,
+    () => findLiveSource(key)?.store.getState() ?? INITIAL_SOURCE_STATE,
+  );
+
+  const isOnline = useIsOnline();
+  const isUnavailable = !isOnline && isCacheChecked && state.status === 'loading';
+
+  const loadMore = useCallback(() => findLiveSource(key)?.loadMore(), [key]);
+  const refresh = useCallback(() => {
+    probeNetwork();
+    findLiveSource(key)?.refresh();
+  }, [key]);
+
+  return {
+    ...state,
+    ...(isUnavailable && { status: 'error', error: OFFLINE_ERROR }),
+    isRefreshing: state.isRefreshing && isOnline,
+    loadMore,
+    refresh,
+  };
+}

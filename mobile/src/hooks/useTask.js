@@ -1,7 +1,0 @@
-import { getTaskDetailsPath } from '../api/tasks';
-import { useLiveDocument } from './useLiveDocument';
-
-/** Watches the details of a task, or nothing when `taskId` is null. */
-export function useTask(taskId) {
-  return useLiveDocument(taskId ? getTaskDetailsPath(taskId) : null, { persist: true });
-}
