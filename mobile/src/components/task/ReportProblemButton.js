@@ -4,12 +4,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
-import { useCommandForm } from '../../hooks/forms/useCommandForm';
-import FormSheet from '../ui/FormSheet';
 import { useSession } from '../../hooks/account/useSession';
+import { useCommandForm } from '../../hooks/forms/useCommandForm';
 import { useTaskActions } from '../../hooks/task/useTaskActions';
 import { useTaskDisputes } from '../../hooks/task/useTaskDisputes';
 import Button from '../ui/Button';
+import FormSheet from '../ui/FormSheet';
 import FormTextField from '../ui/FormTextField';
 
 const reportSchema = z.object({ text: message });
@@ -51,6 +51,8 @@ export default function ReportProblemButton({ task }) {
     ({ state, raisedBy }) => state === 'open' && raisedBy === actor.id,
   );
   const [isOpen, setIsOpen] = useState(false);
+  if (!isAllowed('openDispute') || hasOwnOpenDispute) return null;
+
   return (
     <>
       <Button
@@ -59,7 +61,7 @@ export default function ReportProblemButton({ task }) {
         icon="flag-outline"
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <ReportProblemSheet taskId={taskId} onClose={() => setIsOpen(false)} />}
+      {isOpen && <ReportProblemSheet taskId={task.id} onClose={() => setIsOpen(false)} />}
     </>
   );
 }
