@@ -1,6 +1,3 @@
-import { getServerNow } from '../../store/serverClock';
-import { mergeDocument } from '../documents';
-
 export function buildNoticesQuery(userId, filters = []) {
   return {
     path: 'notices',
