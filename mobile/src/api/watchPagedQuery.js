@@ -1,4 +1,5 @@
 import { MAX_PAGE_SIZE } from '@dasti/domain/limits';
+import { replaceEqualDeep } from '@tanstack/react-query';
 
 export const MAX_LISTENER_COUNT = 4;
 
@@ -31,7 +32,8 @@ export function watchPagedQuery(client, { descriptor, pageSize }, { onData, onEr
       { startAfter: page.startAfter, ...range },
       {
         onData(result) {
-          page.result = result;
+          // Unchanged records keep their identity, so a snapshot compares only its own page's fields.
+          page.result = { ...result, data: replaceEqualDeep(page.result?.data, result.data) };
           onData({
             data: mergePages(pages),
             hasMore: hasMore(),

@@ -1,9 +1,14 @@
 import { useEffect } from 'react';
 import CrashBoundary from '../components/ui/CrashBoundary';
-import SignInScreen from '../screens/account/SignInScreen';
 import { useSessionStore } from '../store/session';
 import { useSignInStore } from '../store/signIn';
 import LazySignedInRoot, { preloadSignedInCode } from './LazySignedInRoot';
+
+/** Required on first use, so that a signed-in start evaluates none of the sign-in screen. */
+function LazySignInScreen() {
+  const { default: SignInScreen } = require('../screens/account/SignInScreen');
+  return <SignInScreen />;
+}
 
 export default function Root() {
   const userId = useSessionStore((session) => session.userId);
@@ -13,5 +18,5 @@ export default function Root() {
     if (isAwaitingCode) preloadSignedInCode();
   }, [isAwaitingCode]);
 
-  return <CrashBoundary>{userId ? <LazySignedInRoot /> : <SignInScreen />}</CrashBoundary>;
+  return <CrashBoundary>{userId ? <LazySignedInRoot /> : <LazySignInScreen />}</CrashBoundary>;
 }

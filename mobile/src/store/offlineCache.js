@@ -8,6 +8,9 @@ export const MAX_ENTRY_LENGTH = 200_000;
 export const MAX_TOTAL_LENGTH = 1_500_000;
 export const MAX_ENTRY_COUNT = 400;
 
+/** A list is serialized on each of its snapshots, which for thousands of rows would stall a scroll. */
+const MAX_ROW_COUNT = 200;
+
 const INDEX_KEY = 'cacheIndex';
 const enqueueWrite = pLimit(1);
 const pendingReads = new Set();
@@ -33,9 +36,11 @@ async function replaceIndexItem(key, replacementItems) {
 
 /** Halves a list until its entry fits. Returns null for an oversized entry that is not a list. */
 function truncateEntry(entry) {
-  const { length } = JSON.stringify(entry);
+  const isList = Array.isArray(entry.data);
+  const hasTooManyRows = isList && entry.data.length > MAX_ROW_COUNT;
+  const length = hasTooManyRows ? Infinity : JSON.stringify(entry).length;
   if (length <= MAX_ENTRY_LENGTH) return { entry, length };
-  if (!Array.isArray(entry.data)) return null;
+  if (!isList) return null;
   const data = entry.data.slice(0, Math.floor(entry.data.length / 2));
   return truncateEntry({ ...entry, data, hasMore: true });
 }

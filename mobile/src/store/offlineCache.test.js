@@ -37,6 +37,12 @@ test('an oversized list keeps its first rows and reports that there are more', a
   expect(entry).toEqual({ data: data.slice(0, 125), hasMore: true });
 });
 
+test('a list of many short rows keeps its first rows', async () => {
+  const data = Array.from({ length: 400 }, (_, index) => ({ id: index }));
+  await writeCacheEntry('list', { data, hasMore: false });
+  expect(await readCacheEntry('list')).toEqual({ data: data.slice(0, 200), hasMore: true });
+});
+
 test('the oldest entry is evicted when the total length is exceeded', async () => {
   const data = 'x'.repeat(MAX_TOTAL_LENGTH / 10);
   for (let index = 0; index < 10; index++) await writeCacheEntry(`entry${index}`, { data });

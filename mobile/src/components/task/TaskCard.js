@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -12,10 +13,21 @@ import TaskStatusChip from './TaskStatusChip';
 
 /** A list row for a task's details. `children` replace the time of the last update. */
 export default function TaskCard({ task, onPress, hasUnreadMessage = false, children }) {
+  return (
+    <Card onPress={() => onPress(task)}>
+      <TaskSummary task={task} hasUnreadMessage={hasUnreadMessage}>
+        {children}
+      </TaskSummary>
+    </Card>
+  );
+}
+
+/** Memoized, because a list renders every mounted row again on each of its snapshots. */
+const TaskSummary = memo(function TaskSummary({ task, hasUnreadMessage, children }) {
   const { t } = useTranslation('task');
   const caseNumber = task.isCaseNumberPending ? t('case.numberPending') : task.caseNumber;
   return (
-    <Card onPress={() => onPress(task)}>
+    <>
       <Row>
         <IconTile icon={getServiceIcon(task.service)} />
         <Stack gap="none" fill>
@@ -50,9 +62,9 @@ export default function TaskCard({ task, onPress, hasUnreadMessage = false, chil
           </Text>
         )}
       </Row>
-    </Card>
+    </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chips: { flexShrink: 1 },

@@ -1,6 +1,6 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../constants/theme';
+import { alignStyles, gapStyles, justifyStyles } from './propStyles';
 
 export default function Row({
   gap = 'md',
@@ -10,12 +10,22 @@ export default function Row({
   style,
   ...props
 }) {
-  const layout = {
-    flexDirection: 'row',
-    flexWrap: wrap ? 'wrap' : 'nowrap',
-    alignItems: align,
-    justifyContent: justify,
-    gap: spacing[gap],
-  };
-  return <View style={[layout, style]} {...props} />;
+  return (
+    <View
+      style={[
+        styles.row,
+        wrap && styles.wrap,
+        alignStyles[align],
+        justifyStyles[justify],
+        gapStyles[gap],
+        style,
+      ]}
+      {...props}
+    />
+  );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+});

@@ -2,6 +2,7 @@ import { createContext, useContext } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 
 import { colors, typography } from '../../constants/theme';
+import { colorStyles } from './propStyles';
 
 const IsNestedContext = createContext(false);
 
@@ -14,7 +15,7 @@ export default function Text({ variant, color, align, style, children, ...props 
       style={[
         !isNested && styles.root,
         styles[variant],
-        color && { color: colors[color] },
+        colorStyles[color],
         align && { textAlign: align },
         style,
       ]}

@@ -16,6 +16,8 @@ export default function Touchable({ role = 'button', disabled, onPress, style, .
       role={role}
       disabled={disabled}
       onPress={onPress}
+      // react-native-web otherwise waits 50 ms before it shows the press. Phones have no delay.
+      delayPressIn={0}
       onKeyDown={handleKeyDown}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...props}
