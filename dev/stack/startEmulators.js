@@ -14,8 +14,10 @@ const FUNCTIONS_EMULATOR_ENVIRONMENT = {
   FUNCTIONS_DISCOVERY_TIMEOUT: '180',
 };
 
-/** Turns off the JVM's optimizing compiler, which costs more than it saves under a light load. */
-export const LIGHT_LOAD_ENVIRONMENT = { JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1' };
+/** Under a light load, the JVM's optimizing compiler and concurrent GC cost more than they save. */
+export const LIGHT_LOAD_ENVIRONMENT = {
+  JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
+};
 
 /** Points the Admin SDK of this process and of its child processes at the emulators. */
 function exportEmulatorHosts(basePort) {

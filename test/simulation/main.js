@@ -1,5 +1,5 @@
 import { parseArgs } from 'node:util';
-import { setup, teardown } from '../support/globalSetup.js';
+import { ensureEmulators, teardown } from '../support/globalSetup.js';
 import { runSimulation } from './runSimulation.js';
 
 const USAGE = 'Usage: npm run simulate -- [--seed N]... [--operations N]';
@@ -57,7 +57,7 @@ function printSummary(results) {
 
 const { seeds, operationCount } = readOptions();
 try {
-  await setup();
+  await ensureEmulators();
   const results = [];
   for (const seed of seeds) results.push(await runSeed(seed, operationCount));
   printSummary(results);
