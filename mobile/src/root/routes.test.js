@@ -1,4 +1,4 @@
-// Opens every route of the real App by link, on the native renderer, with real stored documents.
+// Opens every route of the real App by link, with native components and real stored documents.
 import { render, screen } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import App from '../../App';
@@ -33,6 +33,7 @@ jest.useFakeTimers({ now: Date.parse('2027-01-11T09:05:00+05:30') });
 
 const logError = jest.spyOn(console, 'error');
 
+const FRAME_MS = 16;
 const MONTH = '2027-01';
 const { advocateId, runnerId } = readRecord('taskDetails/disputed');
 const ADVOCATE = readRecord(`users/${advocateId}`);
@@ -80,7 +81,7 @@ async function startApp(user, linkPath) {
     />,
   );
   await flushPromises();
-  await flushPromises(() => jest.runOnlyPendingTimersAsync());
+  await flushPromises(() => jest.advanceTimersByTimeAsync(FRAME_MS));
 }
 
 function fillPathParams(routePath) {

@@ -1,9 +1,9 @@
 import { act, renderHook } from '@testing-library/react-native';
 
-import { markNoticesRead } from '../../api/queries/notices';
+import { markNoticesRead } from '../../api/writes';
 import { useMarkAllNoticesRead } from './useMarkAllNoticesRead';
 
-jest.mock('../../api/queries/notices');
+jest.mock('../../api/writes');
 
 const CURRENT_NOTICE = { id: 'current', createdAt: 200 };
 
