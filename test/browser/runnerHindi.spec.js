@@ -44,7 +44,7 @@ test("a runner's whole journey runs in Hindi with no clipped text", async ({
   await expect(getButton(page, 'काम लें')).toBeEnabled();
   await checkHindiScreen(page, 'task-open');
   await getButton(page, 'काम लें').click();
-  await expect(getVisibleText(page, 'समय पूरा होने तक कोई खर्च न करें')).toBeVisible();
+  await expect(getVisibleText(page, 'अभी कोई खर्च न करें')).toBeVisible();
   await checkHindiScreen(page, 'task-accepted');
 
   await getButton(page, 'मैसेज').click();
