@@ -22,7 +22,7 @@ function getDirectory(key) {
 }
 
 /** Moves the temporary file at `uri` into the account's storage and returns its new URI. */
-export async function keepAccountFile(key, { uri, name }) {
+export async function storeAccountFile(key, { uri, name }) {
   const directory = getDirectory(key);
   directory.create({ intermediates: true, idempotent: true });
   const destination = new File(directory, toSafeFileName(name));

@@ -1,11 +1,11 @@
 import { File } from 'expo-file-system';
 import { createCacheFile } from '../testing/setUpFileMocks';
-import { keepAccountFile } from './accountFiles';
+import { storeAccountFile } from './accountFiles';
 
 test.each([
   ['Order [final] "A" 50%.pdf', 'Order _final_ _A_ 50%.pdf'],
   [`${'क'.repeat(200)}.pdf`, `${'क'.repeat(60)}.pdf`],
 ])('keeps a file under a name that the file system accepts (%#)', async (name, expectedName) => {
-  const uri = await keepAccountFile('tasks/task-1', { uri: createCacheFile(), name });
+  const uri = await storeAccountFile('tasks/task-1', { uri: createCacheFile(), name });
   expect(new File(uri).name).toBe(expectedName);
 });

@@ -3,7 +3,7 @@ const CACHE_NAME = 'accountFiles';
 
 const getCachePath = (key) => `/${CACHE_NAME}/${key}`;
 
-export async function keepAccountFile(key, { uri }) {
+export async function storeAccountFile(key, { uri }) {
   const cache = await caches.open(CACHE_NAME);
   await cache.put(getCachePath(key), await fetch(uri));
   return uri;

@@ -1,6 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import uuid from 'react-native-uuid';
-import { keepAccountFile } from './accountFiles';
+import { storeAccountFile } from './accountFiles';
 import { deleteTemporaryFile } from './temporaryFiles';
 
 /** Streams the file at `uri` from disk to a signed link. Resolves to the HTTP status. */
@@ -26,7 +26,7 @@ export async function downloadFile({ url, name }, key) {
   const partialFile = new File(Paths.cache, uuid.v4());
   try {
     await File.downloadFileAsync(url, partialFile);
-    return await keepAccountFile(key, { uri: partialFile.uri, name });
+    return await storeAccountFile(key, { uri: partialFile.uri, name });
   } finally {
     deleteTemporaryFile(partialFile.uri);
   }

@@ -46,8 +46,8 @@ export async function clearAccountStorage({ keyFragment = '' } = {}) {
   await deviceStorage.removeMatchingItems(
     (key) => key.startsWith(KEY_PREFIX) && key.includes(keyFragment),
   );
-  const keptEntries = Object.entries(useObservedValuesStore.getState()).filter(
+  const remainingEntries = Object.entries(useObservedValuesStore.getState()).filter(
     ([key]) => !key.includes(keyFragment),
   );
-  useObservedValuesStore.setState(Object.fromEntries(keptEntries), true);
+  useObservedValuesStore.setState(Object.fromEntries(remainingEntries), true);
 }

@@ -8,7 +8,7 @@ import { OFFLINE_ERROR } from '../api/AppError';
 import { isTransientUploadError, uploadFile } from '../api/uploadFile';
 import { useNetworkStore } from './network';
 import { getServerNow } from './serverClock';
-import { deleteKeptFile, saveUploadList } from './uploadStorage';
+import { deleteStoredFile, saveUploadList } from './uploadStorage';
 
 const MAX_CONCURRENT_UPLOADS = 3;
 
@@ -32,15 +32,17 @@ export function updateUpload(uploadId, changes) {
 }
 
 export function saveUploadGroup(groupKey) {
-  const keptUploads = findUploads((upload) => upload.groupKey === groupKey && upload.uri !== null);
-  return saveUploadList(groupKey, keptUploads);
+  const storedUploads = findUploads(
+    (upload) => upload.groupKey === groupKey && upload.uri !== null,
+  );
+  return saveUploadList(groupKey, storedUploads);
 }
 
 /** Applies `changes` to an upload that no longer needs its file on the device. */
 async function finishUpload(upload, changes) {
   updateUpload(upload.id, { ...changes, uri: null });
   await saveUploadGroup(upload.groupKey);
-  await deleteKeptFile(upload);
+  await deleteStoredFile(upload);
 }
 
 export function refuseUpload(upload, error) {
@@ -114,7 +116,7 @@ export async function removeUploads(isMatch) {
   }
   startQueuedUploads();
   await Promise.all(removedUploads.map(({ groupKey }) => saveUploadGroup(groupKey)));
-  await Promise.all(removedUploads.map(deleteKeptFile));
+  await Promise.all(removedUploads.map(deleteStoredFile));
 }
 
 function resumeUploads() {

@@ -5,7 +5,7 @@ import {
   FILE_MIMES,
   JPEG_MIME,
 } from '@dasti/domain/fileRules';
-import { deleteAccountFiles, findAccountFile, keepAccountFile } from '../device/accountFiles';
+import { deleteAccountFiles, findAccountFile, storeAccountFile } from '../device/accountFiles';
 import { normalizePhoto } from '../device/normalizePhoto';
 import { deleteTemporaryFile, getFileSize } from '../device/temporaryFiles';
 import { accountStorage } from './accountStorage';
@@ -15,7 +15,7 @@ const getListKey = (groupKey) => `uploads/${groupKey}`;
 const getFileKey = ({ groupKey, id }) => `${getListKey(groupKey)}/${id}`;
 
 /** Normalizes a photo, checks the size and moves the file out of the picker's cache. */
-export async function keepPickedFile(upload, pickedFile) {
+export async function storePickedFile(upload, pickedFile) {
   let { uri } = pickedFile;
   try {
     if (pickedFile.isPhoto) uri = await normalizePhoto(uri);
@@ -24,14 +24,14 @@ export async function keepPickedFile(upload, pickedFile) {
     const mime = pickedFile.isPhoto ? JPEG_MIME : pickedFile.mime;
     // iOS needs the extension to preview the file.
     const name = FILE_MIMES.includes(mime) ? ensureFileExtension('upload', mime) : 'upload';
-    return { uri: await keepAccountFile(getFileKey(upload), { uri, name }), mime, sizeBytes };
+    return { uri: await storeAccountFile(getFileKey(upload), { uri, name }), mime, sizeBytes };
   } catch (error) {
     deleteTemporaryFile(uri);
     throw error;
   }
 }
 
-export function deleteKeptFile(upload) {
+export function deleteStoredFile(upload) {
   return deleteAccountFiles(getFileKey(upload)).catch(logStorageError);
 }
 

@@ -19,7 +19,7 @@ import {
   startQueuedUploads,
   updateUpload,
 } from './uploadQueue';
-import { deleteKeptFile, keepPickedFile, loadUploadList } from './uploadStorage';
+import { deleteStoredFile, storePickedFile, loadUploadList } from './uploadStorage';
 import { addWipeHandler } from './wipe';
 
 /** An older upload is sent again, well before the sweep can have deleted it from the bucket. */
@@ -43,10 +43,10 @@ function createUpload(groupKey, pickedFile, fields) {
 
 async function prepareUpload(upload, pickedFile) {
   try {
-    const keptFile = await keepPickedFile(upload, pickedFile);
+    const storedFile = await storePickedFile(upload, pickedFile);
     const wasRemoved = findUploads(({ id }) => id === upload.id).length === 0;
-    if (wasRemoved) return await deleteKeptFile(upload);
-    updateUpload(upload.id, { ...keptFile, status: 'queued' });
+    if (wasRemoved) return await deleteStoredFile(upload);
+    updateUpload(upload.id, { ...storedFile, status: 'queued' });
     startQueuedUploads();
     await saveUploadGroup(upload.groupKey);
   } catch (cause) {
@@ -96,7 +96,7 @@ export async function discardUpload({ id, groupKey }) {
 }
 
 /** Cancels and deletes all that the field or list `groupKey` keeps on the device. */
-export async function discardKeptFile(groupKey) {
+export async function discardUploadGroup(groupKey) {
   await restoreUploadGroup(groupKey);
   await removeUploads((upload) => upload.groupKey === groupKey);
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../hooks/server/useCommand';
-import { discardKeptFile } from '../../store/uploadStore';
+import { discardUploadGroup } from '../../store/uploadStore';
 import FileField from '../files/FileField';
 import Button from '../ui/Button';
 import ConfirmSheet from '../ui/ConfirmSheet';
@@ -19,7 +19,7 @@ export default function PortraitSheet({ hasPortrait, onClose }) {
   async function savePortrait(uploadId) {
     if (!(await updatePortrait.run({ uploadId }))) return;
     onClose();
-    await discardKeptFile(STORAGE_KEY);
+    await discardUploadGroup(STORAGE_KEY);
   }
 
   if (isConfirmingRemoval) {

@@ -1,8 +1,8 @@
 import { useEffect, useRef } from 'react';
 import { useFilePicker } from '../../hooks/files/useFilePicker';
-import { useKeptFile } from '../../hooks/files/useKeptFile';
+import { useStoredFile } from '../../hooks/files/useStoredFile';
 import { useUploads } from '../../hooks/files/useUploads';
-import { addUploads, discardKeptFile } from '../../store/uploadStore';
+import { addUploads, discardUploadGroup } from '../../store/uploadStore';
 import Field from '../ui/Field';
 import Stack from '../ui/Stack';
 import FileSourceButtons from './FileSourceButtons';
@@ -20,7 +20,7 @@ function useReportChange(value, initialValue, onChange) {
 }
 
 /**
- * One file of a form. It stays on the device under `storageKey` until `discardKeptFile`, and is
+ * One file of a form. It stays on the device under `storageKey` until `discardUploadGroup`, and is
  * uploaded whenever the network allows. `onChange` receives its upload ID from then on, or null.
  */
 export default function FileField({
@@ -35,12 +35,12 @@ export default function FileField({
   const picker = useFilePicker({
     groupKey: storageKey,
     async onPick(files) {
-      await discardKeptFile(storageKey);
+      await discardUploadGroup(storageKey);
       await addUploads(storageKey, files);
     },
   });
 
-  const { hasFile, uploadId } = useKeptFile(storageKey);
+  const { hasFile, uploadId } = useStoredFile(storageKey);
   useReportChange(uploadId, null, onChange);
   useReportChange(hasFile && uploadId === null, false, onBusyChange);
 

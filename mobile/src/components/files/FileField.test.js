@@ -4,7 +4,7 @@ import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
 import uuid from 'react-native-uuid';
 import { useNetworkStore } from '../../store/network';
-import { keepPickedFile, saveUploadList } from '../../store/uploadStorage';
+import { storePickedFile, saveUploadList } from '../../store/uploadStorage';
 import {
   createCacheFile,
   mockImageManipulator,
@@ -68,8 +68,8 @@ test('a photo taken offline is previewed and kept', async () => {
 
 test('a file kept by an earlier run is uploaded on reconnecting', async () => {
   const upload = { id: 'upload-1', groupKey: storageKey, name: 'Slip.pdf', uploadedAt: null };
-  const keptFile = await keepPickedFile(upload, { uri: createCacheFile() });
-  await saveUploadList(storageKey, [{ ...upload, ...keptFile }]);
+  const storedFile = await storePickedFile(upload, { uri: createCacheFile() });
+  await saveUploadList(storageKey, [{ ...upload, ...storedFile }]);
   await renderField();
   await reconnectAndFinishUpload();
 

@@ -5,7 +5,7 @@ import { AppError } from '../../api/AppError';
 import {
   addRefusedUploads,
   addUploads,
-  discardKeptFile,
+  discardUploadGroup,
   discardUpload,
 } from '../../store/uploadStore';
 import { useDocuments } from './useDocuments';
@@ -20,7 +20,7 @@ const getGroupKey = (taskId) => `documents/${taskId}`;
 
 /** Cancels the unfinished uploads of a draft that is discarded. */
 export function discardDocumentUploads(taskId) {
-  return discardKeptFile(getGroupKey(taskId));
+  return discardUploadGroup(getGroupKey(taskId));
 }
 
 /** A task's documents, the uploads that are not documents yet, and the picker that adds more. */

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 
-import { discardKeptFile } from '../../store/uploadStore';
-import { useKeptFile } from '../files/useKeptFile';
+import { discardUploadGroup } from '../../store/uploadStore';
+import { useStoredFile } from '../files/useStoredFile';
 import { useStoredForm } from './useStoredForm';
 
 /**
@@ -14,13 +14,13 @@ export function useFileForm(schema, { storageKey, defaultValues, isFileRequired 
     handleSubmit,
     discard: discardValues,
   } = useStoredForm(schema, { storageKey: `form/${storageKey}`, defaultValues });
-  const { hasFile, uploadId } = useKeptFile(storageKey);
+  const { hasFile, uploadId } = useStoredFile(storageKey);
   const [wasSubmittedEmpty, setWasSubmittedEmpty] = useState(false);
   const isFileMissing = isFileRequired && !hasFile;
 
   const discard = useCallback(() => {
     discardValues();
-    discardKeptFile(storageKey);
+    discardUploadGroup(storageKey);
   }, [discardValues, storageKey]);
 
   function submit(onValid, onInvalid) {

@@ -9,14 +9,14 @@ import { useVerificationDraft } from '../../hooks/account/useVerificationDraft';
 import { accountStorage } from '../../store/accountStorage';
 import { logStorageError } from '../../store/deviceStorage';
 import { useSessionStore } from '../../store/session';
-import { discardKeptFile } from '../../store/uploadStore';
+import { discardUploadGroup } from '../../store/uploadStore';
 
 const IMAGE_FIELDS = ['idCardUploadId', 'frontUploadId', 'backUploadId', 'portraitUploadId'];
 
 function discardDraft(storageKey) {
   Promise.all([
     accountStorage.removeItem(storageKey),
-    ...IMAGE_FIELDS.map((name) => discardKeptFile(`${storageKey}/${name}`)),
+    ...IMAGE_FIELDS.map((name) => discardUploadGroup(`${storageKey}/${name}`)),
   ]).catch(logStorageError);
 }
 

@@ -33,7 +33,7 @@ export default function GatewayItem({ kind, item }) {
   const command = useCommand(commandName);
   const [result, setResult] = useState(null);
 
-  async function askGateway() {
+  async function queryGateway() {
     setResult(await command.run({ [idField]: item.id }));
   }
 
@@ -60,7 +60,7 @@ export default function GatewayItem({ kind, item }) {
             compact
             loading={command.isPending}
             disabledReason={command.disabledReason}
-            onPress={askGateway}
+            onPress={queryGateway}
           />
         </>
       )}
