@@ -1,20 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import { HOUR_MS } from '@dasti/domain/durations';
 import { createTaskInStatus } from '../../dev/scenarios/tasks.js';
-import {
-  getButton,
-  getTaskCard,
-  getVisibleText,
-  readCollection,
-  test,
-} from './advocateFixtures.js';
-import { checkScreen, expect } from './support/fixtures.js';
-
-async function downloadText(page, buttonName) {
-  const download = page.waitForEvent('download');
-  await getButton(page, buttonName).click();
-  return readFile(await (await download).path(), 'utf8');
-}
+import { downloadText } from './support/files.js';
+import { checkScreen, expect, readCollection, test } from './support/fixtures.js';
+import { getButton, getExactText, getTaskCard } from './support/locators.js';
 
 test('Billing totals the month and leads to the statement, tax documents and filing record', async ({
   backend,
@@ -30,7 +18,7 @@ test('Billing totals the month and leads to the statement, tax documents and fil
   });
   await createTaskInStatus(backend, { advocate, status: 'cancelled' });
   const page = await openApp(advocate, { path: '/billing' });
-  await expect(getVisibleText(page, 'Paid ₹828.80 · Refunded ₹389.40')).toBeVisible();
+  await expect(getExactText(page, 'Paid ₹828.80 · Refunded ₹389.40')).toBeVisible();
   await expect(getTaskCard(page, task)).toContainText('₹439.40');
   await expect(getTaskCard(page, task)).toContainText(task.caseTitle);
   await checkScreen(page, 'billing');

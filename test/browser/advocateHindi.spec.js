@@ -1,7 +1,8 @@
 import { createAdvocate } from '../../dev/scenarios/people.js';
 import { seedFees } from '../../dev/scenarios/fees.js';
-import { attachPdf, getButton, getVisibleText, test } from './advocateFixtures.js';
-import { checkScreen, completePaymentSheet, expect, readTexts } from './support/fixtures.js';
+import { checkScreen, completePaymentSheet, expect, readTexts, test } from './support/fixtures.js';
+import { getButton, getExactText } from './support/locators.js';
+import { attachPdf } from './support/wizard.js';
 
 const LONG_CASE_TITLE = 'श्रीमती सीमा देवी और अन्य बनाम दिल्ली विकास प्राधिकरण '.repeat(4);
 
@@ -32,9 +33,9 @@ test('an advocate posts a task with a long title in Hindi, with no clipped text'
   await getButton(page, /₹519\.20/).click();
   await completePaymentSheet(page, 'paid');
 
-  await expect(getVisibleText(page, /^पेमेंट हो गया/)).toBeVisible();
+  await expect(getExactText(page, /^पेमेंट हो गया/)).toBeVisible();
   await checkScreen(page, 'hindi-task');
   await getButton(page, readTexts('hi', 'ui').back).click();
-  await expect(getVisibleText(page, 'आज 1 फाइलिंग है')).toBeVisible();
+  await expect(getExactText(page, 'आज 1 फाइलिंग है')).toBeVisible();
   await checkScreen(page, 'hindi-home');
 });

@@ -1,6 +1,6 @@
 import { createDraft, createTaskInStatus, readTask } from '../../dev/scenarios/tasks.js';
-import { getButton, getTaskCard, getVisibleText, test } from './advocateFixtures.js';
-import { checkScreen, expect } from './support/fixtures.js';
+import { checkScreen, expect, test } from './support/fixtures.js';
+import { getButton, getExactText, getTaskCard } from './support/locators.js';
 
 test('search finds a task outside the loaded list by case number, title or reference', async ({
   backend,
@@ -19,7 +19,7 @@ test('search finds a task outside the loaded list by case number, title or refer
 
   for (const text of ['cs dj 123 2024', 'kapoor', task.reference.toLowerCase().replace('-', ' ')]) {
     await searchField.fill('unknown party');
-    await expect(getVisibleText(page, 'No task matches')).toBeVisible();
+    await expect(getExactText(page, 'No task matches')).toBeVisible();
     await searchField.fill(text);
     await expect(getTaskCard(page, task)).toBeVisible();
     await expect(getButton(page, /DS-/)).toHaveCount(1);

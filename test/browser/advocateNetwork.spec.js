@@ -1,6 +1,6 @@
 import { createDraft, createTaskInStatus, readTask } from '../../dev/scenarios/tasks.js';
-import { getButton, getVisibleText, readCollection, test } from './advocateFixtures.js';
-import { completePaymentSheet, expect } from './support/fixtures.js';
+import { completePaymentSheet, expect, readCollection, test } from './support/fixtures.js';
+import { getButton, getExactText } from './support/locators.js';
 
 /** Fails the next call of `callableName`, after the server has run it when `isDelivered`. */
 function failNextCall(page, callableName, { isDelivered }) {
@@ -50,7 +50,7 @@ test('paying charges once when the network fails before, during and after it', a
   );
   await completePaymentSheet(page, 'paid');
 
-  await expect(getVisibleText(page, /^Paid\. Runners at Rohini/)).toBeVisible();
+  await expect(getExactText(page, /^Paid\. Runners at Rohini/)).toBeVisible();
   expect(await readCollection(backend, 'payments')).toMatchObject([
     { state: 'failed' },
     { state: 'paid' },
@@ -93,7 +93,7 @@ for (const { status, buttonName, confirmName, expectedText, collectionName } of 
 
     await failNextCall(page, 'task', { isDelivered: true });
     await getButton(page, confirmName).click();
-    await expect(getVisibleText(page, expectedText)).toBeVisible();
+    await expect(getExactText(page, expectedText)).toBeVisible();
     await expect(page.getByRole('dialog')).toBeHidden();
     expect(await readCollection(backend, collectionName)).toHaveLength(1);
   });

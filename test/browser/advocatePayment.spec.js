@@ -2,13 +2,13 @@ import { PAYMENT_CONFIRMATION_TIMEOUT_MS } from '@dasti/domain/limits';
 import { ensureOperator } from '../../dev/scenarios/people.js';
 import { createDraft, startPayment } from '../../dev/scenarios/tasks.js';
 import {
-  getButton,
-  getTaskCard,
-  getVisibleText,
+  checkScreen,
+  completePaymentSheet,
+  expect,
   readCollection,
   test,
-} from './advocateFixtures.js';
-import { checkScreen, completePaymentSheet, expect } from './support/fixtures.js';
+} from './support/fixtures.js';
+import { getButton, getExactText, getTaskCard } from './support/locators.js';
 
 const POSTED_TEXT = 'Paid. Runners at Rohini can see it now.';
 
@@ -28,7 +28,7 @@ test('acceptance 3: a payment posts the task, and a runner sees it within 5 s', 
   await getButton(page, 'Pay ₹389.40').click();
   await completePaymentSheet(page, 'paid');
 
-  await expect(getVisibleText(page, POSTED_TEXT)).toBeVisible();
+  await expect(getExactText(page, POSTED_TEXT)).toBeVisible();
   await expect(getButton(runnerPage, /Certified Copy/)).toBeVisible({ timeout: 5000 });
   await checkScreen(page, 'task-posted');
   await page.goBack();
@@ -51,7 +51,7 @@ test('a failed payment returns to the review, where the draft can be paid again'
 
   await getButton(page, 'Pay ₹389.40').click();
   await completePaymentSheet(page, 'paid');
-  await expect(getVisibleText(page, POSTED_TEXT)).toBeVisible();
+  await expect(getExactText(page, POSTED_TEXT)).toBeVisible();
 });
 
 test('an unknown result shows on Home until the gateway posts the task', async ({
@@ -90,14 +90,14 @@ test('after 15 minutes without an answer, paying again refunds the double charge
   await expect(getButton(page, 'Pay ₹389.40')).toBeDisabled();
 
   await advanceClock(PAYMENT_CONFIRMATION_TIMEOUT_MS);
-  await expect(getVisibleText(page, /If you are charged twice/)).toBeVisible();
+  await expect(getExactText(page, /If you are charged twice/)).toBeVisible();
   await getButton(page, 'Pay ₹389.40').click();
   await completePaymentSheet(page, 'paid');
-  await expect(getVisibleText(page, POSTED_TEXT)).toBeVisible();
+  await expect(getExactText(page, POSTED_TEXT)).toBeVisible();
 
   await backend.gateway.completePayment(gatewayRef, 'paid');
-  await expect(getVisibleText(page, /^Paid twice/)).toBeVisible();
-  await expect(getVisibleText(page, 'Refunded')).toBeVisible();
+  await expect(getExactText(page, /^Paid twice/)).toBeVisible();
+  await expect(getExactText(page, 'Refunded')).toBeVisible();
 });
 
 test('a changed price is shown before any charge', async ({ backend, advocate, openApp }) => {
@@ -113,7 +113,7 @@ test('a changed price is shown before any charge', async ({ backend, advocate, o
   });
 
   await expect(
-    getVisibleText(page, 'The total has changed from ₹439.40 to ₹569.20.'),
+    getExactText(page, 'The total has changed from ₹439.40 to ₹569.20.'),
   ).toBeInViewport();
   await expect(getButton(page, 'Pay ₹569.20')).toBeEnabled();
   await checkScreen(page, 'price-changed');

@@ -9,13 +9,13 @@ import {
   runTaskCommand,
 } from '../../dev/scenarios/tasks.js';
 import {
-  getButton,
-  getTaskCard,
-  getVisibleText,
+  checkScreen,
+  completePaymentSheet,
+  expect,
   readCollection,
   test,
-} from './advocateFixtures.js';
-import { checkScreen, completePaymentSheet, expect } from './support/fixtures.js';
+} from './support/fixtures.js';
+import { getButton, getExactText, getTaskCard } from './support/locators.js';
 
 test('acceptance 9: cancelling 5 minutes after acceptance refunds and tells the runner', async ({
   backend,
@@ -34,8 +34,8 @@ test('acceptance 9: cancelling 5 minutes after acceptance refunds and tells the 
   await checkScreen(page, 'task-cancel-sheet');
   await getButton(page, 'Cancel and refund ₹389.40').click();
 
-  await expect(getVisibleText(page, 'You cancelled this task.')).toBeVisible();
-  await expect(getVisibleText(page, 'Refunded')).toBeVisible();
+  await expect(getExactText(page, 'You cancelled this task.')).toBeVisible();
+  await expect(getExactText(page, 'Refunded')).toBeVisible();
   await backend.runJobs();
   expect(await readTask(backend, task.id)).toMatchObject({ status: 'cancelled' });
   expect(await readCollection(backend, 'payments')).toMatchObject([{ state: 'refunded' }]);
@@ -58,14 +58,14 @@ test("acceptance 11: confirming a submitted task creates the runner's pending ea
     receipt: { filingNumber: 'CA/7781/2027' },
   });
   const page = await openApp(advocate, { path: `/tasks/${task.id}` });
-  await expect(getVisibleText(page, 'CA/7781/2027')).toBeVisible();
+  await expect(getExactText(page, 'CA/7781/2027')).toBeVisible();
   await checkScreen(page, 'task-submitted');
 
   await getButton(page, 'Confirm filing').click();
   await expect(page.getByRole('dialog')).toContainText('₹389.40');
   await getButton(page, 'Yes, confirm').click();
 
-  await expect(getVisibleText(page, 'Filed and confirmed.')).toBeVisible();
+  await expect(getExactText(page, 'Filed and confirmed.')).toBeVisible();
   expect(await readTask(backend, task.id)).toMatchObject({ status: 'done' });
   const runnerPage = await openApp(runner, { path: '/earnings' });
   await expect(getTaskCard(runnerPage, task)).toContainText('Pending');
@@ -84,7 +84,7 @@ test('the task follows the runner live, and Cancel ends with the window', async 
   await expect(getButton(page, 'Cancel task')).toBeEnabled();
 
   await advanceTask(backend, { task, runner, status: 'at_court' });
-  await expect(getVisibleText(page, /^Ravi has reached Rohini/)).toBeVisible();
+  await expect(getExactText(page, /^Ravi has reached Rohini/)).toBeVisible();
   await expect(page.getByText('Kumar')).toHaveCount(0);
   await expect(getButton(page, 'Cancel task')).toBeEnabled();
 
@@ -105,7 +105,7 @@ test("the advocate sees a runner's objection and message, and clears it", async 
   const task = await createTaskInStatus(backend, { advocate, runner, status: 'at_court' });
   await createDraft(backend, { advocate, documents: [] });
   const page = await openApp(advocate);
-  await expect(getVisibleText(page, 'Drafts')).toBeVisible();
+  await expect(getExactText(page, 'Drafts')).toBeVisible();
   await backend.call(runner, 'tasks.reportBlocker', {
     taskId: task.id,
     reason: 'registry_objection',
@@ -117,13 +117,13 @@ test("the advocate sees a runner's objection and message, and clears it", async 
   await checkScreen(page, 'home-active');
 
   await getTaskCard(page, task).click();
-  await expect(getVisibleText(page, 'Page 4 is unsigned.')).toBeVisible();
+  await expect(getExactText(page, 'Page 4 is unsigned.')).toBeVisible();
   await checkScreen(page, 'task-blocked');
   await getButton(page, /^Messages/).click();
-  await expect(getVisibleText(page, 'Can you resend it?')).toBeVisible();
+  await expect(getExactText(page, 'Can you resend it?')).toBeVisible();
   await getButton(page, 'Back').click();
   await getButton(page, 'Fixed: tell the runner').click();
-  await expect(getVisibleText(page, /^Ravi has reached Rohini/)).toBeVisible();
+  await expect(getExactText(page, /^Ravi has reached Rohini/)).toBeVisible();
 
   await getButton(page, 'Back').click();
   await expect(getTaskCard(page, task)).not.toContainText(/Held up|New message/);
@@ -141,7 +141,7 @@ test("the advocate's report holds confirmation until it is withdrawn", async ({
   await getButton(page, 'Report a problem').click();
   await page.getByLabel('What went wrong?').fill('The stamp is unreadable.');
   await getButton(page, 'Send report').click();
-  await expect(getVisibleText(page, 'Reported by you')).toBeInViewport();
+  await expect(getExactText(page, 'Reported by you')).toBeInViewport();
   await expect(getButton(page, 'Confirm filing')).toBeDisabled();
 
   await getButton(page, 'Withdraw report').click();
@@ -166,7 +166,7 @@ test('Post again reaches the payment sheet in 4 taps, with the documents copied'
   await getButton(page, 'Pay ₹389.40').click();
   await completePaymentSheet(page, 'paid');
 
-  await expect(getVisibleText(page, /^Paid\. Runners at Rohini/)).toBeVisible();
+  await expect(getExactText(page, /^Paid\. Runners at Rohini/)).toBeVisible();
   await expect(getButton(page, /^Petition\.pdf/)).toBeVisible();
   expect(await readCollection(backend, 'taskDetails')).toMatchObject([
     { id: task.id, status: 'cancelled' },

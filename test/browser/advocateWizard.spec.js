@@ -1,33 +1,26 @@
 import { HOUR_MS } from '@dasti/domain/durations';
 import { ensureOperator } from '../../dev/scenarios/people.js';
 import { createDraft, postTask, readTask } from '../../dev/scenarios/tasks.js';
-import {
-  attachPdf,
-  fillCase,
-  getButton,
-  getVisibleText,
-  openCaseStep,
-  readCollection,
-  test,
-} from './advocateFixtures.js';
-import { checkScreen, expect } from './support/fixtures.js';
+import { checkScreen, expect, readCollection, test } from './support/fixtures.js';
+import { getButton, getExactText } from './support/locators.js';
+import { attachPdf, fillCase, openCaseStep } from './support/wizard.js';
 
 const DISCLAIMER = /no legal advice or representation/;
 
 test('acceptance 2: the review itemises the fees before payment', async ({ advocate, openApp }) => {
   const page = await openApp(advocate);
-  await expect(getVisibleText(page, 'No tasks yet')).toBeVisible();
+  await expect(getExactText(page, 'No tasks yet')).toBeVisible();
   await checkScreen(page, 'home-empty');
 
   await getButton(page, 'Post a task').first().click();
   await page.getByRole('radio', { name: 'Rohini' }).click();
-  await expect(getVisibleText(page, DISCLAIMER)).toBeInViewport();
+  await expect(getExactText(page, DISCLAIMER)).toBeInViewport();
   await checkScreen(page, 'wizard-court');
   await getButton(page, 'Next').click();
   await page.getByRole('radio', { name: 'Certified Copy' }).click();
   await getButton(page, 'Next').click();
   await fillCase(page);
-  await expect(getVisibleText(page, DISCLAIMER)).toBeInViewport();
+  await expect(getExactText(page, DISCLAIMER)).toBeInViewport();
   await getButton(page, 'Next').click();
   await expect(getButton(page, 'Review fees')).toBeDisabled();
   await attachPdf(page);
@@ -71,7 +64,7 @@ test('step 3 names each invalid field and saves the corrected values', async ({
     'Enter 16 characters. This has 6.',
     'Too long: use 500 characters or fewer.',
   ]);
-  await expect(getVisibleText(page, '501/500')).toBeVisible();
+  await expect(getExactText(page, '501/500')).toBeVisible();
 
   await page.getByLabel('Case title (parties)').fill('सीमा देवी बनाम स्टेट');
   await page.getByLabel('CNR number').fill('dlwt02-009876-2021');
@@ -157,12 +150,12 @@ test('a closed day or a missed cut-off is explained and needs a confirmation', a
   await expect(getButton(page, '17 Jan 2027, Court closed')).toBeVisible();
   await checkScreen(page, 'wizard-calendar');
   await getButton(page, '11 Jan 2027, Court closed').click();
-  await expect(getVisibleText(page, /same-day cut-off at Rohini passed/)).toBeVisible();
+  await expect(getExactText(page, /same-day cut-off at Rohini passed/)).toBeVisible();
   await getButton(page, 'Use 13 Jan 2027').click();
 
   await getButton(page, 'Filing date: 13 Jan 2027').click();
   await getButton(page, '12 Jan 2027, Court closed').click();
-  await expect(getVisibleText(page, /Bar election/)).toBeVisible();
+  await expect(getExactText(page, /Bar election/)).toBeVisible();
   await expect(getButton(page, 'Next')).toBeDisabled();
   await checkScreen(page, 'wizard-closure');
   await page.getByRole('checkbox', { name: 'Keep this date anyway' }).click();

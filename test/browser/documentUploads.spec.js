@@ -7,9 +7,9 @@ import {
   createSamplePdfOfSize,
   createSampleWordFile,
 } from '../../dev/sampleFiles.js';
-import { getButton, getVisibleText } from './runnerFixtures.js';
-import { checkScreen, expect, readTexts } from './support/fixtures.js';
-import { buildFile, chooseFiles, getDocumentRows, test } from './uploadFixtures.js';
+import { buildFile, chooseFiles } from './support/files.js';
+import { checkScreen, expect, readTexts, test } from './support/fixtures.js';
+import { getButton, getDocumentRows, getVisibleText } from './support/locators.js';
 
 const pdf = await createSamplePdf({ pageCount: 2 });
 const lockedPdf = await createSamplePdf({ userPassword: 'secret' });

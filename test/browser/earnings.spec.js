@@ -1,16 +1,10 @@
 import { DAY_MS } from '@dasti/domain/durations';
 import { AUTO_CONFIRM_DELAY_MS } from '@dasti/domain/limits';
 import { runTaskCommand } from '../../dev/scenarios/tasks.js';
-import {
-  blockBackend,
-  downloadBytes,
-  getButton,
-  getTaskCard,
-  getVisibleText,
-  openTab,
-  test,
-} from './runnerFixtures.js';
-import { checkScreen, expect } from './support/fixtures.js';
+import { blockBackend } from './support/blockBackend.js';
+import { downloadBytes } from './support/files.js';
+import { checkScreen, expect, test } from './support/fixtures.js';
+import { getButton, getTaskCard, getVisibleText, openTab } from './support/locators.js';
 
 const EARNINGS_PAGE = { path: '/earnings' };
 

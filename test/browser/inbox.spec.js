@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@dasti/domain/durations';
 import { runTaskCommand } from '../../dev/scenarios/tasks.js';
-import { getButton, getVisibleText, openTab, test } from './runnerFixtures.js';
-import { checkScreen, expect } from './support/fixtures.js';
+import { checkScreen, expect, test } from './support/fixtures.js';
+import { getButton, getVisibleText, openTab } from './support/locators.js';
 
 function getNotice(page, title, { reference }) {
   return getButton(page, new RegExp(`^${title}.*${reference}`));

@@ -1,18 +1,15 @@
 import { CANCELLATION_WINDOW_MS } from '@dasti/domain/limits';
 import { createOperator } from '../../dev/scenarios/people.js';
-import { openSection, submitSheet } from './operatorFixtures.js';
 import {
   chooseFile,
   createPdfFile,
   createPhotoFile,
   downloadBytes,
   fillFileField,
-  getButton,
-  getCurrentStep,
-  getVisibleText,
-  openTab,
-} from './runnerFixtures.js';
+} from './support/files.js';
 import { checkScreen, completePaymentSheet, expect, test } from './support/fixtures.js';
+import { getButton, getCurrentStep, getVisibleText, openTab } from './support/locators.js';
+import { openSection, submitSheet } from './support/operatorDesk.js';
 
 async function fillFields(page, valuesByLabel) {
   for (const [name, value] of Object.entries(valuesByLabel)) {

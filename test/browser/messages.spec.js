@@ -1,6 +1,6 @@
 import { advanceTask } from '../../dev/scenarios/tasks.js';
-import { getButton, getTaskCard, getVisibleText, test } from './runnerFixtures.js';
-import { checkScreen, expect } from './support/fixtures.js';
+import { checkScreen, expect, test } from './support/fixtures.js';
+import { getButton, getTaskCard, getVisibleText } from './support/locators.js';
 
 const getMessageBox = (page) => page.getByRole('textbox', { name: 'Write a message' });
 const getThreadPath = (task) => `/tasks/${task.id}/messages`;

@@ -2,7 +2,7 @@ import { HOUR_MS } from '@dasti/domain/durations';
 import { seedFees } from '../../dev/scenarios/fees.js';
 import { createAdvocate, createRunner, ensureOperator } from '../../dev/scenarios/people.js';
 import { createTaskInStatus, runTaskCommand } from '../../dev/scenarios/tasks.js';
-import { blockBackend } from './runnerFixtures.js';
+import { blockBackend } from './support/blockBackend.js';
 import { checkScreen, expect, signIn, test } from './support/fixtures.js';
 
 const CASE_TITLE = 'Mehta Traders vs. Kapoor & Sons';

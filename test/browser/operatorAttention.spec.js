@@ -2,8 +2,9 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@dasti/domain/durations';
 import { createAdvocate, ensureOperator } from '../../dev/scenarios/people.js';
 import { createRefusedRefund } from '../../dev/scenarios/refunds.js';
 import { createDraft, createTaskInStatus, startPayment } from '../../dev/scenarios/tasks.js';
-import { getVisibleText, submitSheet, test } from './operatorFixtures.js';
-import { checkScreen, expect } from './support/fixtures.js';
+import { checkScreen, expect, test } from './support/fixtures.js';
+import { getExactText } from './support/locators.js';
+import { submitSheet } from './support/operatorDesk.js';
 
 test('Needs Attention lists each waiting item with its age', async ({
   backend,
@@ -47,7 +48,7 @@ test('Needs Attention lists each waiting item with its age', async ({
       page.getByRole('group', { name: groupName }).getByRole('button', { name }),
     ).toContainText(age);
   }
-  await expect(getVisibleText(page, '7 items need you')).toBeVisible();
+  await expect(getExactText(page, '7 items need you')).toBeVisible();
   await checkScreen(page, 'operator-attention');
 });
 
@@ -114,7 +115,7 @@ test('a stopped sweep is reported until it runs again', async ({ backend, openDe
   backend.clock.advance(HOUR_MS);
   const page = await openDesk('/');
   await expect(page.getByRole('alert')).toContainText('The sweep has stopped');
-  await expect(getVisibleText(page, 'All clear')).toBeHidden();
+  await expect(getExactText(page, 'All clear')).toBeHidden();
   await checkScreen(page, 'operator-stopped-sweep');
 
   await backend.runSweep();

@@ -1,5 +1,5 @@
-import { submitSheet, test } from './operatorFixtures.js';
-import { checkScreen, expect } from './support/fixtures.js';
+import { checkScreen, expect, test } from './support/fixtures.js';
+import { submitSheet } from './support/operatorDesk.js';
 
 test("the operator keeps a court's closures, working days and cut-off", async ({
   backend,

@@ -1,13 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import { createTaskInStatus } from '../../dev/scenarios/tasks.js';
-import { getVisibleText, openSection, submitSheet, test } from './operatorFixtures.js';
-import { checkScreen, expect } from './support/fixtures.js';
-
-async function downloadText(page, buttonName) {
-  const downloadEvent = page.waitForEvent('download');
-  await page.getByRole('button', { name: buttonName }).click();
-  return readFile(await (await downloadEvent).path(), 'utf8');
-}
+import { downloadText } from './support/files.js';
+import { checkScreen, expect, test } from './support/fixtures.js';
+import { getExactText } from './support/locators.js';
+import { openSection, submitSheet } from './support/operatorDesk.js';
 
 async function startPayout(page) {
   await page.getByRole('button', { name: 'Start payout' }).click();
@@ -83,6 +78,6 @@ test('a fee change is validated, saved and logged', async ({ openDesk }) => {
   await expect(feeRow).toContainText('Runner gets ₹210₹300');
   await checkScreen(page, 'operator-fees');
   await openSection(page, 'Audit Log');
-  await expect(getVisibleText(page, 'Certified Copy · base fee ₹300 · payout ₹210')).toBeVisible();
+  await expect(getExactText(page, 'Certified Copy · base fee ₹300 · payout ₹210')).toBeVisible();
   await checkScreen(page, 'operator-audit-log');
 });

@@ -1,6 +1,7 @@
 import { createTaskInStatus, postTask } from '../../dev/scenarios/tasks.js';
-import { getMenuItem, getVisibleText, test } from './operatorFixtures.js';
-import { DESKTOP_VIEWPORT, checkScreen, expect, readTexts } from './support/fixtures.js';
+import { checkScreen, DESKTOP_VIEWPORT, expect, readTexts, test } from './support/fixtures.js';
+import { getExactText } from './support/locators.js';
+import { getMenuItem } from './support/operatorDesk.js';
 
 const getScreenTitle = (page) => page.getByRole('heading', { level: 1 });
 
@@ -43,7 +44,7 @@ test('a crash in one screen shows a way back', async ({
   await backend.runJobs();
   await backend.db.doc(`payments/${task.paymentId}`).update({ 'quote.lines': null });
   const page = await openDesk(`/tasks/${task.id}`);
-  await expect(getVisibleText(page, 'This screen stopped working')).toBeVisible();
+  await expect(getExactText(page, 'This screen stopped working')).toBeVisible();
   await checkScreen(page, 'crash');
 
   await page.getByRole('button', { name: 'Go back' }).click();

@@ -1,7 +1,8 @@
 import { createAdvocate, createRunner } from '../../dev/scenarios/people.js';
 import { createTaskInStatus, postTask, runTaskCommand } from '../../dev/scenarios/tasks.js';
-import { getVisibleText, openSection, submitSheet, test } from './operatorFixtures.js';
-import { checkScreen, expect } from './support/fixtures.js';
+import { checkScreen, expect, test } from './support/fixtures.js';
+import { getExactText } from './support/locators.js';
+import { openSection, submitSheet } from './support/operatorDesk.js';
 
 async function readVerificationState(backend, user) {
   return (await backend.db.doc(`users/${user.id}`).get()).get('verificationState');
@@ -89,7 +90,7 @@ test('a search finds a runner and shows how often they gave up', async ({
   await expect(peopleRows).toHaveCount(1);
   await peopleRows.click();
 
-  await expect(getVisibleText(page, 'Gave up 1 task')).toBeVisible();
+  await expect(getExactText(page, 'Gave up 1 task')).toBeVisible();
   await expect(page.getByRole('button', { name: reference })).toContainText('Cancelled');
   await checkScreen(page, 'operator-person');
 });
@@ -110,11 +111,11 @@ test('an account is erased once its live task is settled', async ({
   await page.getByRole('button', { name: 'Live task' }).click();
   await page.getByRole('button', { name: 'Cancel task' }).click();
   await submitSheet(page, 'Cancel and refund ₹389.40', { Reason: 'The account is being deleted.' });
-  await expect(getVisibleText(page, 'Sent')).toBeVisible();
+  await expect(getExactText(page, 'Sent')).toBeVisible();
   await page.goBack();
   await page.getByRole('button', { name: 'Erase account' }).click();
   await submitSheet(page, 'Erase permanently');
 
-  await expect(getVisibleText(page, 'Erased')).toBeVisible();
-  await expect(getVisibleText(page, 'Anita Sharma')).toBeHidden();
+  await expect(getExactText(page, 'Erased')).toBeVisible();
+  await expect(getExactText(page, 'Anita Sharma')).toBeHidden();
 });

@@ -2,8 +2,9 @@ import { HOUR_MS } from '@dasti/domain/durations';
 import { createSampleJpeg } from '../../dev/sampleFiles.js';
 import { createTaskInStatus, postTask, readTask } from '../../dev/scenarios/tasks.js';
 import { uploadFile } from '../../dev/scenarios/uploads.js';
-import { getVisibleText, submitSheet, test } from './operatorFixtures.js';
-import { checkScreen, expect } from './support/fixtures.js';
+import { checkScreen, expect, test } from './support/fixtures.js';
+import { getExactText } from './support/locators.js';
+import { submitSheet } from './support/operatorDesk.js';
 
 const getPreview = (page) => page.getByRole('group', { name: 'Who gets what' });
 const getMoneyCard = (page) => page.getByRole('group', { name: 'Money', exact: true });
@@ -159,7 +160,7 @@ test('the operator reads the thread and resolves a dispute', async ({
 
   await page.getByRole('button', { name: reference }).click();
   await page.getByRole('button', { name: 'Messages' }).click();
-  await expect(getVisibleText(page, 'Filed at counter 4.')).toBeVisible();
+  await expect(getExactText(page, 'Filed at counter 4.')).toBeVisible();
   await page.goBack();
   await page.getByRole('button', { name: 'Resolve dispute' }).click();
   await page.getByRole('radio', { name: 'Confirm done' }).click();
@@ -169,5 +170,5 @@ test('the operator reads the thread and resolves a dispute', async ({
   expect(await readTask(backend, taskId)).toMatchObject({ status: 'done', openDisputeCount: 0 });
   await page.goBack();
   await page.getByRole('tab', { name: 'Resolved' }).click();
-  await expect(getVisibleText(page, 'The number is on page 2.')).toBeVisible();
+  await expect(getExactText(page, 'The number is on page 2.')).toBeVisible();
 });

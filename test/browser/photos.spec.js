@@ -1,7 +1,7 @@
 import sharp from 'sharp';
-import { downloadBytes, getButton } from './runnerFixtures.js';
-import { checkScreen, expect } from './support/fixtures.js';
-import { buildFile, chooseFiles, test } from './uploadFixtures.js';
+import { buildFile, chooseFiles, downloadBytes } from './support/files.js';
+import { checkScreen, expect, test } from './support/fixtures.js';
+import { getButton } from './support/locators.js';
 
 /** A noisy 12-megapixel shot with a location. Its left edge is black and, upright, is the top. */
 function createCameraShot() {

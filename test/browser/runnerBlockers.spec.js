@@ -1,16 +1,8 @@
 import { CANCELLATION_WINDOW_MS } from '@dasti/domain/limits';
 import { attachDocument } from '../../dev/scenarios/tasks.js';
-import {
-  fillFileField,
-  createPdfFile,
-  createPhotoFile,
-  downloadBytes,
-  getButton,
-  getVisibleText,
-  openTab,
-  test,
-} from './runnerFixtures.js';
-import { checkScreen, expect } from './support/fixtures.js';
+import { createPdfFile, createPhotoFile, downloadBytes, fillFileField } from './support/files.js';
+import { checkScreen, expect, test } from './support/fixtures.js';
+import { getButton, getVisibleText, openTab } from './support/locators.js';
 
 test('an objection reaches the advocate, who mends it, and the runner carries on', async ({
   backend,

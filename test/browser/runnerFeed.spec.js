@@ -1,14 +1,13 @@
 import { createRunner, signUp } from '../../dev/scenarios/people.js';
 import { readTask, runTaskCommand } from '../../dev/scenarios/tasks.js';
+import { checkScreen, expect, test } from './support/fixtures.js';
 import {
   getButton,
   getTaskCard,
   getVisibleText,
   openTab,
   readTextsFromTop,
-  test,
-} from './runnerFixtures.js';
-import { checkScreen, expect } from './support/fixtures.js';
+} from './support/locators.js';
 
 const TOMORROW = '2027-01-12';
 const REFERENCE_PATTERN = /DS-\w{6}/;

@@ -1,20 +1,16 @@
 import { HOUR_MS, SECOND_MS } from '@dasti/domain/durations';
 import { CANCELLATION_WINDOW_MS } from '@dasti/domain/limits';
 import { readTask, runTaskCommand } from '../../dev/scenarios/tasks.js';
+import { createPdfFile, createPhotoFile, downloadBytes, fillFileField } from './support/files.js';
+import { checkScreen, expect, test } from './support/fixtures.js';
 import {
-  fillFileField,
-  createPdfFile,
-  createPhotoFile,
-  downloadBytes,
   getButton,
   getCurrentStep,
   getTaskCard,
   getVisibleText,
   openTab,
   readTextsFromTop,
-  test,
-} from './runnerFixtures.js';
-import { checkScreen, expect } from './support/fixtures.js';
+} from './support/locators.js';
 
 test('acceptance 8: documents are locked until the window ends', async ({
   backend,

@@ -1,17 +1,15 @@
 import { CANCELLATION_WINDOW_MS } from '@dasti/domain/limits';
 import { createAdvocate } from '../../dev/scenarios/people.js';
 import { advanceTask } from '../../dev/scenarios/tasks.js';
+import { createPhotoFile, fillFileField } from './support/files.js';
+import { checkScreen, expect, readTexts, test } from './support/fixtures.js';
 import {
-  fillFileField,
-  createPhotoFile,
   getButton,
   getCurrentStep,
   getTaskCard,
   getVisibleText,
   openTab,
-  test,
-} from './runnerFixtures.js';
-import { checkScreen, expect, readTexts } from './support/fixtures.js';
+} from './support/locators.js';
 
 /** Abbreviations and references are upper case, so a lower-case run is untranslated text. */
 const ENGLISH_WORD_PATTERN = /(?<![.\w])[A-Z]?[a-z]{2,}/;

@@ -1,16 +1,9 @@
 import { CANCELLATION_WINDOW_MS } from '@dasti/domain/limits';
 import { readTask } from '../../dev/scenarios/tasks.js';
-import {
-  blockBackend,
-  fillFileField,
-  createPhotoFile,
-  getButton,
-  getCurrentStep,
-  getTaskCard,
-  getVisibleText,
-  test,
-} from './runnerFixtures.js';
-import { checkScreen, expect } from './support/fixtures.js';
+import { blockBackend } from './support/blockBackend.js';
+import { createPhotoFile, fillFileField } from './support/files.js';
+import { checkScreen, expect, test } from './support/fixtures.js';
+import { getButton, getCurrentStep, getTaskCard, getVisibleText } from './support/locators.js';
 
 const COMMAND_URL = '**/task';
 

@@ -1,7 +1,7 @@
 import { createSamplePdf } from '../../dev/sampleFiles.js';
-import { getButton } from './runnerFixtures.js';
-import { checkScreen, expect } from './support/fixtures.js';
-import { buildFile, chooseFiles, getDocumentRows, test } from './uploadFixtures.js';
+import { buildFile, chooseFiles } from './support/files.js';
+import { checkScreen, expect, test } from './support/fixtures.js';
+import { getButton, getDocumentRows } from './support/locators.js';
 
 const BUCKET_UPLOAD_URL = /\/incoming\//;
 const FILE_CALLABLE_URL = /\/file$/;

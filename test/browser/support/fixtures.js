@@ -1,71 +1,45 @@
-import { test as baseTest, expect } from '@playwright/test';
-import { DEV_PROJECT_ID, getUrls } from '../../../dev/addresses.js';
-import { createStackBackend } from '../../../dev/stack/createStackBackend.js';
-import { clearProjectData } from '../../../dev/stack/emulatorApi.js';
-import { readStack } from '../../../dev/stack/stack.js';
-import { startStandIns } from '../../../dev/stand-ins/startStandIns.js';
-import { TEST_START_AT } from '../../support/testTime.js';
-import { signIn } from './signIn.js';
-import { watchForProblems } from './watchForProblems.js';
+import { seedFees } from '../../../dev/scenarios/fees.js';
+import { createAdvocate, createRunner, ensureOperator } from '../../../dev/scenarios/people.js';
+import { createDraft, createTaskInStatus } from '../../../dev/scenarios/tasks.js';
+import { test as stackTest } from './stackFixtures.js';
 
-export { expect };
+export { expect } from '@playwright/test';
 export { checkScreen } from './checkScreen.js';
 export { completePaymentSheet } from './paymentSheet.js';
 export { readSignInCode, readTexts, signIn } from './signIn.js';
 export { DESKTOP_VIEWPORT } from './viewports.js';
 
-/** The app reads the server's time when it returns to the foreground. */
-async function syncServerClock(page) {
-  if (!(await page.evaluate(() => navigator.onLine))) return;
-  const healthResponse = page.waitForResponse('**/health');
-  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
-  await (await healthResponse).finished();
-}
+/** Adds people and tasks. Playwright creates only those that a test names. */
+export const test = stackTest.extend({
+  /** The operator, with the fee table filled. */
+  async operator({ backend }, use) {
+    await seedFees(backend);
+    await use(await ensureOperator(backend));
+  },
+  advocate: async ({ backend, operator }, use) => use(await createAdvocate(backend, { operator })),
+  runner: async ({ backend, operator }, use) =>
+    use(await createRunner(backend, { operator, courts: ['TIS_HAZARI', 'ROHINI'] })),
 
-export const test = baseTest.extend({
-  baseURL: ({}, use) => use(getUrls(readStack()).app),
-
-  /** The stack's backend in this process. Each test gets empty data and new stand-ins. */
-  async backend({}, use) {
-    const stack = readStack();
-    await clearProjectData(DEV_PROJECT_ID);
-    const standIns = await startStandIns(stack);
-    const backend = createStackBackend(stack, standIns);
-    backend.clock.set(TEST_START_AT);
-    await use(backend);
-    await backend.runJobs();
-    await Promise.all([backend.close(), standIns.close()]);
+  /** An advocate, and a Rohini runner who has a UPI ID. */
+  async parties({ backend, operator, advocate }, use) {
+    const runner = await createRunner(backend, { operator, upiId: 'ravi@okbank' });
+    await use({ advocate, runner });
   },
 
-  /** Console errors and requests to other hosts. A test that causes one asserts and removes it. */
-  async browserProblems({}, use) {
-    const problems = [];
-    await use(problems);
-    expect(problems).toEqual([]);
-  },
+  draft: async ({ backend, advocate }, use) =>
+    use(await createDraft(backend, { advocate, documents: [] })),
 
-  appPages: ({}, use) => use([]),
+  /** Creates a task of `advocate` in `status`, assigned to `runner` unless it is posted. */
+  createTask: ({ backend, advocate, runner }, use) =>
+    use((status, options) => createTaskInStatus(backend, { advocate, runner, status, ...options })),
 
-  /** Opens the app in a browser context of its own, and signs in unless `user` is null. */
-  async openApp({ browser, backend, browserProblems, appPages }, use) {
-    await use(async (user, { path = '/', language = 'en', ...contextOptions } = {}) => {
-      const context = await browser.newContext({ locale: `${language}-IN`, ...contextOptions });
-      watchForProblems(context, browserProblems);
-      const page = await context.newPage();
-      appPages.push(page);
-      await page.goto(path);
-      if (user) await signIn(page, backend, { email: user.email, language });
-      return page;
-    });
-    await Promise.all(appPages.map((page) => page.context().close()));
-  },
+  openTask: ({ openApp }, use) =>
+    use((user, task, options) => openApp(user, { path: `/tasks/${task.id}`, ...options })),
 
-  /** Advances the server's clock, and with it that of every open app that is online. */
-  async advanceClock({ backend, appPages }, use) {
-    await use(async (durationMs) => {
-      await backend.runJobs();
-      backend.clock.advance(durationMs);
-      await Promise.all(appPages.filter((page) => !page.isClosed()).map(syncServerClock));
-    });
-  },
+  openDocumentsStep: ({ advocate, draft, openApp }, use) =>
+    use((options) => openApp(advocate, { path: `/drafts/${draft.id}/documents`, ...options })),
+
+  /** Signs the operator in at `path`. The fee table stays as it is. */
+  openDesk: ({ backend, openApp }, use) =>
+    use(async (path, options) => openApp(await ensureOperator(backend), { path, ...options })),
 });

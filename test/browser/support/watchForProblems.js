@@ -4,17 +4,26 @@ import { LOOPBACK_HOST, resolveLocalhost } from '../../../dev/addresses.js';
 const FAILED_REQUEST_PATTERN =
   /^Failed to load resource: (net::ERR_|the server responded with a status of (4\d\d|503))/;
 
+/**
+ * Firestore's SDK loads this image to test the connection after a request fails. The hosting
+ * Content-Security-Policy blocks it inside the browser, which Chromium reports as a request.
+ */
+const FIRESTORE_PROBE_URL = 'www.google.com/images/cleardot.gif';
+
 /** Appends to `problems` each console error, uncaught error and request to another host. */
 export function watchForProblems(context, problems) {
+  const addProblem = (problem) => {
+    if (!problem.includes(FIRESTORE_PROBE_URL)) problems.push(problem);
+  };
   context.on('request', (request) => {
     const { protocol, hostname } = new URL(request.url());
     if (protocol.startsWith('http') && resolveLocalhost(hostname) !== LOOPBACK_HOST) {
-      problems.push(`Request to another host: ${request.url()}`);
+      addProblem(`Request to another host: ${request.url()}`);
     }
   });
   context.on('console', (message) => {
     if (message.type() === 'error' && !FAILED_REQUEST_PATTERN.test(message.text())) {
-      problems.push(`Console error: ${message.text()}`);
+      addProblem(`Console error: ${message.text()}`);
     }
   });
   context.on('weberror', (webError) => problems.push(`Uncaught error: ${webError.error().stack}`));
