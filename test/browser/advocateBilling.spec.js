@@ -2,7 +2,7 @@ import { HOUR_MS } from '@dasti/domain/durations';
 import { createTaskInStatus } from '../../dev/scenarios/tasks.js';
 import { downloadText } from './support/files.js';
 import { checkScreen, expect, readCollection, test } from './support/fixtures.js';
-import { getButton, getExactText, getTaskCard } from './support/locators.js';
+import { getExactText, getTaskCard } from './support/locators.js';
 
 test('Billing totals the month and leads to the statement, tax documents and filing record', async ({
   backend,

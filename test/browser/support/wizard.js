@@ -15,6 +15,7 @@ export async function fillCase(page) {
   await page.getByLabel('Case title (parties)').fill('Gupta Textiles v. Northern Carriers');
 }
 
-export async function attachPdf(page) {
-  await chooseFiles(page, buildFile('Application.pdf', await createSamplePdf({ pageCount: 3 })));
+export async function attachPdf(page, buttonName) {
+  const file = buildFile('Application.pdf', await createSamplePdf({ pageCount: 3 }));
+  await chooseFiles(page, file, buttonName);
 }
