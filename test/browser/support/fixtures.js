@@ -6,6 +6,7 @@ import { test as stackTest } from './stackFixtures.js';
 export { expect } from '@playwright/test';
 export { checkScreen } from './checkScreen.js';
 export { completePaymentSheet } from './paymentSheet.js';
+export { readCollection } from './readCollection.js';
 export { readSignInCode, readTexts, signIn } from './signIn.js';
 export { DESKTOP_VIEWPORT } from './viewports.js';
 
