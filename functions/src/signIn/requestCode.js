@@ -10,7 +10,6 @@ import {
 import * as z from 'zod/mini';
 import { describeError } from '../core/describeError.js';
 import { runTransaction } from '../core/unitOfWork.js';
-import { getTranslator } from '../i18n/translate.js';
 import { generateCode, getCodePath, hashCode } from './signInCodes.js';
 import {
   buildCounterKeys,
@@ -67,6 +66,8 @@ function revokeCode(context, { codePath, counterKeys, codeHash, replacedCode }) 
 }
 
 async function sendCodeMail({ mailer }, { email, code, language }) {
+  // Imported here, so that the cold start of verifyCode, which shares this area, omits it.
+  const { getTranslator } = await import('../i18n/translate.js');
   const t = getTranslator(language);
   await mailer.send({
     to: email,
