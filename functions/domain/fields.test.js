@@ -180,7 +180,7 @@ const EXAMPLES = {
     rejected: [['12345', 'name_no_letters']],
   },
   instructions: {
-    accepted: [['Counter 4\r\nAsk for a stamp\u0000', 'Counter 4\nAsk for a stamp']],
+    accepted: [['Counter 4 \r\n Ask for a stamp\u0000', 'Counter 4\nAsk for a stamp']],
     rejected: [['\n\n', 'required']],
   },
   calendarDate: {

@@ -30,6 +30,7 @@ export function normalizeText(text, { isMultiline = false } = {}) {
       '\n\t'.includes(character) || SHAPING_PATTERN.test(character) ? character : '',
     )
     .replace(isMultiline ? /[^\S\n]+/g : /\s+/g, ' ')
+    .replace(/ ?\n ?/g, '\n')
     .trim()
     .normalize('NFC');
 }
