@@ -52,6 +52,7 @@ export const sizes = {
   touchTarget: 44,
   control: 50,
   sheetWidth: 560,
+  drawerWidth: 272,
   contentWidth: 680,
   wideContentWidth: 1080,
   wideBreakpoint: 1000,

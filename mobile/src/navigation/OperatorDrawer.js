@@ -1,8 +1,7 @@
-import { useDrawerStatus } from '@react-navigation/drawer';
 import { LinearGradient } from 'expo-linear-gradient';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OPEN_DISPUTES_QUERY, PENDING_VERIFICATIONS_QUERY } from '../api/queries/operator';
@@ -10,7 +9,6 @@ import BrandMark from '../components/ui/BrandMark';
 import Divider from '../components/ui/Divider';
 import Stack from '../components/ui/Stack';
 import Text from '../components/ui/Text';
-import { useIsWideLayout } from '../hooks/layout/useIsWideLayout';
 import { colors, gradients, radii, spacing } from '../constants/theme';
 import { useLiveList } from '../hooks/server/useLiveList';
 import { useSession } from '../hooks/account/useSession';
@@ -21,17 +19,15 @@ import { OPERATOR_SECTIONS } from './operatorRoutes';
 const SECTION_NAMES = OPERATOR_SECTIONS.map((section) => section.name);
 
 /** A detail screen belongs to the nearest section under it in the stack. */
-function getCurrentSectionName(drawerState) {
-  const routeNames = drawerState.routes[0].state?.routes.map((route) => route.name) ?? [];
+function getCurrentSectionName(stackState) {
+  const routeNames = stackState.routes.map((route) => route.name);
   return routeNames.findLast((name) => SECTION_NAMES.includes(name)) ?? SECTION_NAMES[0];
 }
 
-export default function OperatorDrawer({ state, navigation }) {
+export default function OperatorDrawer({ stackState, onOpenSection }) {
   const { t } = useTranslation('operator');
   const insets = useSafeAreaInsets();
   const { user } = useSession();
-  const isWide = useIsWideLayout();
-  const isOpen = useDrawerStatus() === 'open';
   const verifications = useLiveList(PENDING_VERIFICATIONS_QUERY, { persist: true });
   const disputes = useLiveList(OPEN_DISPUTES_QUERY, { persist: true });
   const badges = {
@@ -39,13 +35,6 @@ export default function OperatorDrawer({ state, navigation }) {
     Disputes: { count: disputes.items.length, hasMore: disputes.hasMore },
     Inbox: { count: useUnreadNotices().unreadCount },
   };
-  // A browser keeps an off-screen drawer reachable with the Tab key.
-  if (Platform.OS === 'web' && !isWide && !isOpen) return null;
-
-  function openSection(name) {
-    navigation.navigate('Desk', { screen: name, pop: true });
-    navigation.closeDrawer();
-  }
 
   return (
     <>
@@ -82,8 +71,8 @@ export default function OperatorDrawer({ state, navigation }) {
               label={t(titleKey)}
               icon={icon}
               badge={badges[name]}
-              isCurrent={name === getCurrentSectionName(state)}
-              onPress={() => openSection(name)}
+              isCurrent={name === getCurrentSectionName(stackState)}
+              onPress={() => onOpenSection(name)}
             />
           </Fragment>
         ))}

@@ -14,10 +14,11 @@ const SCREEN_OPTIONS = {
   cardStyle: { flex: 1 },
 };
 
-export default function RouteStack({ routes }) {
+export default function RouteStack({ routes, layout }) {
   const { t } = useTranslation();
   return (
     <Stack.Navigator
+      layout={layout}
       screenOptions={SCREEN_OPTIONS}
       screenLayout={(props) => <RouteFrame {...props} />}
     >

@@ -16,7 +16,6 @@ import {
 import { flushPromises } from '../testing/flushPromises';
 import { setUpTestApp } from '../testing/setUpTestApp';
 
-jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('expo-linking', () => ({
   createURL: () => 'dasti://',
   getLinkingURL: jest.fn(),

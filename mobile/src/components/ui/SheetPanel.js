@@ -1,10 +1,8 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
   Keyboard,
   KeyboardAvoidingView,
-  Platform,
   StyleSheet,
   View,
   useWindowDimensions,
@@ -17,24 +15,18 @@ import IconButton from './IconButton';
 import Row from './Row';
 import Stack from './Stack';
 import Text from './Text';
+import { useEntryOffset } from '../../hooks/layout/useEntryOffset';
 import { useIsKeyboardVisible } from '../../hooks/layout/useIsKeyboardVisible';
 
 const ENTRY_OFFSET = 32;
-const ENTRY_ANIMATION = { toValue: 0, duration: 140, useNativeDriver: Platform.OS !== 'web' };
 
 export default function SheetPanel({ title, onClose, footer, children }) {
   const { t } = useTranslation('ui');
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
   const isDialog = useWindowDimensions().width > sizes.contentWidth;
-  const [translateY] = useState(() => new Animated.Value(ENTRY_OFFSET));
+  const translateY = useEntryOffset(ENTRY_OFFSET);
   const paddingBottom = spacing.lg + (isKeyboardVisible || isDialog ? 0 : insets.bottom);
-
-  useEffect(() => {
-    const animation = Animated.timing(translateY, ENTRY_ANIMATION);
-    animation.start();
-    return () => animation.stop();
-  }, [translateY]);
 
   function handleBackdropPress() {
     if (isKeyboardVisible) Keyboard.dismiss();
