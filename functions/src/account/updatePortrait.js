@@ -8,6 +8,7 @@ import { loadRunnerProfile } from './userStore.js';
 
 export const updatePortrait = {
   roles: ['runner'],
+  needsRunnerProfile: true,
   input: z.object({ uploadId: z.nullable(idSchema) }),
   async run(context, input) {
     if (!context.runnerProfile) throw new DomainError('verification_missing');

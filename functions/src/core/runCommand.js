@@ -35,7 +35,8 @@ async function runOrReplay(command, context, input) {
 /**
  * The path of every command. A command is `{ roles, input, run(context, input) }`, where `roles`
  * may include null for an account without a role. `isPublic` replaces `roles` for a command that
- * needs no sign-in, and `allowSuspended` admits a suspended caller.
+ * needs no sign-in, and `allowSuspended` admits a suspended caller. A command that depends on a
+ * runner's approval, courts or portrait sets `needsRunnerProfile`, which costs one more read.
  */
 export async function runCommand(services, { commandName, data, auth, sourceAddress }) {
   const command = await findAreaMember('commands', commandName);
@@ -44,7 +45,7 @@ export async function runCommand(services, { commandName, data, auth, sourceAddr
     return command.run({ ...services, sourceAddress }, parseInput(command.input, data));
   }
 
-  const caller = await loadCaller(services.db, auth);
+  const caller = await loadCaller(services.db, auth, command);
   authorizeCaller(command, caller);
   const { requestId } = parseInput(envelopeSchema, data);
   const operationId = requestId ? `${caller.actor.id}_${commandName}_${requestId}` : null;

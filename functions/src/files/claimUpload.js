@@ -1,6 +1,7 @@
 import { DomainError } from '@dasti/domain/errors';
 import { assertFileSize } from '@dasti/domain/fileRules';
 import pLimit from 'p-limit';
+import { describeError } from '../core/describeError.js';
 import { deleteFile, getBucketFile, getIncomingKey, readFile } from './fileStore.js';
 
 const HTTP_NOT_FOUND = 404;
@@ -65,8 +66,13 @@ export async function copyCheckedUpload(context, { uploadId, fileKey, imagesOnly
   }
 }
 
-export function deleteUpload(context, uploadId) {
-  return deleteFile(context, getIncomingKey(context.actor.id, uploadId));
+/** A failure is only logged, because the file is already copied and the sweep deletes stray uploads. */
+export async function deleteUpload(context, uploadId) {
+  try {
+    await deleteFile(context, getIncomingKey(context.actor.id, uploadId));
+  } catch (error) {
+    context.logger.warn('Upload deletion failed', { error: describeError(error) });
+  }
 }
 
 /**

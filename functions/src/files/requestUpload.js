@@ -13,6 +13,7 @@ const MAX_DAILY_UPLOAD_LINKS_BEFORE_APPROVAL = 100;
 
 export const requestUpload = {
   roles: ['advocate', 'runner'],
+  needsRunnerProfile: true,
   input: z.object({
     uploadId: idSchema,
     sizeBytes: nonNegativeIntSchema,
@@ -21,9 +22,13 @@ export const requestUpload = {
     const { id: userId, isApproved } = context.actor;
     assertFileSize(sizeBytes);
     const maxCount = isApproved ? MAX_DAILY_UPLOAD_LINKS : MAX_DAILY_UPLOAD_LINKS_BEFORE_APPROVAL;
-    await runTransaction(context, (unit) =>
-      consumeRateLimit(unit, `uploads_${userId}`, { maxCount, windowMs: DAY_MS }),
-    );
+    await Promise.all([
+      runTransaction(context, (unit) =>
+        consumeRateLimit(unit, `uploads_${userId}`, { maxCount, windowMs: DAY_MS }),
+      ),
+      // A new instance loads the storage SDK while the transaction waits for Firestore.
+      context.getBucket(),
+    ]);
     return createUploadLink(context, { fileKey: getIncomingKey(userId, uploadId), sizeBytes });
   },
 };

@@ -65,10 +65,13 @@ function revokeCode(context, { codePath, counterKeys, codeHash, replacedCode }) 
   });
 }
 
-async function sendCodeMail({ mailer }, { email, code, language }) {
-  // Imported here, so that the cold start of verifyCode, which shares this area, omits it.
+/** Imported on use, so that the cold start of verifyCode, which shares this area, omits it. */
+async function loadTranslator(language) {
   const { getTranslator } = await import('../i18n/translate.js');
-  const t = getTranslator(language);
+  return getTranslator(language);
+}
+
+async function sendCodeMail({ mailer }, { email, code }, t) {
   await mailer.send({
     to: email,
     subject: t('signIn:subject'),
@@ -89,9 +92,12 @@ export const requestCode = {
       codeHash: hashCode(context.settings, { email, code }),
       language,
     };
-    const { resendAt, expiresAt, replacedCode } = await issueCode(context, request);
+    const [{ resendAt, expiresAt, replacedCode }, t] = await Promise.all([
+      issueCode(context, request),
+      loadTranslator(language),
+    ]);
     try {
-      await sendCodeMail(context, { email, code, language });
+      await sendCodeMail(context, { email, code }, t);
     } catch (error) {
       context.logger.error('Sign-in code mail failed', { error: describeError(error) });
       await revokeCode(context, { ...request, replacedCode });

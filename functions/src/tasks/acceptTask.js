@@ -27,6 +27,7 @@ function commitAcceptance(context, { taskId, version }) {
 
 export const acceptTask = {
   roles: ['runner'],
+  needsRunnerProfile: true,
   input: z.object(taskVersionShape),
   async run(context, input) {
     try {

@@ -9,7 +9,7 @@ import { getServiceCategory } from '@dasti/domain/services';
 import * as z from 'zod/mini';
 import { idSchema } from '../core/schemas.js';
 import { commitCommand } from '../core/unitOfWork.js';
-import { claimUpload } from '../files/claimUpload.js';
+import { copyCheckedUpload, deleteUpload } from '../files/claimUpload.js';
 import { deleteBlockerSlip, NO_BLOCKER_FIELDS } from './blockerStore.js';
 import { changeTask } from './changeTask.js';
 import { taskVersionShape, toTaskResult } from './taskCommand.js';
@@ -48,6 +48,29 @@ function buildSubmissionFields(task, now, { uploadId, filingNumber, copyReadyDat
   };
 }
 
+function commitReceipt(context, input, { action, file }) {
+  const { taskId, version, uploadId } = input;
+  return commitCommand(context, async (unit) => {
+    const receiptPath = `tasks/${taskId}/receipts/${uploadId}`;
+    const task = await loadTask(unit, taskId);
+    const changes = buildSubmissionFields(task, unit.now, input);
+    const nextTask = await changeTask(unit, task, { action, version, changes });
+    if (action === 'replaceReceipt' && (await unit.get(receiptPath))) {
+      throw new DomainError('receipt_voided', { field: 'uploadId' });
+    }
+    unit.create(receiptPath, {
+      ...file,
+      taskId,
+      name: ensureFileExtension(`Receipt ${task.reference}`, file.mime),
+      uploadedBy: unit.actor.id,
+      uploadedAt: unit.now,
+      voidedAt: null,
+    });
+    deleteBlockerSlip(unit, task);
+    return toTaskResult(nextTask);
+  });
+}
+
 export const submitReceipt = {
   roles: ['runner'],
   input: z.object({
@@ -58,33 +81,18 @@ export const submitReceipt = {
   }),
   async run(context, input) {
     const { actor, clock } = context;
-    const { taskId, version, uploadId } = input;
+    const { taskId, uploadId } = input;
     const currentTask = await readTask(context, taskId);
     const action = getReceiptAction(currentTask);
     assertTaskAction({ actor, now: clock.now() }, currentTask, action);
     assertCopyReadyDate(currentTask, input.copyReadyDate);
 
     const fileKey = `tasks/${taskId}/receipts/${uploadId}`;
-    const file = await claimUpload(context, { uploadId, fileKey });
-
-    return commitCommand(context, async (unit) => {
-      const receiptPath = `tasks/${taskId}/receipts/${uploadId}`;
-      const task = await loadTask(unit, taskId);
-      const changes = buildSubmissionFields(task, unit.now, input);
-      const nextTask = await changeTask(unit, task, { action, version, changes });
-      if (action === 'replaceReceipt' && (await unit.get(receiptPath))) {
-        throw new DomainError('receipt_voided', { field: 'uploadId' });
-      }
-      unit.create(receiptPath, {
-        ...file,
-        taskId,
-        name: ensureFileExtension(`Receipt ${task.reference}`, file.mime),
-        uploadedBy: actor.id,
-        uploadedAt: unit.now,
-        voidedAt: null,
-      });
-      deleteBlockerSlip(unit, task);
-      return toTaskResult(nextTask);
-    });
+    const file = await copyCheckedUpload(context, { uploadId, fileKey });
+    const [result] = await Promise.all([
+      commitReceipt(context, input, { action, file }),
+      deleteUpload(context, uploadId),
+    ]);
+    return result;
   },
 };

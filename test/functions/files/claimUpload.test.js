@@ -68,6 +68,18 @@ test('bytes that arrive after the check are not stored', async () => {
   expect(await listFileKeys(backend, upload.fileKey)).toEqual([]);
 });
 
+test('a claim succeeds when its upload cannot be deleted', async () => {
+  const upload = await createUpload();
+  const bucket = await backend.getBucket();
+  const createFile = (...fileArguments) =>
+    Object.assign(bucket.file(...fileArguments), {
+      delete: () => Promise.reject(new Error('Connection refused.')),
+    });
+  const failingContext = { ...context, getBucket: async () => ({ file: createFile }) };
+
+  expect(await claimUpload(failingContext, upload)).toMatchObject({ pageCount: 2 });
+});
+
 test("another user's upload cannot be claimed", async () => {
   const claim = claimUpload({ ...backend, actor: runner }, await createUpload());
   await expect(claim).rejects.toMatchObject({ code: 'upload_missing' });
