@@ -6,6 +6,8 @@ export default defineConfig({
   test: {
     // Race tests wait on the emulator's locks, so even two cores keep three workers busy.
     maxWorkers: 3,
+    // With a lower minimum, the pool terminates an idle worker twice, which fails the run.
+    minWorkers: 3,
     // A server test file has an emulator project of its own, so files can share the loaded SDKs.
     poolOptions: { forks: { isolate: false } },
     projects: [

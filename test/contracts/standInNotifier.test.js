@@ -26,7 +26,7 @@ async function createRemoteHarness() {
   const stack = { host: LOOPBACK_HOST, basePort: await reservePortBlock() };
   const app = createStandInApp({
     targets: { notifier: harness.notifier },
-    appUrl: getUrls(stack).app,
+    appUrls: [getUrls(stack).app],
   });
   const server = await startHttpServer(app, {
     host: stack.host,
