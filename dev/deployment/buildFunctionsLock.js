@@ -25,15 +25,15 @@ function listDependencyNames(entry) {
  * Maps each location in a standalone `functions/` to its location in the workspace. A package is
  * hoisted unless another version has its name, in which case it nests under its dependent.
  */
-export function placeDependencies(rootPackages) {
+export function resolveDependencyLocations(rootPackages) {
   const rootLocations = { '': FUNCTIONS_LOCATION };
   const queue = [''];
 
-  function place(location, rootLocation) {
+  function addDependency(location, rootLocation) {
     rootLocations[location] = rootLocation;
     queue.push(location);
     const { link, resolved } = rootPackages[rootLocation];
-    if (link) place(path.relative(FUNCTIONS_LOCATION, resolved), resolved);
+    if (link) addDependency(path.relative(FUNCTIONS_LOCATION, resolved), resolved);
   }
 
   for (const dependent of queue) {
@@ -41,7 +41,10 @@ export function placeDependencies(rootPackages) {
       const rootLocation = resolveLocation(rootPackages, rootLocations[dependent], name);
       const visibleLocation = resolveLocation(rootLocations, dependent, name);
       if (!rootLocation || rootLocations[visibleLocation] === rootLocation) continue;
-      place(path.join(visibleLocation ? dependent : '', 'node_modules', name), rootLocation);
+      addDependency(
+        path.join(visibleLocation ? dependent : '', 'node_modules', name),
+        rootLocation,
+      );
     }
   }
   return rootLocations;
@@ -53,7 +56,7 @@ function toStandaloneEntry({ dev, devOptional, peer, resolved, ...entry }) {
 
 /** Returns a lock file for `functions/` alone, with exactly the versions of `rootLock`. */
 export function buildFunctionsLock({ lockfileVersion, packages: rootPackages }) {
-  const rootLocations = placeDependencies(rootPackages);
+  const rootLocations = resolveDependencyLocations(rootPackages);
   const entries = Object.keys(rootLocations)
     .sort()
     .map((location) => [location, toStandaloneEntry(rootPackages[rootLocations[location]])]);

@@ -5,7 +5,7 @@
 export function createWebhookSender(url) {
   const deliveries = [];
 
-  async function deliver({ rawBody, headers }) {
+  async function deliverWebhook({ rawBody, headers }) {
     const response = await fetch(url, {
       method: 'POST',
       headers: { ...headers, 'Content-Type': 'application/json' },
@@ -17,7 +17,7 @@ export function createWebhookSender(url) {
   return {
     send(webhook) {
       const logFailure = (error) => console.warn(`Webhook delivery failed: ${error.message}`);
-      deliveries.push(deliver(webhook).catch(logFailure));
+      deliveries.push(deliverWebhook(webhook).catch(logFailure));
     },
     flush: () => Promise.all(deliveries.splice(0)),
   };

@@ -1,6 +1,6 @@
 import { cpSync, existsSync } from 'node:fs';
 import path from 'node:path';
-import { placeDependencies } from '../../dev/deployment/buildFunctionsLock.js';
+import { resolveDependencyLocations } from '../../dev/deployment/buildFunctionsLock.js';
 import { readProjectJson, resolveFromRoot } from '../../dev/stack/paths.js';
 
 /**
@@ -8,7 +8,7 @@ import { readProjectJson, resolveFromRoot } from '../../dev/stack/paths.js';
  * the workspace's `node_modules`, because `npm ci` would need the network.
  */
 export function copyFunctions(outputDirectory) {
-  const rootLocations = placeDependencies(readProjectJson('package-lock.json').packages);
+  const rootLocations = resolveDependencyLocations(readProjectJson('package-lock.json').packages);
   for (const [location, rootLocation] of Object.entries(rootLocations)) {
     // The lock file also lists the optional binaries of other platforms.
     if (!existsSync(resolveFromRoot(rootLocation))) continue;
