@@ -4,7 +4,6 @@ import { registerRootComponent } from 'expo';
 import { DEV_PROJECT_ID, getPorts, getUrls } from '../addresses';
 import { DEV_SETTINGS } from '../settings';
 import { stackAddress } from './stackAddress';
-import StandInPaymentSheet from './StandInPaymentSheet';
 
 const urls = getUrls(stackAddress);
 const ports = getPorts(stackAddress.basePort);
@@ -18,8 +17,14 @@ const connection = createConnection({
     sdk.connectFirestoreEmulator(db, stackAddress.host, ports.firestore),
 });
 
+/** Required on first use, so that this entry point starts with the same modules as production's. */
+function LazyPaymentSheet(props) {
+  const { default: StandInPaymentSheet } = require('./StandInPaymentSheet');
+  return <StandInPaymentSheet {...props} />;
+}
+
 function DevApp() {
-  return <App connection={connection} PaymentSheet={StandInPaymentSheet} settings={settings} />;
+  return <App connection={connection} PaymentSheet={LazyPaymentSheet} settings={settings} />;
 }
 
 registerRootComponent(DevApp);

@@ -1,4 +1,4 @@
-import { createElement } from 'react';
+import { createElement, memo } from 'react';
 import RoleStack from '../navigation/RoleStack';
 import { ROLE_CHOICE_ROUTES, SUSPENDED_ROUTES } from '../screens/account/accountRoutes';
 
@@ -9,8 +9,11 @@ const NAVIGATOR_LOADERS = {
   operator: () => require('../navigation/OperatorNavigator').default,
 };
 
-export default function AccountNavigator({ user }) {
+function AccountNavigator({ user }) {
   if (user.state === 'suspended') return <RoleStack key="suspended" routes={SUSPENDED_ROUTES} />;
   if (!user.role) return <RoleStack key="roleChoice" routes={ROLE_CHOICE_ROUTES} />;
   return createElement(NAVIGATOR_LOADERS[user.role]());
 }
+
+// Its parent renders on each change of the network, a stored value or the account's listeners.
+export default memo(AccountNavigator);

@@ -3,7 +3,7 @@ import StartupScreen from '../screens/account/StartupScreen';
 import { getConnection } from '../store/environment';
 import { useNetworkStore } from '../store/network';
 
-const loadRootModule = async () => import('./SignedInRoot');
+export const loadRootModule = async () => import('./SignedInRoot');
 
 /** A failure is ignored here, and reported when the code is needed. */
 export function preloadSignedInCode() {

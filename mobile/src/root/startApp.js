@@ -2,8 +2,14 @@ import { restoreLanguage } from '../i18n/language';
 import { setEnvironment } from '../store/environment';
 import { watchNetwork } from '../store/network';
 import { restoreServerClock } from '../store/serverClock';
-import { restoreSession } from '../store/session';
+import { restoreSession, useSessionStore } from '../store/session';
 import { restoreCodeRequest } from '../store/signIn';
+import { loadRootModule } from './LazySignedInRoot';
+
+/** Lets the download overlap the first render. `LazySignedInRoot` reports a failure. */
+function preloadRootModule() {
+  if (useSessionStore.getState().userId) loadRootModule().catch(() => {});
+}
 
 /**
  * Restores the device's saved state, with no network request on the way, and then calls
@@ -14,7 +20,7 @@ export function startApp(environment, onStarted) {
   Promise.allSettled([
     restoreLanguage(),
     restoreServerClock().then(restoreCodeRequest),
-    restoreSession(),
+    restoreSession().then(preloadRootModule),
   ]).then(onStarted);
   return watchNetwork(environment.connection.healthUrl);
 }

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,6 +14,9 @@ import Stack from './Stack';
 // FlashList otherwise anchors the first row, which hides a row that arrives live above it.
 const UNANCHORED = { disabled: true };
 
+/** FlashList's default. It applies after the first frame, which renders only the visible rows. */
+const DRAW_DISTANCE = 250;
+
 function getItemKey(item) {
   return item.id;
 }
@@ -24,6 +28,7 @@ function ItemSeparator() {
 /** Renders a useLiveList result. `items` replaces its rows when the screen filters or groups them. */
 export default function DataList({ list, items = list.items, header, empty, ...flashListProps }) {
   const { t } = useTranslation('ui');
+  const [drawDistance, setDrawDistance] = useState(0);
   const { status, error, hasMore, loadMore, refresh, isRefreshing } = list;
   const hasFailed = status === 'error' || status === 'denied';
   const emptyState = status === 'loading' ? <LoadingState /> : empty && <EmptyState {...empty} />;
@@ -68,6 +73,8 @@ export default function DataList({ list, items = list.items, header, empty, ...f
         ListHeaderComponent={listHeader}
         ListEmptyComponent={hasFailed ? null : emptyState}
         ListFooterComponent={status === 'ready' ? listFooter : null}
+        drawDistance={drawDistance}
+        onLoad={() => setDrawDistance(DRAW_DISTANCE)}
         onEndReached={hasMore ? loadMore : undefined}
         onRefresh={refresh}
         refreshing={Boolean(isRefreshing)}
