@@ -41,8 +41,11 @@ export function findLiveSource(key) {
   return entries.get(key)?.source;
 }
 
-/** `key` starts with the Firestore path. Returns a function that unsubscribes. */
-export function subscribeToLiveSource({ key, cacheKey, watch }, onChange) {
+/**
+ * `key` starts with the Firestore path. Without `keepAlive`, the listener closes as soon as it has
+ * no subscriber. Returns a function that unsubscribes.
+ */
+export function subscribeToLiveSource({ key, cacheKey, watch, keepAlive = true }, onChange) {
   const isNew = !entries.has(key);
   if (isNew) entries.set(key, { source: createLiveSource(watch), subscriberCount: 0 });
   const entry = entries.get(key);
@@ -60,7 +63,7 @@ export function subscribeToLiveSource({ key, cacheKey, watch }, onChange) {
     entry.subscriberCount -= 1;
     if (entry.subscriberCount > 0 || entries.get(key) !== entry) return;
     // A failed listener is closed already, and its error would mislead the next subscriber.
-    if (source.store.getState().error) removeEntry(key);
+    if (!keepAlive || source.store.getState().error) removeEntry(key);
     else scheduleRemoval(key);
   };
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -19,7 +20,9 @@ function isSameCase(first, second) {
 /** Offers the advocate's earlier cases that match `text`. `onSelect` receives the latest task. */
 export default function CaseSuggestions({ text, draftId, onSelect }) {
   const { t } = useTranslation('wizard');
-  const searchText = text.trim().length >= MIN_QUERY_LENGTH ? text : '';
+  // This step stays mounted under the later ones, where its search would read each change of the draft.
+  const isFocused = useIsFocused();
+  const searchText = isFocused && text.trim().length >= MIN_QUERY_LENGTH ? text : '';
   const tasks = useAdvocateTaskSearch(searchText, SEARCH_OPTIONS)
     .items.filter(({ id }) => id !== draftId)
     .filter(

@@ -22,10 +22,12 @@ export function useAdvocateTaskSearch(text, { pageSize } = {}) {
   const searchQuery = parseSearchQuery(debouncedText);
   // A six-letter name such as "Sharma" is also a well-formed reference, so both queries run.
   const reference = parseReference(debouncedText);
-  const referenceList = useLiveList(reference && buildTasksByReferenceQuery(user.id, reference));
+  const referenceList = useLiveList(reference && buildTasksByReferenceQuery(user.id, reference), {
+    keepAlive: false,
+  });
   const candidateList = useLiveList(
     searchQuery && buildTasksBySearchTokenQuery(user.id, searchQuery.token),
-    { pageSize },
+    { pageSize, keepAlive: false },
   );
 
   const wordMatches = candidateList.items.filter(

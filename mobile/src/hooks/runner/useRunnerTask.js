@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { getFeedTaskPath } from '../../api/queries/paths';
 import { useAssignedTasks } from './useAssignedTasks';
 import { useLiveDocument } from '../server/useLiveDocument';
@@ -11,13 +13,19 @@ import { useTask } from '../task/useTask';
 export function useRunnerTask(taskId) {
   const { user } = useSession();
   const assignedTasks = useAssignedTasks();
-  const feedTask = useLiveDocument(getFeedTaskPath(taskId), { persist: true });
+  const isListed = assignedTasks.items.some(({ id }) => id === taskId);
+  // A task leaves the live list when it ends. Until then its feed fields only repeat its details.
+  const feedTaskPath = isListed && assignedTasks.isLive ? null : getFeedTaskPath(taskId);
+  const feedTask = useLiveDocument(feedTaskPath, { persist: true });
+
+  // Keeps the details on screen while the feed fields of a task that just ended are loading.
+  const [wasListed, setWasListed] = useState(isListed);
+  if (isListed && !wasListed) setWasListed(true);
 
   // Once a task has left the feed, the rules let no runner but its own read it.
   const status = feedTask.data?.status ?? 'posted';
   const isCancelled = status === 'cancelled';
-  const isListed = assignedTasks.items.some(({ id }) => id === taskId);
-  const isAssigned = !isCancelled && (isListed || status !== 'posted');
+  const isAssigned = !isCancelled && (wasListed || status !== 'posted');
   const details = useTask(isAssigned ? taskId : null);
 
   if (isCancelled) {

@@ -100,6 +100,14 @@ test('an unused listener closes after the idle timeout', async () => {
   expect(connection.getListeners('tasks')).toHaveLength(0);
 });
 
+test('an unused listener closes at once when keepAlive is false', async () => {
+  const { unmount } = renderHook(() => useLiveList({ path: 'tasks' }, { keepAlive: false }));
+  await flushPromises();
+  expect(connection.getListeners('tasks')).toHaveLength(1);
+  unmount();
+  expect(connection.getListeners('tasks')).toHaveLength(0);
+});
+
 test('the number of unused listeners is bounded', async () => {
   for (let index = 0; index < MAX_IDLE_SOURCE_COUNT + 3; index++) {
     (await renderList([['index', '==', index]])).unmount();

@@ -6,12 +6,13 @@ import { probeNetwork } from '../../store/network';
 import { useIsOnline } from './useIsOnline';
 
 /** The shared part of `useLiveDocument` and `useLiveList`. `watch` must change only with `key`. */
-export function useLiveSource({ key, persist, watch }) {
+export function useLiveSource({ key, persist, watch, keepAlive }) {
   const cacheKey = persist === true ? key : persist;
 
   const subscribe = useCallback(
-    (onChange) => (key ? subscribeToLiveSource({ key, cacheKey, watch }, onChange) : () => {}),
-    [key, cacheKey, watch],
+    (onChange) =>
+      key ? subscribeToLiveSource({ key, cacheKey, watch, keepAlive }, onChange) : () => {},
+    [key, cacheKey, watch, keepAlive],
   );
   const { isCacheChecked, ...state } = useSyncExternalStore(
     subscribe,

@@ -20,6 +20,16 @@ const POSTED_TASK = {
   windowEndsAt: null,
 };
 
+const ASSIGNED_TASK = {
+  ...POSTED_TASK,
+  status: 'at_court',
+  runnerId: TEST_USER.id,
+  advocateName: 'Anita Sharma',
+  caseTitle: 'Mehta vs. Kapoor',
+  acceptedAt: Date.now() - CANCELLATION_WINDOW_MS,
+  windowEndsAt: Date.now(),
+};
+
 async function renderTaskScreen() {
   const connection = setUpTestApp({
     user: { role: 'runner' },
@@ -59,18 +69,30 @@ test('a tap between the reply and the next snapshot sends no second request', as
 
 test('an assigned task is shown from its list row before its own documents have loaded', async () => {
   const connection = await renderTaskScreen();
-  const assignedTask = {
-    ...POSTED_TASK,
-    status: 'at_court',
-    runnerId: TEST_USER.id,
-    advocateName: 'Anita Sharma',
-    caseTitle: 'Mehta vs. Kapoor',
-    acceptedAt: Date.now() - CANCELLATION_WINDOW_MS,
-    windowEndsAt: Date.now(),
-  };
 
-  await act(async () => connection.emitData('taskDetails', [assignedTask]));
+  await act(async () => connection.emitData('taskDetails', [ASSIGNED_TASK]));
 
   expect(screen.getByText('Mehta vs. Kapoor')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+});
+
+test('a task that leaves the assigned list stays on screen while its feed fields load', async () => {
+  const connection = await renderTaskScreen();
+  await act(async () => connection.emitData('taskDetails', [ASSIGNED_TASK]));
+
+  await act(async () => connection.emitData('taskDetails', []));
+
+  expect(screen.getByText('Mehta vs. Kapoor')).toBeOnTheScreen();
+});
+
+test('a cancellation hides the details of a task that was in the assigned list', async () => {
+  const connection = await renderTaskScreen();
+  await act(async () => connection.emitData('taskDetails', [ASSIGNED_TASK]));
+  await act(async () => connection.emitData('taskDetails', []));
+
+  await act(async () =>
+    connection.emitData('tasks/task-1', { ...POSTED_TASK, status: 'cancelled' }),
+  );
+
+  expect(screen.queryByText('Mehta vs. Kapoor')).not.toBeOnTheScreen();
 });
