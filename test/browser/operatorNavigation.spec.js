@@ -53,6 +53,17 @@ test('a crash in one screen shows a way back', async ({
   expect(browserProblems.splice(0)).toEqual([expect.stringContaining('TypeError')]);
 });
 
+test('Escape closes the drawer on a phone', async ({ openDesk }) => {
+  const page = await openDesk('/');
+  await page.getByRole('button', { name: 'Open menu' }).click();
+  await expect(getMenuItem(page, 'Books')).toBeVisible();
+  await checkScreen(page, 'operator-drawer');
+
+  await page.keyboard.press('Escape');
+
+  await expect(getMenuItem(page, 'Books')).toBeHidden();
+});
+
 test('every section of the desk fits a phone in Hindi', async ({ backend, parties, openDesk }) => {
   const task = await createTaskInStatus(backend, { ...parties, status: 'done' });
   await backend.call(parties.advocate, 'disputes.openDispute', {
