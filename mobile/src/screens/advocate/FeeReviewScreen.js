@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import FeeReview from '../../components/payment/FeeReview';
+import PendingDraft from '../../components/payment/PendingDraft';
 import DataState from '../../components/ui/DataState';
 import EmptyState from '../../components/ui/EmptyState';
-import LoadingState from '../../components/ui/LoadingState';
 import Screen from '../../components/ui/Screen';
 import DraftGuard from '../../components/wizard/DraftGuard';
 import { useBaseFees } from '../../hooks/advocate/useBaseFees';
@@ -11,14 +11,9 @@ import { useFrozenBaseFee } from '../../hooks/advocate/useFrozenBaseFee';
 import { usePaymentSheet } from '../../hooks/advocate/usePaymentSheet';
 
 export default function FeeReviewScreen({ navigation }) {
-  function renderDraft({ task }) {
+  function renderDraft({ id, task }) {
     if (task) return <PricedDraft task={task} navigation={navigation} />;
-    // The draft was just saved for the first time, and its snapshot has not arrived.
-    return (
-      <Screen>
-        <LoadingState />
-      </Screen>
-    );
+    return <PendingDraft taskId={id} />;
   }
   return <DraftGuard>{renderDraft}</DraftGuard>;
 }
