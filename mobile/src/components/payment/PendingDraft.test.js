@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 
 import { AppError } from '../../api/AppError';
 import { flushPromises } from '../../testing/flushPromises';
@@ -10,7 +10,9 @@ test('a failed listener shows its cause instead of a skeleton', async () => {
   render(<PendingDraft taskId="task-1" />);
   await flushPromises();
 
-  act(() => connection.emitError('taskDetails/task-1', new AppError('unreachable')));
+  await flushPromises(() =>
+    connection.emitError('taskDetails/task-1', new AppError('unreachable')),
+  );
 
   expect(screen.getByText(/Could not reach Dasti/)).toBeOnTheScreen();
 });
