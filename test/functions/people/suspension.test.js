@@ -40,7 +40,7 @@ test('suspension flags active tasks and no ended task', async () => {
 test('the sweep flags a task whose acceptance was in flight at the suspension', async () => {
   const postedTask = await createTaskInStatus(backend, { advocate, status: 'posted' });
   const token = { role: 'runner', firebase: { sign_in_provider: 'custom' } };
-  const caller = await loadCaller(backend.db, { uid: runner.id, token });
+  const caller = await loadCaller(backend.db, { uid: runner.id, token }, acceptTask);
   await suspendUser(runner);
   await acceptTask.run({ ...backend, ...caller }, { taskId: postedTask.id });
 
