@@ -6,14 +6,11 @@ import {
   signUp,
 } from '../../dev/scenarios/people.js';
 import { buildDraftInput } from '../../dev/scenarios/tasks.js';
+import { readUser } from '../support/storedRecords.js';
 import { checkScreen, expect, readTexts, test } from './support/fixtures.js';
 
 const getField = (page, name) => page.getByRole('textbox', { name });
 const submitForm = (page) => page.getByRole('button', { name: 'Send for review' }).click();
-
-async function readUser(backend, { id }) {
-  return (await backend.db.doc(`users/${id}`).get()).data();
-}
 
 async function addPhoto(page, label, source = 'Choose file') {
   const field = page.getByRole('group', { name: label });

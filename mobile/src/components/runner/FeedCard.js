@@ -5,12 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, tones } from '../../constants/theme';
 import { useDayLabel } from '../../hooks/runner/useDayLabel';
-import { getServiceIcon } from '../task/serviceIcons';
+import TaskCardHeader from '../task/TaskCardHeader';
 import Card from '../ui/Card';
 import Chip from '../ui/Chip';
-import IconTile from '../ui/IconTile';
 import Row from '../ui/Row';
-import Stack from '../ui/Stack';
 import Text from '../ui/Text';
 import { useIsLargeText } from '../../hooks/layout/useIsLargeText';
 
@@ -27,17 +25,9 @@ function FeedCard({ task, today, onPress }) {
   );
   return (
     <Card onPress={() => onPress(task)} label={task.isRemoved ? t('feed.removed') : undefined}>
-      <Row>
-        <IconTile icon={getServiceIcon(task.service)} />
-        <Stack gap="none" fill>
-          <Text variant="strong">{t(`terms:service.${task.service}`)}</Text>
-          <Text variant="caption" color="textSecondary">
-            {`${t(`terms:court.${task.court}`)} · ${task.reference}`}
-          </Text>
-          {isPayoutStacked && payoutText}
-        </Stack>
-        {!isPayoutStacked && payoutText}
-      </Row>
+      <TaskCardHeader task={task} trailing={!isPayoutStacked && payoutText}>
+        {isPayoutStacked && payoutText}
+      </TaskCardHeader>
       <Row justify="space-between" gap="sm" wrap>
         <Chip
           tone={isDueToday ? 'warning' : 'brand'}

@@ -4,11 +4,10 @@ import { StyleSheet } from 'react-native';
 
 import Card from '../ui/Card';
 import Chip from '../ui/Chip';
-import IconTile from '../ui/IconTile';
 import Row from '../ui/Row';
 import Stack from '../ui/Stack';
 import Text from '../ui/Text';
-import { getServiceIcon } from './serviceIcons';
+import TaskCardHeader from './TaskCardHeader';
 import TaskStatusChip from './TaskStatusChip';
 
 /** A list row for a task's details. `children` replace the time of the last update. */
@@ -28,15 +27,7 @@ const TaskSummary = memo(function TaskSummary({ task, hasUnreadMessage, children
   const caseNumber = task.isCaseNumberPending ? t('case.numberPending') : task.caseNumber;
   return (
     <>
-      <Row>
-        <IconTile icon={getServiceIcon(task.service)} />
-        <Stack gap="none" fill>
-          <Text variant="strong">{t(`terms:service.${task.service}`)}</Text>
-          <Text variant="caption" color="textSecondary">
-            {`${t(`terms:court.${task.court}`)} · ${task.reference}`}
-          </Text>
-        </Stack>
-      </Row>
+      <TaskCardHeader task={task} />
       <Stack gap="none">
         <Text numberOfLines={2}>{task.caseTitle}</Text>
         <Text variant="caption" color="textSecondary">
