@@ -9,6 +9,7 @@ import {
 } from './support/files.js';
 import { checkScreen, completePaymentSheet, expect, test } from './support/fixtures.js';
 import { getButton, getCurrentStep, getVisibleText, openTab } from './support/locators.js';
+import { acceptTask, confirmTravelStep } from './support/runnerSteps.js';
 import { openSection, submitSheet } from './support/operatorDesk.js';
 
 async function fillFields(page, valuesByLabel) {
@@ -106,7 +107,7 @@ test('the main job: from empty accounts to a downloaded receipt and a pending ea
 
   await test.step('the runner accepts it and gets the document after the window', async () => {
     await getButton(runnerPage, /^Certified Copy/).click();
-    await getButton(runnerPage, 'Accept').click();
+    await acceptTask(runnerPage);
     await expect(getCurrentStep(advocatePage)).toContainText('Accepted');
     await advanceClock(CANCELLATION_WINDOW_MS);
     await expect(runnerPage.getByRole('timer')).toHaveCount(0);
@@ -116,9 +117,9 @@ test('the main job: from empty accounts to a downloaded receipt and a pending ea
   });
 
   await test.step('the runner files it while the advocate watches', async () => {
-    await getButton(runnerPage, 'I am on the way').click();
+    await confirmTravelStep(runnerPage, 'I am on the way');
     await expect(getCurrentStep(advocatePage)).toContainText('On the way');
-    await getButton(runnerPage, 'I am at court').click();
+    await confirmTravelStep(runnerPage, 'I am at court');
     await expect(getCurrentStep(advocatePage)).toContainText('At court');
     await fillFileField(runnerPage, getButton(runnerPage, 'Choose file'), receipt);
     await getButton(runnerPage, 'Submitted: send receipt').click();

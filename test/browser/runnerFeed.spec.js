@@ -8,6 +8,7 @@ import {
   openTab,
   readTextsFromTop,
 } from './support/locators.js';
+import { acceptTask } from './support/runnerSteps.js';
 
 const TOMORROW = '2027-01-12';
 const REFERENCE_PATTERN = /DS-\w{6}/;
@@ -74,7 +75,7 @@ test("acceptance 6: the advocate's name appears only after accepting", async ({
   }
   await checkScreen(page, 'runner-task-open');
 
-  await getButton(page, 'Accept').click();
+  await acceptTask(page);
 
   for (const privateText of [advocate.fullName, task.caseTitle, task.papersToCopy]) {
     await expect(getVisibleText(page, privateText)).toBeVisible();
@@ -95,7 +96,7 @@ test('acceptance 7: of two runners who accept at once, one sees "Already taken"'
   const heldRoutes = [];
   for (const page of pages) {
     await page.route('**/task', (route) => heldRoutes.push(route));
-    await getButton(page, 'Accept').click();
+    await acceptTask(page);
   }
   await expect.poll(() => heldRoutes.length).toBe(2);
 

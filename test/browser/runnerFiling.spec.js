@@ -11,6 +11,7 @@ import {
   openTab,
   readTextsFromTop,
 } from './support/locators.js';
+import { acceptTask } from './support/runnerSteps.js';
 
 test('acceptance 8: documents are locked until the window ends', async ({
   backend,
@@ -25,7 +26,7 @@ test('acceptance 8: documents are locked until the window ends', async ({
   });
   const page = await openTask(runner, task);
   const documentButton = getButton(page, /^Petition\.pdf/);
-  await getButton(page, 'Accept').click();
+  await acceptTask(page);
 
   await documentButton.click();
 

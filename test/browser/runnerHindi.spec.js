@@ -42,6 +42,9 @@ test("a runner's whole journey runs in Hindi with no clipped text", async ({
   await expect(getButton(page, 'काम लें')).toBeEnabled();
   await checkHindiScreen(page, 'task-open');
   await getButton(page, 'काम लें').click();
+  await expect(page.getByRole('dialog')).toContainText('₹1,250');
+  await checkHindiScreen(page, 'accept-sheet');
+  await getButton(page, 'हाँ, काम लें').click();
   await expect(getVisibleText(page, 'अभी कोई खर्च न करें')).toBeVisible();
   await checkHindiScreen(page, 'task-accepted');
 
@@ -53,8 +56,10 @@ test("a runner's whole journey runs in Hindi with no clipped text", async ({
   await getButton(page, readTexts('hi', 'ui').back).click();
 
   await advanceClock(CANCELLATION_WINDOW_MS);
-  await getButton(page, 'मैं रास्ते में हूँ').click();
-  await getButton(page, 'मैं कोर्ट में हूँ').click();
+  for (const stepName of ['मैं रास्ते में हूँ', 'मैं कोर्ट में हूँ']) {
+    await getButton(page, stepName).click();
+    await getButton(page, 'हाँ, वकील को बताएँ').click();
+  }
   await getButton(page, /^काम नहीं हो पा रहा/).click();
   await expect(getButton(page, 'वकील को बताएँ')).toBeVisible();
   await checkHindiScreen(page, 'blocker-sheet');

@@ -4,25 +4,28 @@ import { blockBackend } from './support/blockBackend.js';
 import { createPhotoFile, fillFileField } from './support/files.js';
 import { checkScreen, expect, test } from './support/fixtures.js';
 import { getButton, getCurrentStep, getTaskCard, getVisibleText } from './support/locators.js';
+import { confirmTravelStep } from './support/runnerSteps.js';
 
 const COMMAND_URL = '**/task';
 
 const COMMANDS = [
   {
     buttonName: 'Accept',
+    confirmButtonName: 'Yes, accept',
     fromStatus: 'posted',
     toStatus: 'accepted',
     nextButtonName: 'I am on the way',
   },
   {
     buttonName: 'I am on the way',
+    confirmButtonName: 'Yes, tell the advocate',
     fromStatus: 'accepted',
     toStatus: 'on_the_way',
     nextButtonName: 'I am at court',
   },
 ];
 
-for (const { buttonName, fromStatus, toStatus, nextButtonName } of COMMANDS) {
+for (const { buttonName, confirmButtonName, fromStatus, toStatus, nextButtonName } of COMMANDS) {
   test(`"${buttonName}" takes effect once when the network is cut around it`, async ({
     backend,
     runner,
@@ -45,6 +48,7 @@ for (const { buttonName, fromStatus, toStatus, nextButtonName } of COMMANDS) {
     await test.step('during the request: the failure is shown and nothing changes', async () => {
       await page.route(COMMAND_URL, (route) => route.abort());
       await button.click();
+      await getButton(page, confirmButtonName).click();
       await expect(page.getByRole('alert')).toContainText('reach Dasti');
       expect((await readTask(backend, task.id)).status).toBe(fromStatus);
     });
@@ -55,7 +59,7 @@ for (const { buttonName, fromStatus, toStatus, nextButtonName } of COMMANDS) {
         await route.fetch();
         await route.abort();
       });
-      await button.click();
+      await getButton(page, confirmButtonName).click();
       await expect.poll(async () => (await readTask(backend, task.id)).status).toBe(toStatus);
       await page.unrouteAll({ behavior: 'wait' });
       await page.context().setOffline(false);
@@ -110,7 +114,7 @@ test('a receipt can be kept when the signal was lost before "At court"', async (
   await page.context().setOffline(true);
   await fillFileField(page, getButton(page, 'Take photo'), await createPhotoFile('Receipt'));
   await page.context().setOffline(false);
-  await getButton(page, 'I am at court').click();
+  await confirmTravelStep(page, 'I am at court');
   await getButton(page, 'Submitted: send receipt').click();
 
   await expect(getCurrentStep(page)).toContainText('Submitted');

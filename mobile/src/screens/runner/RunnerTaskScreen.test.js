@@ -44,9 +44,33 @@ async function renderTaskScreen() {
   return connection;
 }
 
-function pressButton(name) {
-  return act(async () => fireEvent.press(screen.getByRole('button', { name })));
+async function pressButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }
+
+test('Accept names the payout and the court fee before it sends a request', async () => {
+  const connection = await renderTaskScreen();
+  const task = { ...POSTED_TASK, courtFeePaise: 1250_00 };
+  await act(async () => connection.emitData('tasks/task-1', task));
+
+  await pressButton('Accept');
+
+  expect(await screen.findByLabelText('Accept this task?')).toHaveTextContent(/₹200.*₹1,250/);
+  expect(connection.firebaseClient.callFunction).not.toHaveBeenCalled();
+});
+
+test('declining a travel step sends no request', async () => {
+  const connection = await renderTaskScreen();
+  await act(async () =>
+    connection.emitData('taskDetails', [{ ...ASSIGNED_TASK, status: 'accepted' }]),
+  );
+
+  await pressButton('I am on the way');
+  await pressButton('Not yet');
+
+  expect(connection.firebaseClient.callFunction).not.toHaveBeenCalled();
+});
 
 test('losing read access to an open task shows "Already taken"', async () => {
   const connection = await renderTaskScreen();
@@ -60,9 +84,10 @@ test('losing read access to an open task shows "Already taken"', async () => {
 test('a tap between the reply and the next snapshot sends no second request', async () => {
   const connection = await renderTaskScreen();
   await act(async () => connection.emitData('tasks/task-1', POSTED_TASK));
+  await pressButton('Accept');
 
-  await pressButton('Accept');
-  await pressButton('Accept');
+  await pressButton('Yes, accept');
+  await pressButton('Yes, accept');
 
   expect(connection.firebaseClient.callFunction).toHaveBeenCalledTimes(1);
 });
