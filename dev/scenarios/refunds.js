@@ -1,4 +1,4 @@
-import { readRecords } from '../../functions/src/core/records.js';
+import { readRecord, readRecords } from '../../functions/src/core/records.js';
 import { createTaskInStatus } from './tasks.js';
 
 /** Cancels a new task and retries its refund, which the gateway fails, until the refund is stuck. */
@@ -15,4 +15,13 @@ export async function createRefusedRefund(backend, { advocate, operator }) {
   }
   await backend.gateway.setFaults({});
   return refund;
+}
+
+/** Takes a refused refund over and records its bank transfer. */
+export async function createManualRefund(backend, { advocate, operator }) {
+  const { id: refundId } = await createRefusedRefund(backend, { advocate, operator });
+  const bankReference = `UTR${refundId}`;
+  await backend.call(operator, 'payments.takeOverRefund', { refundId });
+  await backend.call(operator, 'payments.recordManualRefund', { refundId, bankReference });
+  return readRecord(backend.db.doc(`refunds/${refundId}`));
 }

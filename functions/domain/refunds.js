@@ -7,3 +7,7 @@ export function checkRefundTakeover({ state, takenOverBy, stuckAt, isKeyFailed }
   if (takenOverBy !== null) return 'refund_taken_over';
   return stuckAt !== null && isKeyFailed ? null : 'refund_not_refused';
 }
+
+export function isPaidManually({ state, takenOverBy }) {
+  return state === 'succeeded' && takenOverBy !== null;
+}

@@ -166,6 +166,16 @@ const MONEY_ROWS = [
     OPERATOR,
     ({ takenOverRefund }) => ({ refundId: takenOverRefund.id, bankReference: 'UTR1234' }),
   ],
+  [
+    'payments.releaseRefund',
+    OPERATOR,
+    ({ takenOverRefund }) => ({ refundId: takenOverRefund.id, reason }),
+  ],
+  [
+    'payments.voidManualRefund',
+    OPERATOR,
+    ({ manualRefund }) => ({ refundId: manualRefund.id, reason }),
+  ],
   ['fees.setCourtFeeCap', OPERATOR, () => ({ courtFeeCapPaise: 100_00 })],
   [
     'fees.setServiceFee',

@@ -36,6 +36,7 @@ function buildPayment({ task, documents, quote, payoutPaise, gatewayRef, now }) 
     createdAt: now,
     nextCheckAt: now,
     unansweredAt: null,
+    isTimedOut: false,
     paidAt: null,
     month: null,
     surplusCause: null,

@@ -1,11 +1,20 @@
 import { DomainError } from '@dasti/domain/errors';
 import { bankReference as bankReferenceField } from '@dasti/domain/fields/freeText';
 import * as z from 'zod/mini';
-import { recordAuditEntry } from '../core/auditLog.js';
-import { loadRecord } from '../core/records.js';
 import { idSchema } from '../core/schemas.js';
 import { commitCommand } from '../core/unitOfWork.js';
+import { auditRefund, loadTakenOverRefund } from './refundStore.js';
 import { recordRefundSuccess } from './settleRefund.js';
+
+/** One transfer can pay several refunds, but only of one advocate. */
+async function assertReferenceAvailable(unit, { advocateId }, bankReference) {
+  const refunds = await unit.query(
+    unit.db.collection('refunds').where('refundRef', '==', bankReference),
+  );
+  if (refunds.some((refund) => refund.advocateId !== advocateId)) {
+    throw new DomainError('bank_reference_used', { field: 'bankReference' });
+  }
+}
 
 /** Records the bank transfer that paid a refund after its takeover. */
 export const recordManualRefund = {
@@ -13,12 +22,9 @@ export const recordManualRefund = {
   input: z.object({ refundId: idSchema, bankReference: bankReferenceField }),
   run: (context, { refundId, bankReference }) =>
     commitCommand(context, async (unit) => {
-      const refund = await loadRecord(unit, `refunds/${refundId}`);
-      if (refund.state !== 'pending') throw new DomainError('refund_closed');
-      if (refund.takenOverBy === null) throw new DomainError('refund_not_taken_over');
-
+      const refund = await loadTakenOverRefund(unit, refundId);
+      await assertReferenceAvailable(unit, refund, bankReference);
       await recordRefundSuccess(unit, refund, bankReference);
-      const details = { refundId, amountPaise: refund.amountPaise };
-      recordAuditEntry(unit, { action: 'recordManualRefund', taskId: refund.taskId, details });
+      auditRefund(unit, refund, { action: 'recordManualRefund', details: { bankReference } });
     }),
 };

@@ -14,6 +14,9 @@ const FAILED_PAYMENT_RECHECK_MS = 14 * DAY_MS;
 /** Gateways purge unpaid orders, so the last recheck may never be answered. */
 const FAILED_PAYMENT_MAX_POLL_AGE_MS = 30 * DAY_MS;
 
+/** How long a payment stays in Needs Attention before it counts as failed. */
+const UNANSWERED_PAYMENT_TIMEOUT_MS = 3 * DAY_MS;
+
 const OUTCOME_BY_STATE = { created: 'unknown', failed: 'failed', paid: 'paid', refunded: 'paid' };
 
 function toResult({ state, surplusCause }) {
@@ -44,19 +47,34 @@ async function recordFailure(unit, payment, { isSheetClosed }) {
   return {
     state: 'failed',
     unansweredAt: null,
+    isTimedOut: false,
     nextCheckAt: getFailureRecheckAt(payment, unit.now, FAILED_PAYMENT_RECHECK_MS),
   };
 }
 
+/** The bank may hold the payer's money, so the daily checks go on until the gateway decides. */
+function buildTimeoutFields(now) {
+  return { isTimedOut: true, nextCheckAt: now + DAY_MS };
+}
+
+async function recordTimeout(unit, payment) {
+  const failureFields = await recordFailure(unit, payment, { isSheetClosed: false });
+  return { ...failureFields, ...buildTimeoutFields(unit.now) };
+}
+
 function recordPendingStatus(unit, payment) {
   if (!isOverdue(payment, unit.now)) return null;
+  if (payment.isTimedOut) return buildTimeoutFields(unit.now);
   if (payment.state === 'failed') {
     return {
       nextCheckAt: getFailureRecheckAt(payment, unit.now, FAILED_PAYMENT_MAX_POLL_AGE_MS),
     };
   }
   const nextCheckAt = getNextCheckAt(payment, unit.now, HOUR_MS);
-  if (payment.unansweredAt) return { nextCheckAt };
+  if (payment.unansweredAt) {
+    const timeoutAt = payment.unansweredAt + UNANSWERED_PAYMENT_TIMEOUT_MS;
+    return unit.now < timeoutAt ? { nextCheckAt } : recordTimeout(unit, payment);
+  }
   const notice = {
     kind: 'payment_unconfirmed',
     task: fromTaskLink(payment),

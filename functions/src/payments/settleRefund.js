@@ -2,6 +2,7 @@ import { DAY_MS } from '@dasti/domain/durations';
 import { runTransaction } from '../core/unitOfWork.js';
 import { notifyOperators, recordNotice } from '../notices/recordNotice.js';
 import { fromTaskLink } from '../tasks/taskLink.js';
+import { changeConfirmedRefundTotal } from './refundStore.js';
 
 const STUCK_FAILURE_COUNT = 3;
 const STUCK_AGE_MS = 3 * DAY_MS;
@@ -15,14 +16,7 @@ function parseRefundId(idempotencyKey) {
 }
 
 export async function recordRefundSuccess(unit, refund, refundRef) {
-  const paymentPath = `payments/${refund.paymentId}`;
-  const payment = await unit.get(paymentPath);
-  const confirmedRefundPaise = payment.confirmedRefundPaise + refund.amountPaise;
-  const isFullyRefunded = confirmedRefundPaise === payment.amountPaise;
-  unit.update(paymentPath, {
-    confirmedRefundPaise,
-    ...(isFullyRefunded && { state: 'refunded', at: unit.now }),
-  });
+  await changeConfirmedRefundTotal(unit, refund.paymentId, refund.amountPaise);
   unit.update(`refunds/${refund.id}`, {
     state: 'succeeded',
     refundRef,

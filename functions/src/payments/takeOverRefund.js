@@ -1,10 +1,10 @@
 import { DomainError } from '@dasti/domain/errors';
 import { checkRefundTakeover } from '@dasti/domain/refunds';
 import * as z from 'zod/mini';
-import { recordAuditEntry } from '../core/auditLog.js';
 import { loadRecord } from '../core/records.js';
 import { idSchema } from '../core/schemas.js';
 import { commitCommand } from '../core/unitOfWork.js';
+import { auditRefund } from './refundStore.js';
 
 /** Stops the retries of a refund that the gateway refuses, so that one operator can pay it. */
 export const takeOverRefund = {
@@ -17,7 +17,6 @@ export const takeOverRefund = {
       if (errorCode) throw new DomainError(errorCode);
 
       unit.update(`refunds/${refundId}`, { takenOverBy: unit.actor.id });
-      const details = { refundId, amountPaise: refund.amountPaise };
-      recordAuditEntry(unit, { action: 'takeOverRefund', taskId: refund.taskId, details });
+      auditRefund(unit, refund, { action: 'takeOverRefund' });
     }),
 };

@@ -1,5 +1,5 @@
 import { CANCELLATION_WINDOW_MS } from '@dasti/domain/limits';
-import { createRefusedRefund } from '../../../dev/scenarios/refunds.js';
+import { createManualRefund, createRefusedRefund } from '../../../dev/scenarios/refunds.js';
 import { runTaskCommand } from '../../../dev/scenarios/tasks.js';
 import { claimCourtFee, createBlockedTask, createMarkedTask } from './createHistory.js';
 
@@ -30,6 +30,7 @@ export async function createOpenWork(backend, { advocate, runner, formerRunner, 
   const refusedRefund = await createRefusedRefund(backend, { advocate, operator });
   const takenOverRefund = await createRefusedRefund(backend, { advocate, operator });
   await backend.call(operator, 'payments.takeOverRefund', { refundId: takenOverRefund.id });
+  const manualRefund = await createManualRefund(backend, { advocate, operator });
 
   return {
     postedTask: await createTask('posted'),
@@ -41,6 +42,7 @@ export async function createOpenWork(backend, { advocate, runner, formerRunner, 
     cancelledTaskWithReceipt,
     refusedRefund,
     takenOverRefund,
+    manualRefund,
     payoutId,
     disputeId,
   };

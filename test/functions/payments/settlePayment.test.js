@@ -146,6 +146,50 @@ describe('sweep', () => {
     expect((await readPayment()).nextCheckAt).toBeNull();
   });
 
+  describe('for a payment that stays pending', () => {
+    beforeEach(async () => {
+      await backend.gateway.completePayment(gatewayRef, 'unknown');
+      await sweepAfter(PAYMENT_CONFIRMATION_TIMEOUT_MS);
+    });
+
+    test('fails it after 3 days in Needs Attention and not before', async () => {
+      await sweepAfter(3 * DAY_MS - HOUR_MS);
+      expect((await readPayment()).state).toBe('created');
+      await sweepAfter(HOUR_MS);
+      expect(await readPayment()).toMatchObject({ state: 'failed', unansweredAt: null });
+    });
+
+    test('releases the draft and notifies the advocate at the timeout', async () => {
+      await sweepAfter(3 * DAY_MS);
+      expect((await fixture.readTask(task)).pendingPayment).toBeNull();
+      expect(await fixture.listRecipientIds(task, 'payment_failed')).toEqual([fixture.advocate.id]);
+    });
+
+    test('posts the task when it turns paid after the timeout', async () => {
+      await sweepAfter(3 * DAY_MS);
+      await captureWebhook('paid');
+      await sweepAfter(DAY_MS);
+      expect(await readStatus()).toBe('posted');
+    });
+
+    test('refunds a charge that it finds after a lost webhook and a 60-day outage', async () => {
+      await sweepAfter(3 * DAY_MS);
+      await captureWebhook('paid');
+      await backend.gateway.setFaults({ getPayment: 'timeout' });
+      await sweepAfter(60 * DAY_MS);
+      await backend.gateway.setFaults({});
+      await sweepAfter(DAY_MS);
+      expect((await readPayment()).state).toBe('refunded');
+    });
+
+    test('stops checking once the gateway reports a failure', async () => {
+      await sweepAfter(14 * DAY_MS);
+      await captureWebhook('failed');
+      await sweepAfter(DAY_MS);
+      expect((await readPayment()).nextCheckAt).toBeNull();
+    });
+  });
+
   test('stops checking a failed payment after 14 days', async () => {
     await backend.gateway.completePayment(gatewayRef, 'failed');
     await sweepAfter(14 * DAY_MS);

@@ -1,5 +1,7 @@
+import { DAY_MS } from '@dasti/domain/durations';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createAdvocate, createRunner, signUp } from '../../../dev/scenarios/people.js';
+import { createManualRefund } from '../../../dev/scenarios/refunds.js';
 import { createTaskInStatus, startPayment } from '../../../dev/scenarios/tasks.js';
 import { uploadImage } from '../../../dev/scenarios/uploads.js';
 import { setUpFixture } from '../../support/setUpFixture.js';
@@ -88,6 +90,15 @@ describe('blockers', () => {
     expect(await readBlockers(advocate)).toMatchObject([{ kind: 'refund', amountPaise: 389_40 }]);
 
     await backend.runJobs();
+    expect(await readBlockers(advocate)).toEqual([]);
+  });
+
+  test('a manual refund blocks the advocate for 14 days', async () => {
+    const { id } = await createManualRefund(backend, { advocate, operator });
+    backend.clock.advance(14 * DAY_MS - 1);
+    expect(await readBlockers(advocate)).toMatchObject([{ kind: 'manualRefund', id }]);
+
+    backend.clock.advance(1);
     expect(await readBlockers(advocate)).toEqual([]);
   });
 

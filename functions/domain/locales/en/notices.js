@@ -77,7 +77,7 @@ export default {
   },
   payment_failed: {
     title: 'Payment failed: task not posted',
-    body: 'The bank declined the payment for {{reference}}. Your draft is kept, and you can pay again.',
+    body: 'The bank declined or never confirmed the payment for {{reference}}. Your draft is kept, and you can pay again. A double charge is refunded automatically.',
   },
   payment_unconfirmed: {
     title: 'A payment has no answer yet',
@@ -93,11 +93,11 @@ export default {
   },
   refund_completed: {
     title: 'Refund sent',
-    body: '{{amountPaise, rupees}} for {{reference}} has been refunded. Your bank may take a few days to show it.',
+    body: '{{amountPaise, rupees}} for {{reference}} has been refunded, with reference {{refundRef}}. If your bank does not show it within 10 days, write to Dasti.',
   },
   refund_stuck: {
-    title: 'A refund keeps failing',
-    body: 'The refund of {{amountPaise, rupees}} for {{reference}} has not gone through.',
+    title: 'A refund is held up',
+    body: 'The refund of {{amountPaise, rupees}} for {{reference}} has not gone through. It is still owed in full.',
   },
   earning_created: {
     title: 'You earned money',

@@ -77,7 +77,7 @@ export default {
   },
   payment_failed: {
     title: 'पेमेंट फेल: काम पोस्ट नहीं हुआ',
-    body: 'बैंक ने {{reference}} का पेमेंट मना कर दिया। आपका ड्राफ्ट सेव है, दोबारा पेमेंट कर सकते हैं।',
+    body: 'बैंक ने {{reference}} का पेमेंट मना कर दिया या कन्फ़र्म नहीं किया। आपका ड्राफ्ट सेव है, दोबारा पेमेंट कर सकते हैं। दो बार पैसे कटे तो अपने आप लौट आएँगे।',
   },
   payment_unconfirmed: {
     title: 'पेमेंट का जवाब नहीं आया',
@@ -93,11 +93,11 @@ export default {
   },
   refund_completed: {
     title: 'रिफंड हो गया',
-    body: '{{reference}} के {{amountPaise, rupees}} लौटा दिए गए हैं। बैंक में दिखने में कुछ दिन लग सकते हैं।',
+    body: '{{reference}} के {{amountPaise, rupees}} लौटा दिए गए हैं (रेफ़रेंस {{refundRef}})। 10 दिन में बैंक में न दिखें तो दस्ती को लिखें।',
   },
   refund_stuck: {
     title: 'एक रिफंड अटका हुआ है',
-    body: '{{reference}} का {{amountPaise, rupees}} का रिफंड नहीं हो पा रहा।',
+    body: '{{reference}} का {{amountPaise, rupees}} का रिफंड नहीं हो पाया है। पूरी रकम अभी लौटानी बाकी है।',
   },
   earning_created: {
     title: 'आपकी कमाई जुड़ गई',

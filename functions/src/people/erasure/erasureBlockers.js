@@ -1,8 +1,13 @@
+import { DAY_MS } from '@dasti/domain/durations';
+import { isPaidManually } from '@dasti/domain/refunds';
 import { sumAmounts } from '@dasti/domain/settlement';
 import { queryLines } from '../../earnings/earningLines.js';
 import { buildActiveTasksQuery } from '../userTasks.js';
 
 const MAX_BLOCKERS_PER_KIND = 50;
+
+/** Longer than the 10 days after which the refund's notice asks the advocate to report it. */
+const MANUAL_REFUND_HOLD_MS = 14 * DAY_MS;
 
 function toBlocker(kind, { id, taskId = null, reference = null, amountPaise = null }) {
   return { kind, id, taskId, reference, amountPaise };
@@ -36,6 +41,17 @@ async function findUnsettledRecords(unit, user, { kind, collectionName, filter, 
   return records.map((record) => toBlocker(kind, record));
 }
 
+/** No gateway confirms a bank transfer, so the advocate stays reachable in case it was not received. */
+async function findRecentManualRefunds(unit, user) {
+  const refunds = await unit.query(
+    unit.db
+      .collection('refunds')
+      .where('advocateId', '==', user.id)
+      .where('completedAt', '>', unit.now - MANUAL_REFUND_HOLD_MS),
+  );
+  return refunds.filter(isPaidManually).map((refund) => toBlocker('manualRefund', refund));
+}
+
 /** A claim concerns the advocate too: settling it can refund part of their court fee. */
 async function findOpenClaims(unit, user) {
   const claims = await unit.query(
@@ -61,6 +77,7 @@ export async function findErasureBlockers(unit, user) {
   const blockerLists = await Promise.all([
     findActiveTasks(unit, user),
     ...UNSETTLED_RECORDS.map((recordType) => findUnsettledRecords(unit, user, recordType)),
+    findRecentManualRefunds(unit, user),
     findOpenClaims(unit, user),
     findOwedEarnings(unit, user),
   ]);
