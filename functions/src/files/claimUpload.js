@@ -2,7 +2,7 @@ import { DomainError } from '@dasti/domain/errors';
 import { assertFileSize } from '@dasti/domain/fileRules';
 import pLimit from 'p-limit';
 import { describeError } from '../core/describeError.js';
-import { deleteFile, getBucketFile, getIncomingKey, readFile } from './fileStore.js';
+import { deleteFile, getBucketFile, getIncomingKey, readFile, saveFile } from './fileStore.js';
 
 const HTTP_NOT_FOUND = 404;
 const HTTP_PRECONDITION_FAILED = 412;
@@ -25,15 +25,17 @@ async function inspectAndCopy(context, { uploadId, fileKey, imagesOnly }) {
   const sizeBytes = Number(size);
   assertFileSize(sizeBytes);
 
-  const { mime, pageCount, sha256 } = await limitInspections(() =>
+  const { mime, pageCount, sha256, rewrittenBytes } = await limitInspections(() =>
     inspectGeneration(context, { incomingKey, generation, imagesOnly }),
   );
+  const metadata = { pageCount: String(pageCount), sha256 };
+  const preconditionOpts = { ifGenerationMatch: 0 };
+  if (rewrittenBytes) {
+    await saveFile(context, { fileKey, bytes: rewrittenBytes, mime, metadata, preconditionOpts });
+    return { fileKey, mime, sizeBytes: rewrittenBytes.length, pageCount, sha256 };
+  }
   const source = await getBucketFile(context, incomingKey, { generation });
-  await source.copy(fileKey, {
-    contentType: mime,
-    metadata: { pageCount: String(pageCount), sha256 },
-    preconditionOpts: { ifGenerationMatch: 0 },
-  });
+  await source.copy(fileKey, { contentType: mime, metadata, preconditionOpts });
   return { fileKey, mime, sizeBytes, pageCount, sha256 };
 }
 

@@ -45,9 +45,15 @@ export async function createDownloadLink(context, { fileKey, name, mime }) {
   return { ...link, name, mime };
 }
 
-export async function saveFile(context, { fileKey, bytes, mime }) {
+export async function saveFile(context, { fileKey, bytes, mime, metadata, preconditionOpts }) {
   const file = await getBucketFile(context, fileKey);
-  await file.save(bytes, { contentType: mime, resumable: false, validation: 'md5' });
+  await file.save(bytes, {
+    contentType: mime,
+    metadata: { metadata },
+    preconditionOpts,
+    resumable: false,
+    validation: 'md5',
+  });
 }
 
 /**

@@ -3,7 +3,8 @@ import { DomainError } from '@dasti/domain/errors';
 import { IMAGE_MIMES, PDF_MIME } from '@dasti/domain/fileRules';
 import { fileTypeFromBuffer } from 'file-type';
 import { countPdfPages } from './countPdfPages.js';
-import { isCompleteImage } from './isCompleteImage.js';
+import { isCompleteImage } from './imageSegments.js';
+import { removeImageLocation } from './removeImageLocation.js';
 
 /** `cfb` is the container of the binary `.doc` format. */
 const WORD_PROCESSOR_EXTENSIONS = ['docx', 'docm', 'dotx', 'cfb', 'rtf', 'odt'];
@@ -25,13 +26,20 @@ async function countPages(bytes, { mime, ext }) {
   return 1;
 }
 
-/** Describes a PDF, JPEG or PNG from its bytes alone, or throws the cause of its refusal. */
+/**
+ * Describes a PDF, JPEG or PNG from its bytes alone, or throws the cause of its refusal. For an
+ * image with a location, `rewrittenBytes` is the file to store and `sha256` is its hash.
+ */
 export async function inspectFile(bytes, { imagesOnly = false } = {}) {
   const fileType = await detectFileType(bytes);
   if (imagesOnly && !IMAGE_MIMES.includes(fileType.mime)) throw new DomainError('file_not_image');
+  const { mime } = fileType;
+  const pageCount = await countPages(bytes, fileType);
+  const storedBytes = mime === PDF_MIME ? bytes : removeImageLocation(bytes, mime);
   return {
-    mime: fileType.mime,
-    pageCount: await countPages(bytes, fileType),
-    sha256: createHash('sha256').update(bytes).digest('hex'),
+    mime,
+    pageCount,
+    sha256: createHash('sha256').update(storedBytes).digest('hex'),
+    ...(storedBytes !== bytes && { rewrittenBytes: storedBytes }),
   };
 }

@@ -1,5 +1,7 @@
-import { expect, test } from 'vitest';
-import { createSamplePdf } from '../../../dev/sampleFiles.js';
+import { createHash } from 'node:crypto';
+import sharp from 'sharp';
+import { describe, expect, test } from 'vitest';
+import { createSampleJpeg, createSamplePdf } from '../../../dev/sampleFiles.js';
 import { uploadFile } from '../../../dev/scenarios/uploads.js';
 import { claimUpload } from '../../../functions/src/files/claimUpload.js';
 import { getIncomingKey, readFile, saveFile } from '../../../functions/src/files/fileStore.js';
@@ -10,14 +12,17 @@ const { backend, advocate, runner } = await setUpFixture();
 const context = { ...backend, actor: advocate };
 const pdf = await createSamplePdf({ pageCount: 2 });
 const otherPdf = await createSamplePdf({ pageCount: 5 });
+const locatedPhoto = await sharp(await createSampleJpeg())
+  .withExif({ IFD3: { GPSMapDatum: 'Chamber 12' } })
+  .toBuffer();
 
-async function createUpload() {
-  const uploadId = await uploadFile(backend, advocate, pdf);
+async function createUpload(bytes = pdf) {
+  const uploadId = await uploadFile(backend, advocate, bytes);
   return { uploadId, fileKey: `tasks/task-1/receipts/${uploadId}` };
 }
 
-function replaceUpload({ uploadId }) {
-  return saveFile(backend, { fileKey: getIncomingKey(advocate.id, uploadId), bytes: otherPdf });
+function replaceUpload({ uploadId }, bytes = otherPdf) {
+  return saveFile(backend, { fileKey: getIncomingKey(advocate.id, uploadId), bytes });
 }
 
 /** A context whose bucket runs `beforeCopy` between the check and the copy. */
@@ -83,4 +88,35 @@ test('a claim succeeds when its upload cannot be deleted', async () => {
 test("another user's upload cannot be claimed", async () => {
   const claim = claimUpload({ ...backend, actor: runner }, await createUpload());
   await expect(claim).rejects.toMatchObject({ code: 'upload_missing' });
+});
+
+describe('a photo with a location', () => {
+  test('is stored without it', async () => {
+    const { fileKey } = await claimUpload(context, await createUpload(locatedPhoto));
+    expect((await readFile(backend, fileKey)).includes('Chamber 12')).toBe(false);
+  });
+
+  test('is described by its stored bytes on every claim', async () => {
+    const upload = await createUpload(locatedPhoto);
+    const descriptions = [await claimUpload(context, upload), await claimUpload(context, upload)];
+
+    const storedBytes = await readFile(backend, upload.fileKey);
+    const expected = {
+      fileKey: upload.fileKey,
+      mime: 'image/jpeg',
+      pageCount: 1,
+      sizeBytes: storedBytes.length,
+      sha256: createHash('sha256').update(storedBytes).digest('hex'),
+    };
+    expect(descriptions).toEqual([expected, expected]);
+  });
+
+  test('does not replace a checked file', async () => {
+    const upload = await createUpload();
+    await claimUpload(context, upload);
+    await replaceUpload(upload, locatedPhoto);
+    await claimUpload(context, upload);
+
+    expect(await readFile(backend, upload.fileKey)).toEqual(pdf);
+  });
 });
