@@ -1,6 +1,6 @@
 /**
- * Each area's `index.js` may export `commands`, `jobs` and `sweepSteps`, keyed by name. Areas load
- * on first use, so a cold start pays only for the code that its request runs.
+ * Each area's `index.js` may export the tables `commands`, `jobs` and `sweepSteps`. A table maps a
+ * name to the import of the module that exports it, so a cold start loads only the code that it runs.
  */
 const AREA_LOADERS = {
   signIn: () => import('./signIn/index.js'),
@@ -21,15 +21,23 @@ const AREA_LOADERS = {
   oversight: () => import('./oversight/index.js'),
 };
 
-export const AREA_NAMES = Object.keys(AREA_LOADERS);
-
-export function loadArea(areaName) {
-  return AREA_LOADERS[areaName]();
+async function loadTable(tableName, areaName) {
+  return (await AREA_LOADERS[areaName]())[tableName] ?? {};
 }
 
-/** Resolves `area.name` within one export of the area, such as `commands`. Null when undefined. */
-export async function findAreaMember(exportName, qualifiedName) {
+/** Resolves to every `area.name` in the tables called `tableName`. */
+export async function listAreaMemberNames(tableName) {
+  const namesByArea = await Promise.all(
+    Object.keys(AREA_LOADERS).map(async (areaName) =>
+      Object.keys(await loadTable(tableName, areaName)).map((name) => `${areaName}.${name}`),
+    ),
+  );
+  return namesByArea.flat();
+}
+
+/** Loads `area.name` from the table `tableName`. Resolves to null when the table has no such name. */
+export async function findAreaMember(tableName, qualifiedName) {
   const [areaName, memberName] = qualifiedName.split('.');
-  const members = (await loadArea(areaName))[exportName] ?? {};
-  return Object.hasOwn(members, memberName) ? members[memberName] : null;
+  const table = await loadTable(tableName, areaName);
+  return Object.hasOwn(table, memberName) ? (await table[memberName]())[memberName] : null;
 }

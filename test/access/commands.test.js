@@ -1,6 +1,6 @@
 import { FILE_KINDS } from '@dasti/domain/fileAccess';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { AREA_NAMES, findAreaMember, loadArea } from '../../functions/src/areas.js';
+import { findAreaMember, listAreaMemberNames } from '../../functions/src/areas.js';
 import { createTestBackend } from '../support/createTestBackend.js';
 import {
   COMMAND_ROWS,
@@ -64,10 +64,7 @@ function getRefusal(user, command, input) {
 
 describe('the table', () => {
   test('has a row for every command', async () => {
-    const areas = await Promise.all(AREA_NAMES.map(loadArea));
-    const commandNames = areas.flatMap(({ commands = {} }, index) =>
-      Object.keys(commands).map((name) => `${AREA_NAMES[index]}.${name}`),
-    );
+    const commandNames = await listAreaMemberNames('commands');
     expect(new Set(COMMAND_ROWS.map(({ command }) => command))).toEqual(new Set(commandNames));
   });
 

@@ -1,24 +1,15 @@
-import { chooseRole } from './chooseRole.js';
-import { dropCourt } from './dropCourt.js';
-import { requestDeletion } from './requestDeletion.js';
-import { submitAdvocateVerification } from './submitAdvocateVerification.js';
-import { submitRunnerVerification } from './submitRunnerVerification.js';
-import { syncAuthUser } from './syncAuthUser.js';
-import { updateBilling } from './updateBilling.js';
-import { updatePhone } from './updatePhone.js';
-import { updatePortrait } from './updatePortrait.js';
-import { withdrawDeletion } from './withdrawDeletion.js';
-
 export const commands = {
-  chooseRole,
-  submitAdvocateVerification,
-  submitRunnerVerification,
-  updatePhone,
-  updatePortrait,
-  dropCourt,
-  updateBilling,
-  requestDeletion,
-  withdrawDeletion,
+  chooseRole: () => import('./chooseRole.js'),
+  submitAdvocateVerification: () => import('./submitAdvocateVerification.js'),
+  submitRunnerVerification: () => import('./submitRunnerVerification.js'),
+  updatePhone: () => import('./updatePhone.js'),
+  updatePortrait: () => import('./updatePortrait.js'),
+  dropCourt: () => import('./dropCourt.js'),
+  updateBilling: () => import('./updateBilling.js'),
+  requestDeletion: () => import('./requestDeletion.js'),
+  withdrawDeletion: () => import('./withdrawDeletion.js'),
 };
 
-export const jobs = { syncAuthUser };
+export const jobs = {
+  syncAuthUser: () => import('./syncAuthUser.js'),
+};

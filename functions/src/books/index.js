@@ -1,3 +1,3 @@
-import { getMonth } from './getMonth.js';
-
-export const commands = { getMonth };
+export const commands = {
+  getMonth: () => import('./getMonth.js'),
+};

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@dasti/domain/durations';
 import { DomainError } from '@dasti/domain/errors';
 import pLimit from 'p-limit';
-import { AREA_NAMES, loadArea } from '../areas.js';
+import { findAreaMember, listAreaMemberNames } from '../areas.js';
 import { describeError } from './describeError.js';
 import { countStuckOperations, retryDueOperations } from './jobRunner.js';
 import { readPages } from './records.js';
@@ -12,8 +12,10 @@ const RECORD_CONCURRENCY = 10;
 const STEP_TIMEOUT_MS = MINUTE_MS;
 
 async function loadSweepSteps() {
-  const areas = await Promise.all(AREA_NAMES.map(loadArea));
-  const areaSteps = areas.flatMap((area) => Object.entries(area.sweepSteps ?? {}));
+  const stepNames = await listAreaMemberNames('sweepSteps');
+  const areaSteps = await Promise.all(
+    stepNames.map(async (name) => [name, await findAreaMember('sweepSteps', name)]),
+  );
   return [...areaSteps, ['retryDueOperations', retryDueOperations]];
 }
 

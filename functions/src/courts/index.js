@@ -1,6 +1,7 @@
-import { applyCalendarToTasks } from './applyCalendarToTasks.js';
-import { saveCourtCalendar } from './saveCourtCalendar.js';
+export const commands = {
+  saveCourtCalendar: () => import('./saveCourtCalendar.js'),
+};
 
-export const commands = { saveCourtCalendar };
-
-export const jobs = { applyCalendarToTasks };
+export const jobs = {
+  applyCalendarToTasks: () => import('./applyCalendarToTasks.js'),
+};

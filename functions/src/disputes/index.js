@@ -1,5 +1,5 @@
-import { openDispute } from './openDispute.js';
-import { resolveDispute } from './resolveDispute.js';
-import { withdrawDispute } from './withdrawDispute.js';
-
-export const commands = { openDispute, resolveDispute, withdrawDispute };
+export const commands = {
+  openDispute: () => import('./openDispute.js'),
+  resolveDispute: () => import('./resolveDispute.js'),
+  withdrawDispute: () => import('./withdrawDispute.js'),
+};

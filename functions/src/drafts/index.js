@@ -1,8 +1,9 @@
-import { copyTask } from './copyTask.js';
-import { deleteAbandonedDrafts } from './deleteAbandonedDrafts.js';
-import { discardDraft } from './discardDraft.js';
-import { saveDraft } from './saveDraft.js';
+export const commands = {
+  saveDraft: () => import('./saveDraft.js'),
+  discardDraft: () => import('./discardDraft.js'),
+  copyTask: () => import('./copyTask.js'),
+};
 
-export const commands = { saveDraft, discardDraft, copyTask };
-
-export const sweepSteps = { deleteAbandonedDrafts };
+export const sweepSteps = {
+  deleteAbandonedDrafts: () => import('./deleteAbandonedDrafts.js'),
+};

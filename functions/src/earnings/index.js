@@ -1,5 +1,5 @@
-import { claimCourtFee } from './claimCourtFee.js';
-import { getSummary } from './getSummary.js';
-import { setUpiId } from './setUpiId.js';
-
-export const commands = { claimCourtFee, getSummary, setUpiId };
+export const commands = {
+  claimCourtFee: () => import('./claimCourtFee.js'),
+  getSummary: () => import('./getSummary.js'),
+  setUpiId: () => import('./setUpiId.js'),
+};

@@ -1,4 +1,4 @@
-import { setCourtFeeCap } from './setCourtFeeCap.js';
-import { setServiceFee } from './setServiceFee.js';
-
-export const commands = { setCourtFeeCap, setServiceFee };
+export const commands = {
+  setCourtFeeCap: () => import('./setCourtFeeCap.js'),
+  setServiceFee: () => import('./setServiceFee.js'),
+};

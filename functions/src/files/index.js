@@ -1,11 +1,15 @@
-import { attachDocument } from './attachDocument.js';
-import { deleteExpiredExports, deleteFiles, deleteStrayUploads } from './deleteFiles.js';
-import { getFileLink } from './getFileLink.js';
-import { removeDocument } from './removeDocument.js';
-import { requestUpload } from './requestUpload.js';
+export const commands = {
+  requestUpload: () => import('./requestUpload.js'),
+  attachDocument: () => import('./attachDocument.js'),
+  removeDocument: () => import('./removeDocument.js'),
+  getFileLink: () => import('./getFileLink.js'),
+};
 
-export const commands = { requestUpload, attachDocument, removeDocument, getFileLink };
+export const jobs = {
+  deleteFiles: () => import('./deleteFiles.js'),
+};
 
-export const jobs = { deleteFiles };
-
-export const sweepSteps = { deleteStrayUploads, deleteExpiredExports };
+export const sweepSteps = {
+  deleteStrayUploads: () => import('./deleteFiles.js'),
+  deleteExpiredExports: () => import('./deleteFiles.js'),
+};

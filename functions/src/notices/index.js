@@ -1,5 +1,6 @@
-import { announceTask } from './announceTask.js';
-import { mailNotice, pushNotice } from './deliverNotice.js';
-import { recordOperatorNotices } from './recordOperatorNotices.js';
-
-export const jobs = { pushNotice, mailNotice, recordOperatorNotices, announceTask };
+export const jobs = {
+  pushNotice: () => import('./deliverNotice.js'),
+  mailNotice: () => import('./deliverNotice.js'),
+  recordOperatorNotices: () => import('./recordOperatorNotices.js'),
+  announceTask: () => import('./announceTask.js'),
+};

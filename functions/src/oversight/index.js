@@ -1,11 +1,7 @@
-import { settleCourtFee } from './settleCourtFee.js';
-import { createSettlementCommand } from './settlementCommand.js';
-import { voidReceipt } from './voidReceipt.js';
-
 export const commands = {
-  confirmTask: createSettlementCommand({ action: 'confirm', auditAction: 'confirmTask' }),
-  cancelTask: createSettlementCommand({ action: 'cancel', auditAction: 'cancelTask' }),
-  refundTask: createSettlementCommand({ action: 'refund', auditAction: 'refundTask' }),
-  settleCourtFee,
-  voidReceipt,
+  confirmTask: () => import('./settlementCommand.js'),
+  cancelTask: () => import('./settlementCommand.js'),
+  refundTask: () => import('./settlementCommand.js'),
+  settleCourtFee: () => import('./settleCourtFee.js'),
+  voidReceipt: () => import('./voidReceipt.js'),
 };

@@ -7,7 +7,7 @@ import { loadTask } from '../tasks/taskStore.js';
 import { applyOperatorAction, choicesShape } from './applyOperatorAction.js';
 
 /** Builds the operator's command for the settlement action 'confirm', 'cancel' or 'refund'. */
-export function createSettlementCommand({ action, auditAction }) {
+function createSettlementCommand({ action, auditAction }) {
   return {
     roles: ['operator'],
     input: z.object({ ...taskVersionShape, reason: reasonField, ...choicesShape }),
@@ -20,3 +20,10 @@ export function createSettlementCommand({ action, auditAction }) {
       }),
   };
 }
+
+export const confirmTask = createSettlementCommand({
+  action: 'confirm',
+  auditAction: 'confirmTask',
+});
+export const cancelTask = createSettlementCommand({ action: 'cancel', auditAction: 'cancelTask' });
+export const refundTask = createSettlementCommand({ action: 'refund', auditAction: 'refundTask' });

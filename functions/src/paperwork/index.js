@@ -1,14 +1,11 @@
-import { getAdvocateMonth } from './getAdvocateMonth.js';
-import { getFilingRecordLink } from './getFilingRecordLink.js';
-import { getStatementLink } from './getStatementLink.js';
-import { getTaxDocumentLink } from './getTaxDocumentLink.js';
-import { issueCreditNote, issueInvoice } from './issueTaxDocuments.js';
-
 export const commands = {
-  getFilingRecordLink,
-  getTaxDocumentLink,
-  getStatementLink,
-  getAdvocateMonth,
+  getFilingRecordLink: () => import('./getFilingRecordLink.js'),
+  getTaxDocumentLink: () => import('./getTaxDocumentLink.js'),
+  getStatementLink: () => import('./getStatementLink.js'),
+  getAdvocateMonth: () => import('./getAdvocateMonth.js'),
 };
 
-export const jobs = { issueInvoice, issueCreditNote };
+export const jobs = {
+  issueInvoice: () => import('./issueTaxDocuments.js'),
+  issueCreditNote: () => import('./issueTaxDocuments.js'),
+};

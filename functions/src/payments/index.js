@@ -1,29 +1,17 @@
-import { checkPayment } from './checkPayment.js';
-import { createPayment } from './createPayment.js';
-import { recordManualRefund } from './recordManualRefund.js';
-import { releaseRefund } from './releaseRefund.js';
-import { retryRefund } from './retryRefund.js';
-import { sendRefund } from './sendRefund.js';
-import { reconcilePayment } from './settlePayment.js';
-import { takeOverRefund } from './takeOverRefund.js';
-import { voidManualRefund } from './voidManualRefund.js';
-
 export const commands = {
-  checkPayment,
-  createPayment,
-  retryRefund,
-  takeOverRefund,
-  releaseRefund,
-  recordManualRefund,
-  voidManualRefund,
+  checkPayment: () => import('./checkPayment.js'),
+  createPayment: () => import('./createPayment.js'),
+  retryRefund: () => import('./retryRefund.js'),
+  takeOverRefund: () => import('./takeOverRefund.js'),
+  releaseRefund: () => import('./releaseRefund.js'),
+  recordManualRefund: () => import('./recordManualRefund.js'),
+  voidManualRefund: () => import('./voidManualRefund.js'),
 };
 
-export const jobs = { sendRefund };
+export const jobs = {
+  sendRefund: () => import('./sendRefund.js'),
+};
 
 export const sweepSteps = {
-  reconcilePayments: {
-    buildQuery: ({ db, clock }) =>
-      db.collection('payments').where('nextCheckAt', '<=', clock.now()),
-    processRecord: reconcilePayment,
-  },
+  reconcilePayments: () => import('./reconcilePayments.js'),
 };

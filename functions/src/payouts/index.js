@@ -1,7 +1,7 @@
-import { getPayoutCsvLink } from './getPayoutCsvLink.js';
-import { listOwed } from './listOwed.js';
-import { markPayoutPaid } from './markPayoutPaid.js';
-import { releasePayout } from './releasePayout.js';
-import { startPayout } from './startPayout.js';
-
-export const commands = { getPayoutCsvLink, listOwed, markPayoutPaid, releasePayout, startPayout };
+export const commands = {
+  getPayoutCsvLink: () => import('./getPayoutCsvLink.js'),
+  listOwed: () => import('./listOwed.js'),
+  markPayoutPaid: () => import('./markPayoutPaid.js'),
+  releasePayout: () => import('./releasePayout.js'),
+  startPayout: () => import('./startPayout.js'),
+};

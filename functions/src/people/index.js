@@ -1,23 +1,18 @@
-import { eraseUser } from './eraseUser.js';
-import { runErasure, runFinalErasurePasses } from './erasure/runErasure.js';
-import { findDuplicates } from './findDuplicates.js';
-import { findPeople } from './findPeople.js';
-import { getErasureBlockers } from './getErasureBlockers.js';
-import { restoreUser } from './restoreUser.js';
-import { reviewVerification } from './reviewVerification.js';
-import { flagTasksOfRecentSuspensions } from './suspendedTasks.js';
-import { suspendUser } from './suspendUser.js';
-
 export const commands = {
-  reviewVerification,
-  findDuplicates,
-  findPeople,
-  suspendUser,
-  restoreUser,
-  getErasureBlockers,
-  eraseUser,
+  reviewVerification: () => import('./reviewVerification.js'),
+  findDuplicates: () => import('./findDuplicates.js'),
+  findPeople: () => import('./findPeople.js'),
+  suspendUser: () => import('./suspendUser.js'),
+  restoreUser: () => import('./restoreUser.js'),
+  getErasureBlockers: () => import('./getErasureBlockers.js'),
+  eraseUser: () => import('./eraseUser.js'),
 };
 
-export const jobs = { runErasure };
+export const jobs = {
+  runErasure: () => import('./erasure/runErasure.js'),
+};
 
-export const sweepSteps = { flagTasksOfRecentSuspensions, runFinalErasurePasses };
+export const sweepSteps = {
+  flagTasksOfRecentSuspensions: () => import('./suspendedTasks.js'),
+  runFinalErasurePasses: () => import('./erasure/runErasure.js'),
+};

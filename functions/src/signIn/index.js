@@ -1,4 +1,4 @@
-import { requestCode } from './requestCode.js';
-import { verifyCode } from './verifyCode.js';
-
-export const commands = { requestCode, verifyCode };
+export const commands = {
+  requestCode: () => import('./requestCode.js'),
+  verifyCode: () => import('./verifyCode.js'),
+};

@@ -1,30 +1,20 @@
-import { abandonTask } from './abandonTask.js';
-import { acceptTask } from './acceptTask.js';
-import { autoConfirmTasks, expireUnacceptedTasks } from './automaticActions.js';
-import { clearBlocker } from './clearBlocker.js';
-import { remindOfAutoConfirmation, remindOfReadyCopies, warnOfDeadlines } from './reminders.js';
-import { reportBlocker } from './reportBlocker.js';
-import { sendMessage } from './sendMessage.js';
-import { submitReceipt } from './submitReceipt.js';
-import { createTaskCommand } from './taskCommand.js';
-
 export const commands = {
-  acceptTask,
-  markOnTheWay: createTaskCommand({ role: 'runner', action: 'markOnTheWay' }),
-  markAtCourt: createTaskCommand({ role: 'runner', action: 'markAtCourt' }),
-  submitReceipt,
-  confirmTask: createTaskCommand({ role: 'advocate', action: 'confirm' }),
-  cancelTask: createTaskCommand({ role: 'advocate', action: 'cancel' }),
-  sendMessage,
-  reportBlocker,
-  clearBlocker,
-  abandonTask,
+  acceptTask: () => import('./acceptTask.js'),
+  markOnTheWay: () => import('./statusCommands.js'),
+  markAtCourt: () => import('./statusCommands.js'),
+  submitReceipt: () => import('./submitReceipt.js'),
+  confirmTask: () => import('./statusCommands.js'),
+  cancelTask: () => import('./statusCommands.js'),
+  sendMessage: () => import('./sendMessage.js'),
+  reportBlocker: () => import('./reportBlocker.js'),
+  clearBlocker: () => import('./clearBlocker.js'),
+  abandonTask: () => import('./abandonTask.js'),
 };
 
 export const sweepSteps = {
-  autoConfirmTasks,
-  expireUnacceptedTasks,
-  warnOfDeadlines,
-  remindOfAutoConfirmation,
-  remindOfReadyCopies,
+  autoConfirmTasks: () => import('./automaticActions.js'),
+  expireUnacceptedTasks: () => import('./automaticActions.js'),
+  warnOfDeadlines: () => import('./reminders.js'),
+  remindOfAutoConfirmation: () => import('./reminders.js'),
+  remindOfReadyCopies: () => import('./reminders.js'),
 };
