@@ -55,6 +55,8 @@ const listSharedQueries = (user) => [
   filesApi.buildDocumentsQuery(taskId),
   noticesApi.buildNoticesQuery(user.id),
   noticesApi.buildUnreadNoticesQuery(user.id),
+  noticesApi.buildMatchingUnreadNoticesQuery(user.id, 'kind', 'message_received'),
+  noticesApi.buildMatchingUnreadNoticesQuery(user.id, 'taskId', taskId),
 ];
 
 const listAdvocateQueries = (user) => [

@@ -1,5 +1,6 @@
 import * as sdk from 'firebase/firestore';
 import { AppError } from './AppError';
+import { shareQueryResults } from './shareQueryResults';
 
 const ERROR_CODES = {
   'permission-denied': 'forbidden',
@@ -51,21 +52,28 @@ export function createFirestoreClient({ app, configureFirestore }) {
     );
   }
 
-  return {
-    watchDocument: (path, observer) =>
-      watchSnapshots(sdk.doc(db, path), (snapshot) => ({ data: toRecord(snapshot) }), observer),
+  function watchDocument(path, observer) {
+    return watchSnapshots(
+      sdk.doc(db, path),
+      (snapshot) => ({ data: toRecord(snapshot) }),
+      observer,
+    );
+  }
 
-    /** `startAfter` and `endAt` are optional, and take the `lastCursor` of an earlier result. */
-    watchQuery(descriptor, { startAfter, endAt, limit }, observer) {
-      const rangeConstraints = [sdk.limit(limit)];
-      if (startAfter) rangeConstraints.push(sdk.startAfter(startAfter));
-      if (endAt) rangeConstraints.push(sdk.endAt(endAt));
-      return watchSnapshots(
-        buildQuery(descriptor, rangeConstraints),
-        ({ docs }) => ({ data: docs.map(toRecord), lastCursor: docs.at(-1) }),
-        observer,
-      );
-    },
+  /** `startAfter` and `endAt` are optional, and take the `lastCursor` of an earlier result. */
+  function watchQuery(descriptor, { startAfter, endAt, limit }, observer) {
+    const rangeConstraints = [sdk.limit(limit)];
+    if (startAfter) rangeConstraints.push(sdk.startAfter(startAfter));
+    if (endAt) rangeConstraints.push(sdk.endAt(endAt));
+    return watchSnapshots(
+      buildQuery(descriptor, rangeConstraints),
+      ({ docs }) => ({ data: docs.map(toRecord), lastCursor: docs.at(-1) }),
+      observer,
+    );
+  }
+
+  return {
+    ...shareQueryResults({ watchDocument, watchQuery }),
 
     mergeDocument: (path, fields) =>
       sdk.setDoc(sdk.doc(db, path), fields, { merge: true }).catch(throwAppError),

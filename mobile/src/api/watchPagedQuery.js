@@ -13,9 +13,10 @@ function mergePages(pages) {
 }
 
 /**
- * Watches a query one page at a time. Every page but the last is a range between two cursors, so
- * an insertion or a removal leaves no gap, and each row is read at most twice. The first page and
- * the last few stay live; the pages between them keep their last result.
+ * Watches a query one page at a time. Each page starts after the row that ended the previous one.
+ * When a change moves a page's end, the page is read again as the range between its two cursors, so
+ * no row falls into a gap. The first page and the last few stay live; the pages between them keep
+ * their last result.
  */
 export function watchPagedQuery(client, { descriptor, pageSize }, { onData, onError }) {
   const pages = [];
@@ -25,42 +26,41 @@ export function watchPagedQuery(client, { descriptor, pageSize }, { onData, onEr
     return !result || result.data.length === pageSize;
   }
 
+  function handlePageResult(page, result) {
+    // Unchanged records keep their identity, so a snapshot compares only its own page's fields.
+    const data = replaceEqualDeep(page.result?.data, result.data);
+    const nextPage = pages[pages.indexOf(page) + 1];
+    if (nextPage && !page.range.endAt && data.at(-1) !== page.result.data.at(-1)) {
+      watchPage(page, { ...page.range, endAt: nextPage.range.startAfter, limit: MAX_PAGE_SIZE });
+      return;
+    }
+    page.result = { ...result, data };
+    const { hasPendingWrites } = result;
+    onData({ data: mergePages(pages), hasMore: hasMore(), hasPendingWrites });
+  }
+
   function watchPage(page, range) {
     page.stop?.();
-    page.stop = client.watchQuery(
-      descriptor,
-      { startAfter: page.startAfter, ...range },
-      {
-        onData(result) {
-          // Unchanged records keep their identity, so a snapshot compares only its own page's fields.
-          page.result = { ...result, data: replaceEqualDeep(page.result?.data, result.data) };
-          onData({
-            data: mergePages(pages),
-            hasMore: hasMore(),
-            hasPendingWrites: result.hasPendingWrites,
-          });
-        },
-        onError,
-      },
-    );
+    page.range = range;
+    page.stop = client.watchQuery(descriptor, range, {
+      onData: (result) => handlePageResult(page, result),
+      onError,
+    });
   }
 
   function appendPage(startAfter) {
-    const page = { startAfter, result: null, stop: null };
+    const page = { range: null, result: null, stop: null };
     pages.push(page);
     if (pages.length > MAX_LISTENER_COUNT) pages.at(-MAX_LISTENER_COUNT).stop();
-    watchPage(page, { limit: pageSize });
+    watchPage(page, { startAfter, limit: pageSize });
   }
 
   appendPage(null);
 
   return {
     loadMore() {
-      const lastPage = pages.at(-1);
-      if (!lastPage.result || !hasMore()) return;
-      const { lastCursor } = lastPage.result;
-      watchPage(lastPage, { endAt: lastCursor, limit: MAX_PAGE_SIZE });
-      appendPage(lastCursor);
+      const { result } = pages.at(-1);
+      if (result && hasMore()) appendPage(result.lastCursor);
     },
 
     stop: () => pages.forEach((page) => page.stop()),

@@ -2,20 +2,20 @@ import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import NewTaskProvider, { NewTaskContext } from '../components/advocate/NewTaskProvider';
-import { useUnreadNotices } from '../hooks/inbox/useUnreadNotices';
+import { useInboxBadge } from '../hooks/inbox/useUnreadNotices';
 import { ADVOCATE_DETAIL_ROUTES, ADVOCATE_TABS } from './advocateRoutes';
 import RoleStack from './RoleStack';
 import RoleTabs from './RoleTabs';
 
 function AdvocateTabs() {
   const { t } = useTranslation('advocate');
-  const { unreadCount } = useUnreadNotices();
+  const inboxBadge = useInboxBadge();
   const startTask = useContext(NewTaskContext);
   return (
     <RoleTabs
       routes={ADVOCATE_TABS}
       eyebrow={t('role')}
-      badges={{ Inbox: unreadCount }}
+      badges={{ Inbox: inboxBadge }}
       centerAction={{ label: t('postTask'), icon: 'add', onPress: startTask }}
     />
   );

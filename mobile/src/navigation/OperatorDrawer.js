@@ -12,7 +12,7 @@ import Text from '../components/ui/Text';
 import { colors, gradients, radii, spacing } from '../constants/theme';
 import { useLiveList } from '../hooks/server/useLiveList';
 import { useSession } from '../hooks/account/useSession';
-import { useUnreadNotices } from '../hooks/inbox/useUnreadNotices';
+import { useInboxBadge } from '../hooks/inbox/useUnreadNotices';
 import DrawerItem from './DrawerItem';
 import { OPERATOR_SECTIONS } from './operatorRoutes';
 
@@ -33,7 +33,7 @@ export default function OperatorDrawer({ stackState, onOpenSection }) {
   const badges = {
     ReviewQueue: { count: verifications.items.length, hasMore: verifications.hasMore },
     Disputes: { count: disputes.items.length, hasMore: disputes.hasMore },
-    Inbox: { count: useUnreadNotices().unreadCount },
+    Inbox: useInboxBadge(),
   };
 
   return (

@@ -19,7 +19,7 @@ export default function TabBar({ state, navigation, insets, routes, badges, cent
       key={route.name}
       label={t(route.labelKey ?? route.titleKey)}
       icon={route.icon}
-      badgeCount={badges[route.name]}
+      badge={badges[route.name]}
       isSelected={index === state.index}
       onPress={() => navigation.navigate(route.name)}
     />

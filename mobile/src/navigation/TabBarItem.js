@@ -7,13 +7,14 @@ import Text from '../components/ui/Text';
 import Touchable from '../components/ui/Touchable';
 import { COMPACT_FONT_SCALE_LIMIT, colors, radii, spacing } from '../constants/theme';
 
-export default function TabBarItem({ label, icon, badgeCount, isSelected, onPress }) {
+export default function TabBarItem({ label, icon, badge, isSelected, onPress }) {
   const { t } = useTranslation('ui');
   const color = isSelected ? 'onDark' : 'onDarkMuted';
+  const badgeCount = badge?.hasMore ? `${badge.count}+` : badge?.count;
   return (
     <Touchable
       role="tab"
-      aria-label={badgeCount ? t('labelWithBadge', { label, badgeCount }) : label}
+      aria-label={badge?.count ? t('labelWithBadge', { label, badgeCount }) : label}
       aria-selected={isSelected}
       onPress={onPress}
       style={styles.tab}
@@ -29,7 +30,7 @@ export default function TabBarItem({ label, icon, badgeCount, isSelected, onPres
       >
         {label}
       </Text>
-      <CountBadge count={badgeCount} style={styles.badge} />
+      <CountBadge {...badge} style={styles.badge} />
     </Touchable>
   );
 }

@@ -8,7 +8,8 @@ import { wipeTaskData } from '../store/wipe';
 
 /** Finds out why a task left the runner's list. Its feed fields stay readable after cancellation. */
 function RemovedTaskCheck({ taskId, onChecked }) {
-  const { data: task, status } = useLiveDocument(getFeedTaskPath(taskId));
+  // The task's screen needs this copy to open a completed task offline.
+  const { data: task, status } = useLiveDocument(getFeedTaskPath(taskId), { persist: true });
   const isRevoked = status === 'denied' || task?.status === 'cancelled';
   const isDone = task?.status === 'done';
 

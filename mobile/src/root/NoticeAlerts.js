@@ -11,7 +11,7 @@ import {
 import { useUnreadNotices } from '../hooks/inbox/useUnreadNotices';
 import { logWarning } from '../store/logWarning';
 
-/** A thread has one notice, which each new message writes again with a later `createdAt`. */
+/** A thread, like a runner's progress, has one notice that is written again with a later `createdAt`. */
 function getOccurrenceKey(notice) {
   return `${notice.id}@${notice.createdAt}`;
 }
@@ -22,7 +22,8 @@ export default function NoticeAlerts() {
   const navigation = useNavigation();
   const linkTo = useLinkTo();
   const { notices, isLive } = useUnreadNotices();
-  const seenKeysRef = useRef(null);
+  const seenKeysRef = useRef(new Set());
+  const startCutoffRef = useRef(null);
 
   const showAlert = useEffectEvent(({ id, kind, taskId, params }) => {
     const route = navigation.getCurrentRoute();
@@ -46,9 +47,10 @@ export default function NoticeAlerts() {
 
   useEffect(() => {
     if (!isLive) return;
-    // The first snapshot holds the notices from before this start, which the badge announces.
-    seenKeysRef.current ??= new Set(notices.map(getOccurrenceKey));
-    for (const notice of notices) {
+    // The badge announces the notices from before this start: those of the first snapshot, and the
+    // older ones that enter the page as newer ones are read.
+    startCutoffRef.current ??= notices[0]?.createdAt ?? 0;
+    for (const notice of notices.filter(({ createdAt }) => createdAt > startCutoffRef.current)) {
       if (seenKeysRef.current.has(getOccurrenceKey(notice))) continue;
       seenKeysRef.current.add(getOccurrenceKey(notice));
       showAlert(notice);

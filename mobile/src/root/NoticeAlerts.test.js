@@ -9,6 +9,7 @@ const mockNavigation = { navigate: jest.fn(), getCurrentRoute: jest.fn() };
 const mockLinkTo = jest.fn();
 
 jest.mock('@react-navigation/native', () => ({
+  ...jest.requireActual('@react-navigation/native'),
   useNavigation: () => mockNavigation,
   useLinkTo: () => mockLinkTo,
 }));
@@ -84,6 +85,12 @@ test('only Android creates a channel', async () => {
 
 test('notices from before the start raise no alert', async () => {
   await renderAlerts([NOTICE]);
+  expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
+});
+
+test('an older notice that enters the page raises no alert', async () => {
+  await renderAlerts([{ ...NOTICE, id: 'notice-2', createdAt: 2 }]);
+  await emitNotices([NOTICE]);
   expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
 });
 

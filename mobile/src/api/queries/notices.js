@@ -1,3 +1,5 @@
+const IS_UNREAD = ['readAt', '==', null];
+
 export function buildNoticesQuery(userId, filters = []) {
   return {
     path: 'notices',
@@ -7,5 +9,9 @@ export function buildNoticesQuery(userId, filters = []) {
 }
 
 export function buildUnreadNoticesQuery(userId) {
-  return buildNoticesQuery(userId, [['readAt', '==', null]]);
+  return buildNoticesQuery(userId, [IS_UNREAD]);
+}
+
+export function buildMatchingUnreadNoticesQuery(userId, field, value) {
+  return buildNoticesQuery(userId, [IS_UNREAD, [field, '==', value]]);
 }

@@ -1,6 +1,9 @@
-/** Event IDs sort chronologically, so the default order applies. */
+/** The task itself holds the instant of every other status. */
 export function buildStatusEventsQuery(taskId) {
-  return { path: `tasks/${taskId}/statusEvents` };
+  return {
+    path: `tasks/${taskId}/statusEvents`,
+    where: [['to', 'in', ['on_the_way', 'at_court']]],
+  };
 }
 
 export function buildMessagesQuery(taskId) {

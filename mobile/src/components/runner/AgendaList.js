@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDayLabel } from '../../hooks/runner/useDayLabel';
 import { useToday } from '../../hooks/time/useToday';
-import { useUnreadNotices } from '../../hooks/inbox/useUnreadNotices';
+import { useUnreadThreadTaskIds } from '../../hooks/inbox/useUnreadNotices';
 import Chip from '../ui/Chip';
 import DataList from '../ui/DataList';
 import HeroCard from '../ui/HeroCard';
@@ -44,7 +44,7 @@ function VisitHeading({ court, date, today }) {
 export default function AgendaList({ list, onOpenTask, onFindTasks }) {
   const { t } = useTranslation('runner');
   const today = useToday();
-  const { unreadThreadTaskIds } = useUnreadNotices();
+  const unreadThreadTaskIds = useUnreadThreadTaskIds();
   const rows = useMemo(() => buildAgendaRows(list.items), [list.items]);
   const day = summarizeDay(list.items, today);
 

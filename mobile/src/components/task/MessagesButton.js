@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../hooks/account/useSession';
 import { useTaskActions } from '../../hooks/task/useTaskActions';
-import { useUnreadNotices } from '../../hooks/inbox/useUnreadNotices';
+import { useUnreadThreadTaskIds } from '../../hooks/inbox/useUnreadNotices';
 import Chip from '../ui/Chip';
 import InfoRow from '../ui/InfoRow';
 
@@ -13,7 +13,7 @@ export default function MessagesButton({ task }) {
   const navigation = useNavigation();
   const { actor } = useSession();
   const { isAllowed } = useTaskActions(task);
-  const isUnread = useUnreadNotices().unreadThreadTaskIds.has(task.id);
+  const isUnread = useUnreadThreadTaskIds().has(task.id);
   if (!task.runnerId || (actor.role === 'operator' && !task.hasDispute)) return null;
 
   return (

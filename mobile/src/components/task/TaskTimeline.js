@@ -10,7 +10,7 @@ import { buildTimelineSteps } from './timelineSteps';
 export default function TaskTimeline({ task }) {
   const { t } = useTranslation('task');
   const statusEvents = useLiveList(buildStatusEventsQuery(task.id), { persist: true });
-  const steps = buildTimelineSteps(task.status, statusEvents.items);
+  const steps = buildTimelineSteps(task, statusEvents.items);
   return (
     <Card title={t('timeline')}>
       <View role="list" aria-label={t('timeline')}>

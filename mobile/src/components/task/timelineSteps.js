@@ -9,15 +9,21 @@ function getStepState(index, currentIndex) {
  * Returns a `{ status, state, at }` for each step. A cancelled task lists only the steps that it
  * reached. `at` is null for an upcoming step, and until the step's event has loaded.
  */
-export function buildTimelineSteps(currentStatus, statusEvents) {
-  const instantsByStatus = new Map(statusEvents.map(({ to, at }) => [to, at]));
+export function buildTimelineSteps(task, statusEvents) {
+  const instantsByStatus = {
+    posted: task.postedAt,
+    accepted: task.acceptedAt,
+    submitted: task.submittedAt,
+    ...(task.endedAt && { [task.status]: task.endedAt }),
+    ...Object.fromEntries(statusEvents.map(({ to, at }) => [to, at])),
+  };
   const statuses =
-    currentStatus === 'cancelled'
-      ? [...STATUS_SEQUENCE.filter((status) => instantsByStatus.has(status)), 'cancelled']
+    task.status === 'cancelled'
+      ? [...STATUS_SEQUENCE.filter((status) => instantsByStatus[status]), 'cancelled']
       : STATUS_SEQUENCE;
   return statuses.map((status, index) => ({
     status,
-    state: getStepState(index, statuses.indexOf(currentStatus)),
-    at: instantsByStatus.get(status) ?? null,
+    state: getStepState(index, statuses.indexOf(task.status)),
+    at: instantsByStatus[status] ?? null,
   }));
 }

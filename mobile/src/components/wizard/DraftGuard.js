@@ -26,8 +26,11 @@ function replaceWizard(navigation, routeName, taskId) {
   navigation.reset({ ...state, index: 1, routes: [state.routes[0], route] });
 }
 
-/** Renders `children(draft)` for the route's draft, or redirects to the screen that its state needs. */
-export default function DraftGuard({ children }) {
+/**
+ * Renders `children(draft)` for the route's draft, or redirects to the screen that its state needs.
+ * With `needsTask`, it also waits for the server's record in `draft.task`.
+ */
+export default function DraftGuard({ needsTask = false, children }) {
   const navigation = useNavigation();
   const { name: routeName, params } = useRoute();
   const { taskId } = params;
@@ -49,10 +52,11 @@ export default function DraftGuard({ children }) {
       </Screen>
     );
   }
-  if (draft && targetName === routeName) return children(draft);
+  const data = needsTask ? draft?.task : draft;
+  if (data && targetName === routeName) return children(draft);
   return (
     <Screen>
-      <DataState query={draftQuery}>{() => <LoadingState />}</DataState>
+      <DataState query={{ ...draftQuery, data }}>{() => <LoadingState />}</DataState>
     </Screen>
   );
 }

@@ -14,10 +14,12 @@ function getCurrentValues(localDraft, task) {
  * is `{ id, values, task, isSaved, updateValues, markSaved }`. `task` is null until the first save.
  */
 export function useDraft(taskId) {
-  const taskQuery = useTask(taskId);
   const { localDrafts, isLoaded, putLocalDraft } = useLocalDrafts();
-  const task = taskQuery.data;
   const localDraft = localDrafts.find(({ id }) => id === taskId);
+  // A draft is watched only once it exists. The SDK dates a missing document by its latest
+  // snapshot, and ignores a creation that it receives with an earlier time.
+  const taskQuery = useTask(isLoaded && (!localDraft || localDraft.isOnServer) ? taskId : null);
+  const task = taskQuery.data;
   if (!isLoaded) return { ...taskQuery, data: null, status: 'loading' };
   if (!task && !localDraft) return taskQuery;
 
@@ -26,7 +28,8 @@ export function useDraft(taskId) {
 
   function updateValues(changes) {
     if (Object.keys(changes).every((name) => changes[name] === values[name])) return;
-    putLocalDraft({ id: taskId, values: { ...values, ...changes }, isOnServer: task !== null });
+    const isOnServer = taskQuery.isLive ? task !== null : (localDraft?.isOnServer ?? true);
+    putLocalDraft({ id: taskId, values: { ...values, ...changes }, isOnServer });
   }
 
   function markSaved(savedVersion) {
@@ -34,5 +37,5 @@ export function useDraft(taskId) {
   }
 
   const data = { id: taskId, values, task, isSaved, updateValues, markSaved };
-  return { ...taskQuery, data, status: 'ready' };
+  return { ...taskQuery, data };
 }

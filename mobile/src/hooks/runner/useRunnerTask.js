@@ -16,7 +16,7 @@ export function useRunnerTask(taskId) {
   const isListed = assignedTasks.items.some(({ id }) => id === taskId);
   // A task leaves the live list when it ends. Until then its feed fields only repeat its details.
   const feedTaskPath = isListed && assignedTasks.isLive ? null : getFeedTaskPath(taskId);
-  const feedTask = useLiveDocument(feedTaskPath, { persist: true });
+  const feedTask = useLiveDocument(feedTaskPath, { persist: true, keepAlive: false });
 
   // Keeps the details on screen while the feed fields of a task that just ended are loading.
   const [wasListed, setWasListed] = useState(isListed);

@@ -3,9 +3,9 @@ import { useLiveSource } from './useLiveSource';
 
 /**
  * Watches the document at `path`, or nothing when `path` is null. `data` is null until `status` is
- * 'ready', and when the document does not exist. `persist` keeps a copy for offline use.
+ * 'ready', and when the document does not exist. The options are those of `useLiveList`.
  */
-export function useLiveDocument(path, { persist = false } = {}) {
+export function useLiveDocument(path, { persist = false, keepAlive } = {}) {
   const watch = useCallback(
     (client, observer) => ({ stop: client.watchDocument(path, observer) }),
     [path],
@@ -14,6 +14,7 @@ export function useLiveDocument(path, { persist = false } = {}) {
     key: path,
     persist,
     watch,
+    keepAlive,
   });
   return { data, status, error, cachedAt, isLive, retry: refresh };
 }

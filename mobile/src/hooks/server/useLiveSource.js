@@ -1,4 +1,5 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useCallback, useContext, useSyncExternalStore } from 'react';
 import { OFFLINE_ERROR } from '../../api/AppError';
 import { INITIAL_SOURCE_STATE } from '../../store/createLiveSource';
 import { findLiveSource, subscribeToLiveSource } from '../../store/liveSources';
@@ -8,11 +9,23 @@ import { useIsOnline } from './useIsOnline';
 /** The shared part of `useLiveDocument` and `useLiveList`. `watch` must change only with `key`. */
 export function useLiveSource({ key, persist, watch, keepAlive }) {
   const cacheKey = persist === true ? key : persist;
+  // Undefined outside a screen.
+  const navigation = useContext(NavigationContext);
 
   const subscribe = useCallback(
-    (onChange) =>
-      key ? subscribeToLiveSource({ key, cacheKey, watch, keepAlive }, onChange) : () => {},
-    [key, cacheKey, watch, keepAlive],
+    (onChange) => {
+      if (!key) return () => {};
+      // A covered screen renders new data when it regains focus, and discards revoked data at once.
+      const unsubscribe = subscribeToLiveSource({ key, cacheKey, watch, keepAlive }, ({ data }) => {
+        if (!navigation || navigation.isFocused() || data === null) onChange();
+      });
+      const removeFocusListener = navigation?.addListener('focus', onChange);
+      return () => {
+        unsubscribe();
+        removeFocusListener?.();
+      };
+    },
+    [key, cacheKey, watch, keepAlive, navigation],
   );
   const { isCacheChecked, ...state } = useSyncExternalStore(
     subscribe,

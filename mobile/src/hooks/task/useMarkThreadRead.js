@@ -1,22 +1,14 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
 
 import { markNoticesRead } from '../../api/writes';
-import { useUnreadNotices } from '../inbox/useUnreadNotices';
-
-function subscribeToAppState(onChange) {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-}
+import { useMatchingUnreadNotices } from '../inbox/useUnreadNotices';
+import { useIsScreenVisible } from '../layout/useIsScreenVisible';
 
 /** Clears the unread mark of a task's thread while the calling screen is visible. */
 export function useMarkThreadRead(taskId) {
-  const isFocused = useIsFocused();
-  const appState = useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
-  const isVisible = isFocused && appState === 'active';
-  const notice = useUnreadNotices().messageNotices.find((other) => other.taskId === taskId);
-  const noticeId = notice?.id;
+  const isVisible = useIsScreenVisible();
+  const { notices } = useMatchingUnreadNotices('kind', 'message_received');
+  const noticeId = notices.find((notice) => notice.taskId === taskId)?.id;
 
   useEffect(() => {
     if (isVisible && noticeId) markNoticesRead([{ id: noticeId }]);

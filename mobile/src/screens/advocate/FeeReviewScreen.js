@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import FeeReview from '../../components/payment/FeeReview';
-import PendingDraft from '../../components/payment/PendingDraft';
 import DataState from '../../components/ui/DataState';
 import EmptyState from '../../components/ui/EmptyState';
 import Screen from '../../components/ui/Screen';
@@ -11,11 +10,11 @@ import { useFrozenBaseFee } from '../../hooks/advocate/useFrozenBaseFee';
 import { usePaymentSheet } from '../../hooks/advocate/usePaymentSheet';
 
 export default function FeeReviewScreen({ navigation }) {
-  function renderDraft({ id, task }) {
-    if (task) return <PricedDraft task={task} navigation={navigation} />;
-    return <PendingDraft taskId={id} />;
-  }
-  return <DraftGuard>{renderDraft}</DraftGuard>;
+  return (
+    <DraftGuard needsTask>
+      {({ task }) => <PricedDraft task={task} navigation={navigation} />}
+    </DraftGuard>
+  );
 }
 
 function PricedDraft({ task, navigation }) {

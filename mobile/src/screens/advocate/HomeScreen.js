@@ -12,7 +12,7 @@ import SearchField from '../../components/ui/SearchField';
 import SegmentedTabs from '../../components/ui/SegmentedTabs';
 import { useAdvocateTaskSearch } from '../../hooks/advocate/useAdvocateTaskSearch';
 import { useAdvocateTasks } from '../../hooks/advocate/useAdvocateTasks';
-import { useUnreadNotices } from '../../hooks/inbox/useUnreadNotices';
+import { useUnreadThreadTaskIds } from '../../hooks/inbox/useUnreadNotices';
 
 const GROUP_NAMES = ['active', 'completed', 'cancelled'];
 
@@ -22,7 +22,7 @@ export default function HomeScreen({ navigation }) {
   const [searchText, setSearchText] = useState('');
   const groupList = useAdvocateTasks(groupName);
   const searchList = useAdvocateTaskSearch(searchText);
-  const { unreadThreadTaskIds } = useUnreadNotices();
+  const unreadThreadTaskIds = useUnreadThreadTaskIds();
   const isSearching = searchText.trim() !== '';
   const isActiveGroup = !isSearching && groupName === 'active';
   // A held-up task waits for the advocate, so it comes before the drafts and the other tasks.

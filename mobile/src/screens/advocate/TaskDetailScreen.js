@@ -8,12 +8,14 @@ import TaskHeaderCard from '../../components/task/TaskHeaderCard';
 import Button from '../../components/ui/Button';
 import DataState from '../../components/ui/DataState';
 import Screen from '../../components/ui/Screen';
+import { useMarkTaskNoticesRead } from '../../hooks/task/useMarkTaskNoticesRead';
 import { useTask } from '../../hooks/task/useTask';
 
 export default function TaskDetailScreen({ route, navigation }) {
   const { t } = useTranslation('advocate');
   const { taskId } = route.params;
   const query = useTask(taskId);
+  useMarkTaskNoticesRead(taskId);
   const task = query.data;
   if (task && task.status !== 'draft') return <PaidTask query={query} />;
 

@@ -16,6 +16,7 @@ import TaskTimeline from '../../components/task/TaskTimeline';
 import Card from '../../components/ui/Card';
 import DataState from '../../components/ui/DataState';
 import Screen from '../../components/ui/Screen';
+import { useMarkTaskNoticesRead } from '../../hooks/task/useMarkTaskNoticesRead';
 import { useTask } from '../../hooks/task/useTask';
 
 function renderTask(task) {
@@ -52,6 +53,7 @@ function renderTask(task) {
 
 export default function OperatorTaskScreen({ route }) {
   const query = useTask(route.params.taskId);
+  useMarkTaskNoticesRead(route.params.taskId);
   return (
     <Screen cachedAt={query.cachedAt}>
       <DataState query={query}>{renderTask}</DataState>

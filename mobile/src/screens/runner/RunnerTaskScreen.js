@@ -6,12 +6,14 @@ import DataState from '../../components/ui/DataState';
 import LoadError from '../../components/ui/LoadError';
 import Screen from '../../components/ui/Screen';
 import { useRunnerTask } from '../../hooks/runner/useRunnerTask';
+import { useMarkTaskNoticesRead } from '../../hooks/task/useMarkTaskNoticesRead';
 
 const TASK_VIEWS = { open: OpenTaskView, assigned: AssignedTaskView, cancelled: CancelledTaskView };
 
 export default function RunnerTaskScreen({ route }) {
   const { taskId } = route.params;
   const { view, query } = useRunnerTask(taskId);
+  useMarkTaskNoticesRead(taskId);
 
   if (view === 'taken') return <TakenTaskView />;
   if (!query.data) {

@@ -1,0 +1,83 @@
+/**
+ * Returns `watchDocument` and `watchQuery` such that a document which an open query holds has no
+ * listener of its own. Firestore bills a change once for each listener that receives it.
+ */
+export function shareQueryResults(client) {
+  const openQueries = new Set();
+  const queryChangeHandlers = new Set();
+
+  function watchQuery(descriptor, range, { onData, onError }) {
+    const query = { path: descriptor.path, result: null };
+
+    function setResult(result) {
+      query.result = result;
+      queryChangeHandlers.forEach((handleQueryChange) => handleQueryChange(query));
+    }
+
+    openQueries.add(query);
+    const stopListener = client.watchQuery(descriptor, range, {
+      onData(result) {
+        onData(result);
+        // `onData` may have stopped this query.
+        if (openQueries.has(query)) setResult(result);
+      },
+      onError(error) {
+        onError(error);
+        setResult(null);
+      },
+    });
+
+    return () => {
+      stopListener();
+      openQueries.delete(query);
+      setResult(null);
+    };
+  }
+
+  function watchDocument(path, observer) {
+    let stopListener = null;
+    let handoverTimer = null;
+
+    function findRecord(query) {
+      return query.result?.data.find(({ id }) => `${query.path}/${id}` === path);
+    }
+
+    function closeListener() {
+      clearTimeout(handoverTimer);
+      stopListener?.();
+      stopListener = null;
+    }
+
+    function followQuery(query) {
+      closeListener();
+      observer.onData({ data: findRecord(query), hasPendingWrites: query.result.hasPendingWrites });
+    }
+
+    function ensureListener() {
+      if (![...openQueries].some(findRecord)) stopListener ??= client.watchDocument(path, observer);
+    }
+
+    function handleQueryChange(query) {
+      if (findRecord(query)) {
+        followQuery(query);
+        return;
+      }
+      // The SDK reports each query of a snapshot in a timer of its own, so a document that left
+      // this query may be about to enter another.
+      clearTimeout(handoverTimer);
+      handoverTimer = setTimeout(ensureListener);
+    }
+
+    queryChangeHandlers.add(handleQueryChange);
+    const holdingQuery = [...openQueries].find(findRecord);
+    if (holdingQuery) followQuery(holdingQuery);
+    else ensureListener();
+
+    return () => {
+      queryChangeHandlers.delete(handleQueryChange);
+      closeListener();
+    };
+  }
+
+  return { watchDocument, watchQuery };
+}
