@@ -4,6 +4,7 @@ export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_TTL_MS = 10 * MINUTE_MS;
 export const SIGN_IN_RESEND_DELAY_MS = 30 * SECOND_MS;
 export const MAX_SIGN_IN_ATTEMPTS = 5;
+export const BACKUP_CODE_LENGTH = 20;
 
 export const CANCELLATION_WINDOW_MS = 10 * MINUTE_MS;
 export const AUTO_CONFIRM_DELAY_MS = 48 * HOUR_MS;

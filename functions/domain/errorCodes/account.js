@@ -5,6 +5,7 @@ export const ACCOUNT_ERRORS = {
   code_expired: ['failed-precondition', 'The address has no unused, unexpired code.'],
   code_attempts_exhausted: ['resource-exhausted', 'The attempt limit of the code is reached.'],
   sign_in_locked: ['resource-exhausted', 'The daily limit on incorrect codes is reached.'],
+  backup_code_incorrect: ['invalid-argument', 'code matches no unused, unexpired backup code.'],
   role_already_chosen: ['failed-precondition', 'The account already has a different role.'],
   already_verified: ['failed-precondition', "The advocate's verification is already approved."],
   verification_missing: ['failed-precondition', 'The runner has not submitted a verification.'],

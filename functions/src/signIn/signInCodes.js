@@ -1,5 +1,4 @@
 import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
-import { SIGN_IN_CODE_LENGTH } from '@dasti/domain/limits';
 
 /** Keyed, so that a database dump allows no exhaustive search of codes or source addresses. */
 export function computeKeyedHash({ signInCodeSecret }, ...parts) {
@@ -10,8 +9,8 @@ export function getCodePath(settings, email) {
   return `signInCodes/${computeKeyedHash(settings, email)}`;
 }
 
-export function generateCode() {
-  return String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+export function generateCode(length) {
+  return Array.from({ length }, () => randomInt(10)).join('');
 }
 
 export function hashCode(settings, { email, code }) {

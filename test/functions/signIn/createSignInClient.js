@@ -12,6 +12,10 @@ export function createSignInClient(backend, options = {}) {
     email,
     listMessages,
     readCode,
+    readBackupCode: () =>
+      listMessages()
+        .at(-1)
+        .text.match(/[\d-]{23}/)?.[0] ?? null,
     requestCode: (input) => callCommand('requestCode', input),
     verifyCode: (code = readCode(), input) => callCommand('verifyCode', { code, ...input }),
     /** Resolves to the error code of the refusal. */

@@ -211,6 +211,69 @@ describe('a redeemed code', () => {
   });
 });
 
+test('the first e-mail has no backup code', async () => {
+  await client.requestCode();
+  expect(client.readBackupCode()).toBeNull();
+});
+
+describe('the backup code of a resend', () => {
+  let backupCode;
+
+  beforeEach(async () => {
+    backend.clock.set((await client.requestCode()).resendAt);
+    await client.requestCode();
+    backupCode = client.readBackupCode();
+  });
+
+  const expectAccepted = (input) =>
+    expect(client.verifyCode(backupCode, input)).resolves.toHaveProperty('token');
+  const expectRefused = (code = backupCode) =>
+    expect(client.verifyCode(code)).rejects.toMatchObject({ code: 'backup_code_incorrect' });
+
+  test('works once', async () => {
+    await expectAccepted();
+    await expectRefused();
+  });
+
+  test('signs in a repeat of its request', async () => {
+    await expectAccepted({ requestId: 'first' });
+    await expectAccepted({ requestId: 'first' });
+  });
+
+  test('is not replaced by a newer code', async () => {
+    backend.clock.advance(MINUTE_MS);
+    await client.requestCode();
+    await expectAccepted();
+  });
+
+  test('is not invalidated by incorrect backup codes', async () => {
+    for (let count = 0; count < 11; count += 1) await expectRefused('0'.repeat(20));
+    await expectAccepted();
+  });
+
+  test('expires after an hour', async () => {
+    backend.clock.advance(60 * MINUTE_MS);
+    await expectRefused();
+  });
+
+  test('is revoked when the sign-in code is used', async () => {
+    await client.verifyCode();
+    await expectRefused();
+  });
+
+  test('is refused for another address', async () => {
+    client = createSignInClient(backend);
+    backend.clock.set((await client.requestCode()).resendAt);
+    await client.requestCode();
+    await expectRefused();
+  });
+
+  test('is not stored', async () => {
+    const storedText = JSON.stringify(await readRecords(backend.db.collection('signInCodes')));
+    expect(storedText).not.toContain(backupCode.replaceAll('-', ''));
+  });
+});
+
 test('replies are the same for an address with an account and one without', async () => {
   const toRefusal = ({ code, details }) => ({ code, details });
   const collectReplies = async (signInClient) => [

@@ -74,13 +74,21 @@ describe('incorrect codes', () => {
     await expect(advocate.verifyCode()).resolves.toHaveProperty('token');
   });
 
-  test('fifty in a day lock the address for every source', async () => {
-    for (let index = 1; index <= 5; index += 1) {
-      await submitTenIncorrectCodes(createStranger(`198.51.100.${index}`));
-    }
-    await advocate.requestCode();
+  describe('after fifty in a day from five sources', () => {
+    beforeEach(async () => {
+      for (let index = 1; index <= 5; index += 1) {
+        await submitTenIncorrectCodes(createStranger(`198.51.100.${index}`));
+      }
+      await advocate.requestCode();
+    });
 
-    await expect(advocate.verifyCode()).rejects.toMatchObject({ code: 'sign_in_locked' });
+    test('the sign-in code is refused for every source', async () => {
+      await expect(advocate.verifyCode()).rejects.toMatchObject({ code: 'sign_in_locked' });
+    });
+
+    test('the backup code signs in', async () => {
+      await expect(advocate.verifyCode(advocate.readBackupCode())).resolves.toHaveProperty('token');
+    });
   });
 
   test('the addresses of one IPv6 /64 prefix are one source', async () => {
@@ -121,11 +129,22 @@ describe('code requests', () => {
     await expect(advocate.requestCode()).resolves.toHaveProperty('expiresAt');
   });
 
-  test('an address gets thirty an hour from all sources', async () => {
-    for (let index = 1; index <= 3; index += 1) {
-      await requestCodes(createStranger(`198.51.100.${index}`), 10);
-    }
-    await expect(advocate.requestCode()).rejects.toMatchObject({ code: 'rate_limited' });
+  describe('1 ms before the end of an hour with thirty from three sources', () => {
+    beforeEach(async () => {
+      const resetsAt = backend.clock.now() + HOUR_MS;
+      for (let index = 1; index <= 3; index += 1) {
+        await requestCodes(createStranger(`198.51.100.${index}`), 10);
+      }
+      backend.clock.set(resetsAt - 1);
+    });
+
+    test('a request is refused for every source', async () => {
+      await expect(advocate.requestCode()).rejects.toMatchObject({ code: 'rate_limited' });
+    });
+
+    test("the backup code of a stranger's request signs in", async () => {
+      await expect(advocate.verifyCode(advocate.readBackupCode())).resolves.toHaveProperty('token');
+    });
   });
 
   test('a source is limited across addresses', async () => {

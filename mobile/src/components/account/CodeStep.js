@@ -17,7 +17,7 @@ import { useFieldErrorText } from '../../hooks/text/useFieldErrorText';
 import BrandCard from './BrandCard';
 import ResendCodeButton from './ResendCodeButton';
 
-export default function CodeStep({ codeRequest: { email, resendAt } }) {
+export default function CodeStep({ codeRequest: { email, resendAt }, onUseBackupCode }) {
   const { t, i18n } = useTranslation('signIn');
   const getFieldErrorText = useFieldErrorText();
   const [typedCode, setTypedCode] = useState('');
@@ -26,6 +26,8 @@ export default function CodeStep({ codeRequest: { email, resendAt } }) {
   const verification = useVerifyCode(email);
   const resend = useAsyncAction(requestSignInCode);
   const canRetry = verification.error !== null && isRetryableError(verification.error);
+  const isCodeRefused = verification.error !== null && !canRetry;
+  const offersBackupCode = wasResent || isCodeRefused || resend.error?.code === 'rate_limited';
 
   function handleChangeText(text) {
     setTypedCode(text);
@@ -80,6 +82,14 @@ export default function CodeStep({ codeRequest: { email, resendAt } }) {
           loading={resend.isPending}
           onPress={handleResend}
         />
+        {offersBackupCode && (
+          <Button
+            title={t('useBackupCode')}
+            variant="ghost"
+            compact
+            onPress={() => onUseBackupCode(email)}
+          />
+        )}
         <Button title={t('changeEmail')} variant="ghost" compact onPress={clearCodeRequest} />
       </Stack>
     </BrandCard>

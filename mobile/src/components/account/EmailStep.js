@@ -9,11 +9,12 @@ import TextField from '../ui/TextField';
 import { useFieldErrorText } from '../../hooks/text/useFieldErrorText';
 import BrandCard from './BrandCard';
 
-export default function EmailStep({ typedEmail, onChangeEmail }) {
+export default function EmailStep({ typedEmail, onChangeEmail, onUseBackupCode }) {
   const { t, i18n } = useTranslation('signIn');
   const getFieldErrorText = useFieldErrorText();
   const [issue, setIssue] = useState(null);
   const request = useAsyncAction(requestSignInCode);
+  const parsed = parseEmail(typedEmail);
 
   function handleChangeText(text) {
     setIssue(null);
@@ -21,7 +22,6 @@ export default function EmailStep({ typedEmail, onChangeEmail }) {
   }
 
   function handleSubmit() {
-    const parsed = parseEmail(typedEmail);
     if (parsed.issue) setIssue(parsed.issue);
     else request.run({ email: parsed.value, language: i18n.language });
   }
@@ -46,6 +46,14 @@ export default function EmailStep({ typedEmail, onChangeEmail }) {
         disabledReason={request.disabledReason}
         onPress={handleSubmit}
       />
+      {request.error?.code === 'rate_limited' && !parsed.issue && (
+        <Button
+          title={t('useBackupCode')}
+          variant="ghost"
+          compact
+          onPress={() => onUseBackupCode(parsed.value)}
+        />
+      )}
     </BrandCard>
   );
 }

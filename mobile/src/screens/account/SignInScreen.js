@@ -2,6 +2,7 @@ import { getLinkingURL } from 'expo-linking';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform } from 'react-native';
+import BackupCodeStep from '../../components/account/BackupCodeStep';
 import BrandScreen from '../../components/account/BrandScreen';
 import CodeStep from '../../components/account/CodeStep';
 import EmailStep from '../../components/account/EmailStep';
@@ -19,29 +20,43 @@ export default function SignInScreen() {
   const { t } = useTranslation('signIn');
   const codeRequest = useSignInStore((signIn) => signIn.codeRequest);
   const [typedEmail, setTypedEmail] = useState(codeRequest?.email ?? '');
+  const [backupCodeEmail, setBackupCodeEmail] = useState(null);
   const [linkedPage] = useState(getLinkedPage);
   const isDeletionLink = linkedPage === 'delete-account';
 
   useEffect(() => {
-    if (Platform.OS !== 'android' || !codeRequest) return undefined;
+    if (Platform.OS !== 'android' || !(codeRequest || backupCodeEmail)) return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      clearCodeRequest();
+      if (backupCodeEmail) setBackupCodeEmail(null);
+      else clearCodeRequest();
       return true;
     });
     return () => subscription.remove();
-  }, [codeRequest]);
+  }, [codeRequest, backupCodeEmail]);
+
+  function renderStep() {
+    if (backupCodeEmail) {
+      return <BackupCodeStep email={backupCodeEmail} onClose={() => setBackupCodeEmail(null)} />;
+    }
+    if (codeRequest) {
+      return <CodeStep codeRequest={codeRequest} onUseBackupCode={setBackupCodeEmail} />;
+    }
+    return (
+      <>
+        <LanguageSwitch onDark />
+        <EmailStep
+          typedEmail={typedEmail}
+          onChangeEmail={setTypedEmail}
+          onUseBackupCode={setBackupCodeEmail}
+        />
+      </>
+    );
+  }
 
   return (
     <BrandScreen>
       {isDeletionLink && <Banner icon="trash-outline" message={t('deletionIntro')} />}
-      {codeRequest ? (
-        <CodeStep codeRequest={codeRequest} />
-      ) : (
-        <>
-          <LanguageSwitch onDark />
-          <EmailStep typedEmail={typedEmail} onChangeEmail={setTypedEmail} />
-        </>
-      )}
+      {renderStep()}
       <LegalLinks initialDocumentName={isDeletionLink ? null : linkedPage} />
     </BrandScreen>
   );

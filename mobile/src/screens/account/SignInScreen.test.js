@@ -74,6 +74,36 @@ test('a space after a wrong code spends no second attempt', async () => {
   expect(countVerifications()).toBe(1);
 });
 
+describe('a backup code is sent for verification', () => {
+  const details = { retryAt: Date.now() };
+  const expectedCall = [
+    'verifyCode',
+    expect.objectContaining({ email: 'meera@example.com', code: '01234567890123456789' }),
+  ];
+
+  async function submitBackupCode() {
+    firebaseClient.callFunction.mockRejectedValue(new AppError('backup_code_incorrect'));
+    await pressButton('Use a backup code');
+    await typeText('20-digit backup code', '01234-56789-01234-56789');
+    await pressButton('Sign in');
+  }
+
+  test('when the address is locked', async () => {
+    await requestCode();
+    firebaseClient.callFunction.mockRejectedValue(new AppError('sign_in_locked', { details }));
+    await typeText('6-digit code', '012345');
+    await submitBackupCode();
+    expect(firebaseClient.callFunction.mock.lastCall).toEqual(expectedCall);
+  });
+
+  test('when no code can be requested', async () => {
+    firebaseClient.callFunction.mockRejectedValue(new AppError('rate_limited', { details }));
+    await requestCode();
+    await submitBackupCode();
+    expect(firebaseClient.callFunction.mock.lastCall).toEqual(expectedCall);
+  });
+});
+
 if (Platform.OS === 'android') {
   test('Back returns from the code to the typed address', async () => {
     jest.spyOn(BackHandler, 'addEventListener');
