@@ -6,7 +6,7 @@ import Stack from '../components/ui/Stack';
 import Text from '../components/ui/Text';
 import { COMPACT_FONT_SCALE_LIMIT, colors, sizes, spacing } from '../constants/theme';
 
-/** Reads `title`, `headerLeft` and `wide` from the screen's options. */
+/** Reads `title` and `wide` from the screen's options. */
 export default function AppHeader({ options, eyebrow, leading }) {
   const insets = useSafeAreaInsets();
   return (
@@ -17,7 +17,7 @@ export default function AppHeader({ options, eyebrow, leading }) {
       ]}
     >
       <Row style={[styles.content, options.wide && styles.wideContent]}>
-        {options.headerLeft ? options.headerLeft() : leading}
+        {leading}
         <Stack gap="none" fill>
           {Boolean(eyebrow) && (
             <Text
