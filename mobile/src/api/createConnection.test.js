@@ -77,9 +77,12 @@ test("a refusal has the server's code and details", async () => {
   });
 });
 
-test('a call without a reply is unreachable', async () => {
-  await expect(callFailingFunction({ code: 'functions/internal' })).rejects.toMatchObject({
-    code: 'unreachable',
+test.each([
+  ['no reply', 'unreachable', 'internal [0]'],
+  ['an HTTP 500 from outside our handler', 'internal', 'internal [500]'],
+])('a call with %s fails as %s', async (_description, expectedCode, message) => {
+  await expect(callFailingFunction({ code: 'functions/internal', message })).rejects.toMatchObject({
+    code: expectedCode,
   });
 });
 

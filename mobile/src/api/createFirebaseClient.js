@@ -4,9 +4,13 @@ import { getFunctions, httpsCallableFromURL } from 'firebase/functions';
 import { AppError } from './AppError';
 import { authPersistence } from './authPersistence';
 
-/** Our functions put their error code in `details`. Any other failure never reached them. */
+/** The SDK gives a lost request and an HTTP 500 the same `code`. Only `message` has the status. */
+const HTTP_ERROR_PATTERN = /\[[45]\d\d\]$/;
+
+/** Our functions put their error code in `details`. A crashed or overloaded instance sends none. */
 function throwAppError(cause) {
-  const { code = 'unreachable', ...details } = cause.details ?? {};
+  const defaultCode = HTTP_ERROR_PATTERN.test(cause.message) ? 'internal' : 'unreachable';
+  const { code = defaultCode, ...details } = cause.details ?? {};
   throw new AppError(code, { details, cause });
 }
 
