@@ -51,7 +51,7 @@ export default function VerificationStatus({ verificationQuery, onEdit, onContin
         message={t(isRenewal ? 'verification.keepWorking' : messageKey)}
       />
       {Boolean(user.verificationId) && (
-        <DataState query={verificationQuery}>
+        <DataState query={verificationQuery} compact>
           {(verification) => <SubmissionCard verification={verification} />}
         </DataState>
       )}

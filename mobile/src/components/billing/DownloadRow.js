@@ -30,7 +30,7 @@ export default function DownloadRow({ commandName, input, label, description, ..
         <Stack fill>
           <InfoRow
             label={label}
-            description={disabledReason ?? description}
+            description={isDisabled ? `${description}\n${disabledReason}` : description}
             trailing={statusIcon}
             disabled={isDisabled}
             aria-busy={isPending}

@@ -15,7 +15,7 @@ export default function MonthTotals({ month }) {
   useFocusEffect(totalsQuery.retry);
 
   return (
-    <DataState query={totalsQuery} skeletonCount={1}>
+    <DataState query={totalsQuery} skeletonShape="hero" compact>
       {({ paidPaise, refundedPaise, netPaise }) => (
         <>
           <HeroCard

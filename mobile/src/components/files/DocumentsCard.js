@@ -25,9 +25,9 @@ export default function DocumentsCard({ documentUploads, header, lockNotice, onR
   return (
     <Card title={t('documents.title')} action={summary}>
       {header}
-      {status === 'loading' && <Skeleton count={1} height={72} />}
+      {status === 'loading' && <Skeleton shape="inline" />}
       {status === 'error' && (
-        <LoadError error={error} onRetry={refresh} hasData={documents.length > 0} />
+        <LoadError error={error} onRetry={refresh} hasData={documents.length > 0} compact />
       )}
       {documents.map((document) => (
         <AttachedDocumentRow

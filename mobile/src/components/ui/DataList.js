@@ -26,12 +26,24 @@ function ItemSeparator() {
 }
 
 /** Renders a useLiveList result. `items` replaces its rows when the screen filters or groups them. */
-export default function DataList({ list, items = list.items, header, empty, ...flashListProps }) {
+export default function DataList({
+  list,
+  items = list.items,
+  header,
+  empty,
+  skeletonShape,
+  ...flashListProps
+}) {
   const { t } = useTranslation('ui');
   const [drawDistance, setDrawDistance] = useState(0);
   const { status, error, hasMore, loadMore, refresh, isRefreshing } = list;
   const hasFailed = status === 'error' || status === 'denied';
-  const emptyState = status === 'loading' ? <LoadingState /> : empty && <EmptyState {...empty} />;
+  const emptyState =
+    status === 'loading' ? (
+      <LoadingState shape={skeletonShape} />
+    ) : (
+      empty && <EmptyState {...empty} />
+    );
 
   const listHeader = (
     <Stack gap="lg" style={(header || hasFailed) && styles.header}>

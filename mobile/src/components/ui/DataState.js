@@ -6,9 +6,16 @@ import LoadingState from './LoadingState';
 
 /**
  * Renders `children(data)` for a useLiveDocument or useCommandQuery result, or its loading, error
- * or missing state. `missing` holds the props of an EmptyState.
+ * or missing state. `missing` holds the props of an EmptyState. `compact` is LoadError's.
  */
-export default function DataState({ query, missing, skeletonCount, children }) {
+export default function DataState({
+  query,
+  missing,
+  skeletonShape,
+  skeletonCount,
+  compact,
+  children,
+}) {
   const { t } = useTranslation('ui');
   const { data, status, error, retry } = query;
 
@@ -20,8 +27,10 @@ export default function DataState({ query, missing, skeletonCount, children }) {
       </>
     );
   }
-  if (status === 'loading') return <LoadingState count={skeletonCount} />;
-  if (status === 'error') return <LoadError error={error} onRetry={retry} />;
+  if (status === 'loading') {
+    return <LoadingState shape={skeletonShape} count={skeletonCount} compact={compact} />;
+  }
+  if (status === 'error') return <LoadError error={error} onRetry={retry} compact={compact} />;
   return (
     <EmptyState
       icon="search-outline"

@@ -1,20 +1,11 @@
-import { useTranslation } from 'react-i18next';
-
+import { OFFLINE_ERROR } from '../../api/AppError';
 import { useIsOnline } from '../../hooks/server/useIsOnline';
-import EmptyState from './EmptyState';
+import LoadError from './LoadError';
 import Skeleton from './Skeleton';
 
 /** A skeleton while data can arrive, and an explanation while it cannot. */
-export default function LoadingState({ count }) {
-  const { t } = useTranslation('ui');
+export default function LoadingState({ compact, ...skeletonProps }) {
   const isOnline = useIsOnline();
-  if (isOnline) return <Skeleton count={count} />;
-  return (
-    <EmptyState
-      icon="cloud-offline-outline"
-      tone="warning"
-      title={t('noSavedCopy.title')}
-      message={t('noSavedCopy.message')}
-    />
-  );
+  if (isOnline) return <Skeleton {...skeletonProps} />;
+  return <LoadError error={OFFLINE_ERROR} compact={compact} />;
 }

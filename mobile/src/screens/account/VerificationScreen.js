@@ -40,7 +40,7 @@ export default function VerificationScreen({ navigation }) {
   if (!isLoaded || (verificationId && verificationQuery.status === 'loading')) {
     return (
       <Screen>
-        <Skeleton />
+        <Skeleton shape={needsSubmission ? 'form' : 'cards'} />
       </Screen>
     );
   }

@@ -47,6 +47,7 @@ export default function InboxScreen({ navigation }) {
       <DataList
         list={list}
         header={header}
+        skeletonShape="cards"
         renderItem={({ item }) => <NoticeCard notice={item} now={now} onPress={openNotice} />}
         empty={{
           icon: 'notifications-outline',

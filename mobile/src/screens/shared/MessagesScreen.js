@@ -53,7 +53,7 @@ export default function MessagesScreen({ navigation, route }) {
   };
   return (
     <Screen>
-      <DataState query={taskQuery} missing={missing} />
+      <DataState query={taskQuery} missing={missing} skeletonShape="thread" />
     </Screen>
   );
 }
