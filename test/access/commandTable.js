@@ -1,9 +1,7 @@
 // Who may run each command. A row is `[command, allowedCallers, buildInput(records), variant?]`;
 // every caller that it does not list must be refused.
-import { randomUUID } from 'node:crypto';
-import { createSampleJpeg } from '../../dev/sampleFiles.js';
-import { getIncomingKey, saveFile } from '../../functions/src/files/fileStore.js';
 import { ADVOCATES, RUNNERS, SUSPENDED_USERS } from './support/accessFixture.js';
+import { UPLOAD } from './support/prepareInput.js';
 
 export const EVERYONE = 'everyone';
 export const NOBODY = [];
@@ -11,9 +9,6 @@ const OPERATOR = ['operator'];
 const PARTIES = ['advocate', 'runner'];
 const WITHOUT_ROLE = ['noRole', 'mismatchedClaim'];
 const CUSTOMERS = [...ADVOCATES, ...RUNNERS, ...SUSPENDED_USERS];
-
-/** Stands for the id of a new upload by the caller. */
-const UPLOAD = Symbol('UPLOAD');
 
 const reason = 'Checked by phone.';
 const month = '2027-01';
@@ -136,6 +131,16 @@ const TASK_ROWS = [
     () => ({ court: 'ROHINI', closures: [], workingDays: [] }),
   ],
   ['files.requestUpload', [...ADVOCATES, ...RUNNERS], () => ({ uploadId: 'new', sizeBytes: 10 })],
+  [
+    'files.requestUploads',
+    [...ADVOCATES, ...RUNNERS],
+    () => ({ uploads: [{ uploadId: 'new', sizeBytes: 10 }] }),
+  ],
+  [
+    'files.attachDocuments',
+    ['advocate'],
+    ({ draft }) => ({ taskId: draft.id, uploads: [{ uploadId: UPLOAD, name: 'Annexure.jpg' }] }),
+  ],
   [
     'files.attachDocument',
     ['advocate'],
@@ -275,23 +280,3 @@ export const COMMAND_ROWS = [...ACCOUNT_ROWS, ...TASK_ROWS, ...MONEY_ROWS, ...FI
     buildInput,
   }),
 );
-
-const imageBytes = await createSampleJpeg();
-
-/** Writes straight to the bucket, because some callers cannot get an upload link. */
-export async function storeUpload(backend, user) {
-  const uploadId = randomUUID();
-  const fileKey = getIncomingKey(user?.id, uploadId);
-  await saveFile(backend, { fileKey, bytes: imageBytes, mime: 'image/jpeg' });
-  return uploadId;
-}
-
-export function listUploadFields(input) {
-  return Object.keys(input).filter((field) => input[field] === UPLOAD);
-}
-
-export async function prepareInput(backend, row, { user, records }) {
-  const input = row.buildInput(records);
-  for (const field of listUploadFields(input)) input[field] = await storeUpload(backend, user);
-  return input;
-}

@@ -2,14 +2,7 @@ import { FILE_KINDS } from '@dasti/domain/fileAccess';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { findAreaMember, listAreaMemberNames } from '../../functions/src/areas.js';
 import { createTestBackend } from '../support/createTestBackend.js';
-import {
-  COMMAND_ROWS,
-  EVERYONE,
-  listUploadFields,
-  NOBODY,
-  prepareInput,
-  storeUpload,
-} from './commandTable.js';
+import { COMMAND_ROWS, EVERYONE, NOBODY } from './commandTable.js';
 import { createActiveRecords, createCallers } from './support/accessFixture.js';
 import {
   captureSideEffects,
@@ -17,6 +10,7 @@ import {
   rollBackTransactions,
   routeThroughCallables,
 } from './support/backendViews.js';
+import { listUploadFields, prepareInput, storeUpload } from './support/prepareInput.js';
 
 /** Any other error would mean that the row's input is wrong, and so proves nothing about access. */
 const ACCESS_ERROR_CODES = [

@@ -2,9 +2,10 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createRunner } from '../../dev/scenarios/people.js';
 import { createRulesEnvironment, isPermitted } from '../rules/rulesEnvironment.js';
 import { createTestBackend } from '../support/createTestBackend.js';
-import { COMMAND_ROWS, prepareInput } from './commandTable.js';
+import { COMMAND_ROWS } from './commandTable.js';
 import { createActiveRecords } from './support/accessFixture.js';
 import { rollBackTransactions, routeThroughCallables } from './support/backendViews.js';
+import { prepareInput } from './support/prepareInput.js';
 import { createMarkedTask } from './support/createHistory.js';
 import { findMarkedPaths, readAllDocuments } from './support/storedData.js';
 

@@ -1,4 +1,4 @@
-import { isContentionError } from '../../functions/src/core/isContentionError.js';
+import { GrpcStatus } from 'firebase-admin/firestore';
 
 const GRPC_INVALID_ARGUMENT = 3;
 
@@ -10,5 +10,5 @@ export function isLockTimeout(description) {
   const isResentQuery =
     description?.code === GRPC_INVALID_ARGUMENT &&
     description.stackFrames.some((frame) => /_onTimeout.*retry-request/.test(frame));
-  return isContentionError(description) || isResentQuery;
+  return description?.code === GrpcStatus.ABORTED || isResentQuery;
 }

@@ -1,9 +1,9 @@
 import { DEDICATED_CALLABLES, getCallableName } from '@dasti/domain/callables';
 import { DomainError } from '@dasti/domain/errors';
 import { MAX_REQUEST_BYTES } from '@dasti/domain/limits';
+import { GrpcStatus } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 import { describeError } from './describeError.js';
-import { isContentionError } from './isContentionError.js';
 import { runCommand } from './runCommand.js';
 import { idSchema } from './schemas.js';
 
@@ -24,7 +24,8 @@ function getSourceAddress(rawRequest) {
 
 function toDomainError(error) {
   if (error instanceof DomainError) return error;
-  return new DomainError(isContentionError(error) ? 'server_busy' : 'internal');
+  // ABORTED means that a transaction exhausted its retries on lock contention.
+  return new DomainError(error?.code === GrpcStatus.ABORTED ? 'server_busy' : 'internal');
 }
 
 /** Adapts a callable request to `runCommand`, and its result or error to the callable protocol. */

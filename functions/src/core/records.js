@@ -5,21 +5,21 @@ export function toRecord(snapshot) {
   return snapshot.exists ? { ...snapshot.data(), id: snapshot.id } : null;
 }
 
+export function generateId(db) {
+  return db.collection('ids').doc().id;
+}
+
 export async function readRecord(reference) {
   return toRecord(await reference.get());
 }
 
-function requireRecord(record) {
+/** For a record that the caller named. Throws `not_found` when it is missing. */
+export function requireRecord(record) {
   if (!record) throw new DomainError('not_found');
   return record;
 }
 
-/** `readRecord` for a record that the caller named. Throws `not_found` when it is missing. */
-export async function readRequiredRecord(reference) {
-  return requireRecord(await readRecord(reference));
-}
-
-/** `readRequiredRecord` in the transaction of `unit`. */
+/** Reads a required record in the transaction of `unit`. */
 export async function loadRecord(unit, path) {
   return requireRecord(await unit.get(path));
 }

@@ -1,5 +1,8 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
 import { buildOperation } from './operations.js';
-import { toRecord } from './records.js';
+import { generateId, toRecord } from './records.js';
+
+const STALE_SNAPSHOT_CODES = [GrpcStatus.FAILED_PRECONDITION, GrpcStatus.NOT_FOUND];
 
 /**
  * One attempt at a transaction. Firestore requires all reads before the first write, so writes are
@@ -14,10 +17,11 @@ function createUnit({ db, actor, clock }, transaction) {
     now: clock.now(),
     get: async (path) => toRecord(await transaction.get(db.doc(path))),
     query: async (query) => (await transaction.get(query)).docs.map(toRecord),
-    generateId: () => db.collection('ids').doc().id,
+    generateId: () => generateId(db),
     create: (path, data) => writes.push(() => transaction.create(db.doc(path), data)),
     set: (path, data) => writes.push(() => transaction.set(db.doc(path), data)),
-    update: (path, data) => writes.push(() => transaction.update(db.doc(path), data)),
+    update: (path, data, precondition = { exists: true }) =>
+      writes.push(() => transaction.update(db.doc(path), data, precondition)),
     delete: (path) => writes.push(() => transaction.delete(db.doc(path))),
     enqueueJob: (name, payload) => jobs.push({ name, payload }),
   };
@@ -52,4 +56,29 @@ export function runTransaction(context, body) {
  */
 export function commitCommand(context, body) {
   return runUnit(context, body, context.operationId);
+}
+
+/** A `unit` that reads one document from `snapshot`, and updates it only if it has not changed. */
+function bindSnapshot(unit, snapshot) {
+  const isSnapshotPath = (path) => path === snapshot.ref.path;
+  const precondition = { lastUpdateTime: snapshot.updateTime };
+  return {
+    ...unit,
+    get: async (path) => (isSnapshotPath(path) ? toRecord(snapshot) : unit.get(path)),
+    update: (path, data) =>
+      unit.update(path, data, isSnapshotPath(path) ? precondition : undefined),
+  };
+}
+
+/**
+ * `commitCommand` for a command that read `snapshot` before slow work. `body` must update that
+ * document, which is read again only when it has changed since.
+ */
+export async function commitOptimistically(context, snapshot, body) {
+  try {
+    return await commitCommand(context, (unit) => body(bindSnapshot(unit, snapshot)));
+  } catch (error) {
+    if (!STALE_SNAPSHOT_CODES.includes(error.code)) throw error;
+    return commitCommand(context, body);
+  }
 }

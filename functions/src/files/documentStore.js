@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readRecords } from '../core/records.js';
+import { updateTask } from '../tasks/taskStore.js';
 
 export function getDocumentsPath(taskId) {
   return `tasks/${taskId}/documents`;
@@ -13,6 +14,11 @@ export function loadDocuments(unit, taskId) {
 /** Reads a task's documents in the order of their upload. */
 export function readDocuments({ db }, taskId) {
   return readRecords(db.collection(getDocumentsPath(taskId)).orderBy('uploadedAt'));
+}
+
+/** A new version tells the draft's pending payment, should it succeed late, that the draft changed. */
+export function recordDocumentChange(unit, task) {
+  if (task.pendingPayment) updateTask(unit, task, {});
 }
 
 /**

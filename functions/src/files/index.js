@@ -1,6 +1,8 @@
 export const commands = {
-  requestUpload: () => import('./requestUpload.js'),
-  attachDocument: () => import('./attachDocument.js'),
+  requestUpload: () => import('./requestUploads.js'),
+  requestUploads: () => import('./requestUploads.js'),
+  attachDocument: () => import('./attachDocuments.js'),
+  attachDocuments: () => import('./attachDocuments.js'),
   removeDocument: () => import('./removeDocument.js'),
   getFileLink: () => import('./getFileLink.js'),
 };

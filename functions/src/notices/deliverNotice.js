@@ -1,5 +1,5 @@
 import { DAY_MS } from '@dasti/domain/durations';
-import { toRecord } from '../core/records.js';
+import { readRecord } from '../core/records.js';
 import { readUserTranslator } from '../i18n/translate.js';
 
 /** Retries end after this long, as for a mailbox that no longer exists. The inbox keeps the notice. */
@@ -27,13 +27,19 @@ function composeMail({ kind, taskId, params }, { appUrl, supportEmail }, t) {
   };
 }
 
-export async function mailNotice(context, { noticeId, userId }) {
+export async function sendNoticeMail(context, notice) {
   const { db, mailer, settings } = context;
-  const snapshots = await db.getAll(db.doc(`notices/${noticeId}`), db.doc(`users/${userId}`));
-  const [notice, user] = snapshots.map(toRecord);
-  // An erasure removes the notice and the address.
-  if (!notice || !user?.email || isDeliveryTimedOut(context, notice.createdAt)) return;
+  if (isDeliveryTimedOut(context, notice.createdAt)) return;
+  const user = await readRecord(db.doc(`users/${notice.userId}`));
+  // An erasure removes the address.
+  if (!user?.email) return;
 
   const t = await readUserTranslator(context, user);
   await mailer.send({ to: user.email, ...composeMail(notice, settings, t) });
+}
+
+/** Finishes the mail jobs that release 1.0.0 stored, whose payload only names the notice. */
+export async function mailNotice(context, { noticeId }) {
+  const notice = await readRecord(context.db.doc(`notices/${noticeId}`));
+  if (notice) await sendNoticeMail(context, notice);
 }

@@ -9,18 +9,11 @@ export function recordNotice(
   { id = unit.generateId(), userId, kind, task = null, params = {} },
 ) {
   const taskId = task?.id ?? null;
-  unit.set(`notices/${id}`, {
-    userId,
-    kind,
-    taskId,
-    params: task ? { reference: task.reference, ...params } : params,
-    createdAt: unit.now,
-    readAt: null,
-  });
-  unit.enqueueJob('notices.pushNotice', { userId, kind, taskId, createdAt: unit.now });
-  if (NOTICE_KINDS[kind].isMailed) {
-    unit.enqueueJob('notices.mailNotice', { noticeId: id, userId, taskId });
-  }
+  const delivery = { userId, kind, taskId, createdAt: unit.now };
+  const notice = { ...delivery, params: task ? { reference: task.reference, ...params } : params };
+  unit.set(`notices/${id}`, { ...notice, readAt: null });
+  unit.enqueueJob('notices.pushNotice', delivery);
+  if (NOTICE_KINDS[kind].isMailed) unit.enqueueJob('notices.sendNoticeMail', notice);
 }
 
 /** Enqueues a notice for every operator. The job lists them, so the transaction locks no user query. */

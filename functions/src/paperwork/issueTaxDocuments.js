@@ -1,36 +1,54 @@
+import { toIstMonth } from '@dasti/domain/istDates';
 import { buildTaxAmounts, formatSerial, getSerialSeries } from '@dasti/domain/taxDocuments';
+import { GrpcStatus } from 'firebase-admin/firestore';
 import pLimit from 'p-limit';
 import { readRecord } from '../core/records.js';
 import { runTransaction } from '../core/unitOfWork.js';
+import { toSale } from './toSale.js';
 
 /** Concurrent jobs of one instance would only abort each other on the counter document. */
 const limitCounterAccess = pLimit(1);
 
 /** The counter and the document change in one transaction, so serials have no gap or repeat. */
-function issueOnce(context, id, fields) {
-  const issueDocument = async (unit) => {
-    const issuedDocument = await unit.get(`taxDocuments/${id}`);
-    if (issuedDocument) return issuedDocument;
-
+function createTaxDocument(context, path, fields) {
+  return runTransaction(context, async (unit) => {
     const series = getSerialSeries(fields.kind, fields.issuedAt);
     const counter = await unit.get(`serialCounters/${series}`);
     const lastNumber = (counter?.lastNumber ?? 0) + 1;
     const taxDocument = { ...fields, serial: formatSerial(series, lastNumber) };
     unit.set(`serialCounters/${series}`, { lastNumber });
-    unit.create(`taxDocuments/${id}`, taxDocument);
+    unit.create(path, taxDocument);
     return taxDocument;
-  };
-  return limitCounterAccess(() => runTransaction(context, issueDocument));
+  });
 }
 
-/** Runs as a job after the payment's commit, so it can neither slow nor fail the payment. */
-export async function issueInvoice(context, { taskId, paymentId }) {
-  const { db, settings } = context;
+/** Resolves to the tax document `id`, whether this call or an earlier one issued it. */
+async function issueOnce(context, id, fields) {
+  const path = `taxDocuments/${id}`;
+  try {
+    return await limitCounterAccess(createTaxDocument, context, path, fields);
+  } catch (error) {
+    if (error.code !== GrpcStatus.ALREADY_EXISTS) throw error;
+    return readRecord(context.db.doc(path));
+  }
+}
+
+async function readSale({ db }, { taskId, paymentId }) {
   const [payment, task] = await Promise.all([
     readRecord(db.doc(`payments/${paymentId}`)),
     readRecord(db.doc(`tasks/${taskId}`)),
   ]);
-  const { advocateId, reference, quote, paidAt, month } = payment;
+  return toSale(payment, task);
+}
+
+/**
+ * Runs as a job after the payment's commit, so it can neither slow nor fail the payment. Without
+ * `sale`, it reads the payment and the task.
+ */
+export async function issueInvoice(context, { taskId, paymentId, sale }) {
+  const { db, settings } = context;
+  const { advocateId, reference, quote, paidAt, court, service } =
+    sale ?? (await readSale(context, { taskId, paymentId }));
   const { billing, fullName } = await readRecord(db.doc(`users/${advocateId}`));
   const { supplier } = settings;
   // With no address on record, the place of supply is the supplier's location.
@@ -39,13 +57,13 @@ export async function issueInvoice(context, { taskId, paymentId }) {
   return issueOnce(context, paymentId, {
     kind: 'invoice',
     issuedAt: paidAt,
-    month,
+    month: toIstMonth(paidAt),
     taskId,
     reference,
     advocateId,
     paymentId,
-    court: task.court,
-    service: task.service,
+    court,
+    service,
     supplier,
     recipient: billing ?? { name: fullName, address: null, stateCode: null, gstin: null },
     placeOfSupply,
@@ -57,8 +75,14 @@ export async function issueInvoice(context, { taskId, paymentId }) {
 
 /** Takes its parties and its kind of GST from the invoice, which it issues first if it is missing. */
 export async function issueCreditNote(context, { taskId, paymentId, refundId }) {
-  const { id: _id, serial, ...invoice } = await issueInvoice(context, { taskId, paymentId });
-  const refund = await readRecord(context.db.doc(`refunds/${refundId}`));
+  const { db } = context;
+  const {
+    id: _id,
+    serial,
+    ...invoice
+  } = (await readRecord(db.doc(`taxDocuments/${paymentId}`))) ??
+  (await issueInvoice(context, { taskId, paymentId }));
+  const refund = await readRecord(db.doc(`refunds/${refundId}`));
   const { supplier, placeOfSupply } = invoice;
 
   await issueOnce(context, refundId, {

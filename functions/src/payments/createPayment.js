@@ -1,25 +1,30 @@
 import { DomainError } from '@dasti/domain/errors';
 import { quoteFees } from '@dasti/domain/fees';
 import * as z from 'zod/mini';
+import { generateId, readRecord } from '../core/records.js';
 import { idSchema, nonNegativeIntSchema } from '../core/schemas.js';
-import { commitCommand, runTransaction } from '../core/unitOfWork.js';
+import { commitOptimistically } from '../core/unitOfWork.js';
 import { loadDocuments } from '../files/documentStore.js';
 import { toTaskLink } from '../tasks/taskLink.js';
-import { assertTaskAction, loadTask, updateTaskDetails } from '../tasks/taskStore.js';
+import {
+  assertCallerAction,
+  assertTaskAction,
+  readTask,
+  reloadTask,
+  updateTaskDetails,
+} from '../tasks/taskStore.js';
 import { hashDraft } from './draftHash.js';
 import { assertGateway, callGateway } from './gateway.js';
 
-async function priceDraft(unit, { taskId, expectedTotalPaise }) {
-  const task = await loadTask(unit, taskId);
-  assertTaskAction(unit, task, 'pay');
-  const serviceType = await unit.get(`serviceTypes/${task.service}`);
+async function priceDraft({ db }, task, expectedTotalPaise) {
+  const serviceType = await readRecord(db.doc(`serviceTypes/${task.service}`));
   if (!serviceType?.active) throw new DomainError('service_inactive');
   const { baseFeePaise, runnerPayoutPaise } = serviceType;
   const quote = quoteFees({ baseFeePaise, courtFeePaise: task.courtFeePaise });
   if (quote.totalPaise !== expectedTotalPaise) {
     throw new DomainError('price_changed', { totalPaise: quote.totalPaise });
   }
-  return { task, quote, payoutPaise: runnerPayoutPaise };
+  return { quote, payoutPaise: runnerPayoutPaise };
 }
 
 function buildPayment({ task, documents, quote, payoutPaise, gatewayRef, now }) {
@@ -59,24 +64,28 @@ export const createPayment = {
   async run(context, input) {
     assertGateway(context.gateway);
     const { taskId, expectedTotalPaise: amountPaise } = input;
-    const paymentId = await runTransaction(context, async (unit) => {
-      await priceDraft(unit, input);
-      return unit.generateId();
-    });
+    const { task: pricedTask, snapshot } = await readTask(context, taskId);
+    assertCallerAction(context, pricedTask, 'pay');
+    const { quote, payoutPaise } = await priceDraft(context, pricedTask, amountPaise);
+
+    const paymentId = generateId(context.db);
     const request = { paymentId, amountPaise };
     const order = await callGateway(context, { method: 'createOrder', request, taskId });
     if (!order) throw new DomainError('gateway_unreachable');
     const { gatewayRef } = order;
 
-    return commitCommand(context, async (unit) => {
-      const { task, quote, payoutPaise } = await priceDraft(unit, input);
+    return commitOptimistically(context, snapshot, async (unit) => {
+      const task = await reloadTask(unit, pricedTask);
+      assertTaskAction(unit, task, 'pay');
+      if (task.version !== pricedTask.version) throw new DomainError('task_changed');
       const documents = await loadDocuments(unit, taskId);
       if (documents.length === 0) throw new DomainError('documents_required');
       unit.create(
         `payments/${paymentId}`,
         buildPayment({ task, documents, quote, payoutPaise, gatewayRef, now: unit.now }),
       );
-      updateTaskDetails(unit, task, { pendingPayment: { id: paymentId, startedAt: unit.now } });
+      const pendingPayment = { id: paymentId, startedAt: unit.now, taskVersion: task.version };
+      updateTaskDetails(unit, task, { pendingPayment });
       return { paymentId, gatewayRef, amountPaise };
     });
   },

@@ -2,22 +2,27 @@ import { toIstMonth } from '@dasti/domain/istDates';
 import { checkTaskAction } from '@dasti/domain/transitions';
 import { recordLedgerEntry } from '../books/ledger.js';
 import { loadDocuments } from '../files/documentStore.js';
+import { toSale } from '../paperwork/toSale.js';
 import { changeTask } from '../tasks/changeTask.js';
 import { fromTaskLink, toTaskLink } from '../tasks/taskLink.js';
 import { updateTaskDetails } from '../tasks/taskStore.js';
 import { hashDraft } from './draftHash.js';
 import { recordSurplusRefund } from './recordRefund.js';
 
+/** Every edit raises the version of a draft with a pending payment, so an equal one needs no hash. */
+async function isDraftUnchanged(unit, task, payment) {
+  const { pendingPayment } = task;
+  if (pendingPayment?.id === payment.id && pendingPayment.taskVersion === task.version) return true;
+  return hashDraft(task, await loadDocuments(unit, task.id)) === payment.contentHash;
+}
+
 /** Returns why the charge has no task to pay for, or null when it pays for `task`. */
 async function findSurplusCause(unit, { payment, task, chargedPaise }) {
   if (chargedPaise !== payment.quote.totalPaise) return 'amount_mismatch';
   if (task?.advocateId !== payment.advocateId) return 'draft_discarded';
   if (task.status !== 'draft') return 'duplicate_payment';
-  const [documents, advocate] = await Promise.all([
-    loadDocuments(unit, task.id),
-    unit.get(`users/${payment.advocateId}`),
-  ]);
-  if (hashDraft(task, documents) !== payment.contentHash) return 'draft_changed';
+  if (!(await isDraftUnchanged(unit, task, payment))) return 'draft_changed';
+  const advocate = await unit.get(`users/${payment.advocateId}`);
   if (advocate.state !== 'active') return 'account_inactive';
   return checkTaskAction('post', { task, actor: unit.actor, now: unit.now });
 }
@@ -44,7 +49,8 @@ async function postTask(unit, { payment, task }) {
   await changeTask(unit, task, { action: 'post', changes: { paymentId, payoutPaise } });
   unit.create(`feeQuotes/${task.id}`, { ...toTaskLink(task), advocateId, paymentId, ...quote });
   recordLedgerEntry(unit, { kind: 'payment', task, takenPaise: totalPaise, heldPaise, gstPaise });
-  unit.enqueueJob('paperwork.issueInvoice', { taskId: task.id, paymentId });
+  const sale = toSale({ ...payment, paidAt: unit.now }, task);
+  unit.enqueueJob('paperwork.issueInvoice', { taskId: task.id, paymentId, sale });
   return { heldPaise };
 }
 

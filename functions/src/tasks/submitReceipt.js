@@ -8,12 +8,12 @@ import { AUTO_CONFIRM_DELAY_MS, AUTO_CONFIRM_REMINDER_LEAD_MS } from '@dasti/dom
 import { getServiceCategory } from '@dasti/domain/services';
 import * as z from 'zod/mini';
 import { idSchema } from '../core/schemas.js';
-import { commitCommand } from '../core/unitOfWork.js';
+import { commitOptimistically } from '../core/unitOfWork.js';
 import { copyCheckedUpload, deleteUpload } from '../files/claimUpload.js';
 import { deleteBlockerSlip, NO_BLOCKER_FIELDS } from './blockerStore.js';
 import { changeTask } from './changeTask.js';
 import { taskVersionShape, toTaskResult } from './taskCommand.js';
-import { assertTaskAction, loadTask, readTask } from './taskStore.js';
+import { assertCallerAction, loadTask, readTask } from './taskStore.js';
 
 const COPY_REMINDER_TIME = '09:00';
 
@@ -48,9 +48,9 @@ function buildSubmissionFields(task, now, { uploadId, filingNumber, copyReadyDat
   };
 }
 
-function commitReceipt(context, input, { action, file }) {
+function commitReceipt(context, input, { snapshot, action, file }) {
   const { taskId, version, uploadId } = input;
-  return commitCommand(context, async (unit) => {
+  return commitOptimistically(context, snapshot, async (unit) => {
     const receiptPath = `tasks/${taskId}/receipts/${uploadId}`;
     const task = await loadTask(unit, taskId);
     const changes = buildSubmissionFields(task, unit.now, input);
@@ -80,17 +80,16 @@ export const submitReceipt = {
     copyReadyDate: makeOptional(calendarDateField),
   }),
   async run(context, input) {
-    const { actor, clock } = context;
     const { taskId, uploadId } = input;
-    const currentTask = await readTask(context, taskId);
-    const action = getReceiptAction(currentTask);
-    assertTaskAction({ actor, now: clock.now() }, currentTask, action);
-    assertCopyReadyDate(currentTask, input.copyReadyDate);
+    const { task, snapshot } = await readTask(context, taskId);
+    const action = getReceiptAction(task);
+    assertCallerAction(context, task, action);
+    assertCopyReadyDate(task, input.copyReadyDate);
 
     const fileKey = `tasks/${taskId}/receipts/${uploadId}`;
     const file = await copyCheckedUpload(context, { uploadId, fileKey });
     const [result] = await Promise.all([
-      commitReceipt(context, input, { action, file }),
+      commitReceipt(context, input, { snapshot, action, file }),
       deleteUpload(context, uploadId),
     ]);
     return result;

@@ -1,6 +1,6 @@
 import { DomainError } from '@dasti/domain/errors';
 import { checkTaskAction } from '@dasti/domain/transitions';
-import { loadRecord, readRequiredRecord } from '../core/records.js';
+import { loadRecord, requireRecord, toRecord } from '../core/records.js';
 
 /** The only fields of `tasks/{id}`, which any runner of the court can read while it is posted. */
 const FEED_FIELDS = [
@@ -43,15 +43,24 @@ export function assertTaskAction({ actor, now }, task, action) {
   if (errorCode) throw new DomainError(errorCode);
 }
 
-/** Reads outside a transaction, for checks that precede slow work such as claiming an upload. */
-export function readTask({ db }, taskId) {
-  return readRequiredRecord(db.doc(`taskDetails/${taskId}`));
+/**
+ * Resolves to `{ task, snapshot }`. It reads outside a transaction, for the checks that precede slow
+ * work such as claiming an upload.
+ */
+export async function readTask({ db }, taskId) {
+  const snapshot = await db.doc(`taskDetails/${taskId}`).get();
+  return { task: requireRecord(toRecord(snapshot)), snapshot };
 }
 
-/** `readTask`, refusing a caller who cannot take `action` on it now. */
+/** `assertTaskAction` outside a transaction. */
+export function assertCallerAction({ actor, clock }, task, action) {
+  assertTaskAction({ actor, now: clock.now() }, task, action);
+}
+
+/** Reads the task outside a transaction, refusing a caller who cannot take `action` on it now. */
 export async function readTaskForAction(context, taskId, action) {
-  const task = await readTask(context, taskId);
-  assertTaskAction({ actor: context.actor, now: context.clock.now() }, task, action);
+  const { task } = await readTask(context, taskId);
+  assertCallerAction(context, task, action);
   return task;
 }
 

@@ -1,11 +1,10 @@
 import { SECOND_MS } from '@dasti/domain/durations';
-import pLimit from 'p-limit';
 import pRetry from 'p-retry';
 import { putFile } from '../device/fileTransfer';
 import { probeNetwork, useNetworkStore } from '../store/network';
 import { getServerNow } from '../store/serverClock';
 import { AppError, isRetryableError, OFFLINE_ERROR } from './AppError';
-import { callCommand } from './commands';
+import { requestUploadLink } from './uploadCommands';
 
 const RETRY_OPTIONS = { retries: 3, minTimeout: SECOND_MS, factor: 2 };
 
@@ -17,10 +16,6 @@ const STORED_STATUSES = [200, 412];
 
 /** The bucket answers an expired or invalid link with one of these. */
 const LINK_REFUSED_STATUSES = [400, 403];
-
-// Concurrent calls of either command would contend for one Firestore lock.
-const serializeLinkRequests = pLimit(1);
-const serializeAttachRequests = pLimit(1);
 
 /** Resolves to the HTTP status, or to null when the request failed, stalled or was aborted. */
 async function putWithStallTimeout(uri, link, { signal, onProgress, timeoutMs }) {
@@ -51,11 +46,11 @@ export function isTransientUploadError(error) {
 }
 
 /**
- * Stores `upload` in the bucket and, when it has an `attachment`, attaches it to that task. A retry
+ * Stores `upload` in the bucket and, when it has an `attachment`, calls `attachFile`. A retry
  * repeats only the step that failed. Rejects with `OFFLINE_ERROR` when the network is down.
  */
-export function uploadFile(upload, { signal, onProgress, beforeAttach }) {
-  const { id: uploadId, uri, name, sizeBytes, attachment } = upload;
+export function uploadFile(upload, { signal, onProgress, attachFile }) {
+  const { id: uploadId, uri, attachment } = upload;
   let link = null;
   let isStored = false;
 
@@ -65,10 +60,7 @@ export function uploadFile(upload, { signal, onProgress, beforeAttach }) {
   }
 
   async function storeFile(timeoutMs) {
-    if (!link || getServerNow() >= link.expiresAt) {
-      const input = { uploadId, sizeBytes };
-      link = await serializeLinkRequests(callCommand, 'files.requestUpload', input);
-    }
+    if (!link || getServerNow() >= link.expiresAt) link = await requestUploadLink(upload);
     assertNotAborted();
     const status = await putWithStallTimeout(uri, link, { signal, onProgress, timeoutMs });
     if (LINK_REFUSED_STATUSES.includes(status)) link = null;
@@ -80,11 +72,7 @@ export function uploadFile(upload, { signal, onProgress, beforeAttach }) {
     if (!useNetworkStore.getState().isOnline) throw OFFLINE_ERROR;
     if (!isStored) await storeFile(attemptNumber * STALL_TIMEOUT_MS);
     isStored = true;
-    if (!attachment) return;
-    await beforeAttach();
-    assertNotAborted();
-    const input = { ...attachment, uploadId, name };
-    await serializeAttachRequests(callCommand, 'files.attachDocument', input);
+    if (attachment) await attachFile();
   }
 
   return pRetry(runAttempt, {

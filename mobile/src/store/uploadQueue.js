@@ -5,16 +5,20 @@ import { FILE_ERRORS } from '@dasti/domain/errorCodes/file';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { OFFLINE_ERROR } from '../api/AppError';
+import { attachDocuments } from '../api/uploadCommands';
 import { isTransientUploadError, uploadFile } from '../api/uploadFile';
 import { useNetworkStore } from './network';
 import { getServerNow } from './serverClock';
 import { deleteStoredFile, saveUploadList } from './uploadStorage';
 
-const MAX_CONCURRENT_UPLOADS = 3;
+export const MAX_CONCURRENT_UPLOADS = 3;
+
+/** How long a stored document waits for the other transfers, to be attached with them. */
+const ATTACH_BATCH_DELAY_MS = 500;
 
 export const useUploadStore = create(() => ({ uploads: [] }));
 
-/** Maps the ID of each running upload to its `{ controller, completion }`. */
+/** Maps each running upload's ID to `{ upload, controller, completion, isStored, isAttached }`. */
 const runs = new Map();
 
 export function findUploads(isMatch) {
@@ -64,19 +68,49 @@ async function handleUploadError(upload, error) {
   else updateUpload(upload.id, { status: 'failed', error });
 }
 
-async function runUpload(upload, { signal, earlierRuns }) {
+/** The oldest runs, up to the first that is not a stored document of the task `taskId`. */
+function listAttachableRuns(taskId) {
+  const allRuns = [...runs.values()];
+  const endIndex = allRuns.findIndex(
+    (run) => !run.isStored || run.upload.attachment.taskId !== taskId,
+  );
+  return endIndex === -1 ? allRuns : allRuns.slice(0, endIndex);
+}
+
+async function attachBatch(batch) {
+  batch.forEach(({ upload }) => updateUpload(upload.id, { status: 'checking' }));
+  try {
+    await attachDocuments(batch.map(({ upload }) => upload));
+    for (const run of batch) run.isAttached = true;
+  } catch (error) {
+    if (batch.length === 1) throw error;
+    // The error can be about a later file, which gets it again in its own turn.
+    await attachBatch(batch.slice(0, 1));
+  }
+}
+
+/** Documents are attached in the order in which they were picked, since pages print in it. */
+async function attachInOrder(run, earlierRuns) {
+  run.isStored = true;
+  await Promise.all(earlierRuns.map(({ completion }) => completion));
+  if (run.isAttached) return;
+  if ([...runs.values()].some(({ isStored }) => !isStored)) {
+    await new Promise((resolve) => setTimeout(resolve, ATTACH_BATCH_DELAY_MS));
+  }
+  if (run.controller.signal.aborted) throw new Error(`Upload ${run.upload.id} was aborted.`);
+  await attachBatch(listAttachableRuns(run.upload.attachment.taskId));
+}
+
+async function runUpload(run, earlierRuns) {
+  const { upload, controller } = run;
   const { id, sizeBytes } = upload;
   updateUpload(id, { status: 'uploading', percent: 0, error: null });
   try {
     await uploadFile(upload, {
-      signal,
+      signal: controller.signal,
       onProgress: (bytesSent) =>
         updateUpload(id, { percent: Math.floor((100 * bytesSent) / sizeBytes) }),
-      // Documents are attached in the order in which they were picked, since pages print in it.
-      async beforeAttach() {
-        await Promise.all(earlierRuns.map(({ completion }) => completion));
-        updateUpload(id, { status: 'checking' });
-      },
+      attachFile: () => attachInOrder(run, earlierRuns),
     });
     await handleUploadSuccess(upload);
   } catch (error) {
@@ -87,10 +121,9 @@ async function runUpload(upload, { signal, earlierRuns }) {
 }
 
 function startUpload(upload) {
-  const controller = new AbortController();
-  const earlierRuns = [...runs.values()];
-  const completion = runUpload(upload, { signal: controller.signal, earlierRuns });
-  runs.set(upload.id, { controller, completion });
+  const run = { upload, controller: new AbortController(), isStored: false, isAttached: false };
+  run.completion = runUpload(run, [...runs.values()]);
+  runs.set(upload.id, run);
 }
 
 export function startQueuedUploads() {

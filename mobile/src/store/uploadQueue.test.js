@@ -13,12 +13,15 @@ import { wipeAccountData, wipeTaskData } from './wipe';
 const GROUP_KEY = 'documents/task-1';
 const LINK_HEADERS = { 'x-goog-if-generation-match': '0' };
 
-const requestUpload = jest.fn();
-const attachDocument = jest.fn();
+const requestUploads = jest.fn();
+const attachDocuments = jest.fn();
 let requests;
 
 const getUploads = () => findUploads(() => true);
 const getStatuses = () => getUploads().map(({ status }) => status);
+const getUploadIds = () => getUploads().map(({ id }) => id);
+const getAttachedBatches = () =>
+  attachDocuments.mock.calls.map(([{ uploads }]) => uploads.map(({ uploadId }) => uploadId));
 const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
 
 async function addFiles({ count = 1, sizeBytes = 1000 } = {}) {
@@ -43,13 +46,16 @@ async function exhaustRetries() {
 beforeEach(() => {
   jest.useFakeTimers();
   requests = mockNativeUploads();
-  requestUpload.mockImplementation(async () => ({
-    url: `http://127.0.0.1/link-${requestUpload.mock.calls.length}`,
-    headers: LINK_HEADERS,
-    expiresAt: Date.now() + 5 * MINUTE_MS,
+  let linkCount = 0;
+  requestUploads.mockImplementation(async ({ uploads }) => ({
+    links: uploads.map(() => ({
+      url: `http://127.0.0.1/link-${(linkCount += 1)}`,
+      headers: LINK_HEADERS,
+      expiresAt: Date.now() + 5 * MINUTE_MS,
+    })),
   }));
   setUpTestApp().firebaseClient.callFunction.mockImplementation(async (_name, data) => {
-    const runCommand = data.command === 'files.requestUpload' ? requestUpload : attachDocument;
+    const runCommand = data.command === 'files.requestUploads' ? requestUploads : attachDocuments;
     return { ...(await runCommand(data)), serverTime: Date.now() };
   });
 });
@@ -62,8 +68,8 @@ test('streams the kept file with the signed headers, then attaches it', async ()
   await respondToLastRequest(200);
 
   expect(requests).toMatchObject([{ uri, options: { httpMethod: 'PUT', headers: LINK_HEADERS } }]);
-  expect(attachDocument.mock.calls).toMatchObject([
-    [{ taskId: 'task-1', uploadId: id, name: 'Plaint.pdf' }],
+  expect(attachDocuments.mock.calls).toMatchObject([
+    [{ taskId: 'task-1', uploads: [{ uploadId: id, name: 'Plaint.pdf' }] }],
   ]);
 });
 
@@ -79,8 +85,45 @@ test('attaches files in the order in which they were picked', async () => {
   requests[0].respond(200);
   await advanceTime();
 
-  const attachedIds = attachDocument.mock.calls.map(([{ uploadId }]) => uploadId);
-  expect(attachedIds).toEqual(getUploads().map(({ id }) => id));
+  expect(getAttachedBatches().flat()).toEqual(getUploadIds());
+});
+
+test('files that are picked together get their own links from one request', async () => {
+  await addFiles({ count: 3 });
+
+  expect(requestUploads).toHaveBeenCalledTimes(1);
+  expect(requests.map(({ url }) => url.at(-1))).toEqual(['1', '2', '3']);
+});
+
+test('files that are stored within 500 ms are attached by one request', async () => {
+  await addFiles({ count: 2 });
+  requests[0].respond(200);
+  await advanceTime(499);
+  await respondToLastRequest(200, { thenWaitMs: 1 });
+
+  expect(getAttachedBatches()).toEqual([getUploadIds()]);
+  expect(getStatuses()).toEqual(['uploaded', 'uploaded']);
+});
+
+test('a batch ends before a file that is still being sent', async () => {
+  await addFiles({ count: 3 });
+  requests[0].respond(200);
+  await respondToLastRequest(200, { thenWaitMs: SECOND_MS });
+
+  expect(getAttachedBatches()).toEqual([getUploadIds().slice(0, 1)]);
+});
+
+test('a refused file does not fail the other files of its batch', async () => {
+  const refusal = new AppError('pdf_damaged');
+  attachDocuments
+    .mockRejectedValueOnce(refusal)
+    .mockResolvedValueOnce({})
+    .mockRejectedValueOnce(refusal);
+  await addFiles({ count: 2 });
+  requests[0].respond(200);
+  await respondToLastRequest(200, { thenWaitMs: SECOND_MS });
+
+  expect(getStatuses()).toEqual(['uploaded', 'refused']);
 });
 
 test('reports progress', async () => {
@@ -92,7 +135,7 @@ test('reports progress', async () => {
 test('runs three uploads at a time', async () => {
   await addFiles({ count: 5 });
   requests[0].respond(200);
-  await advanceTime();
+  await advanceTime(SECOND_MS);
   expect(getStatuses()).toEqual(['uploaded', 'uploading', 'uploading', 'uploading', 'queued']);
 });
 
@@ -102,7 +145,7 @@ test.each([
 ])('refuses %i bytes without a request', async (sizeBytes, code) => {
   await addFiles({ sizeBytes });
   expect(getUploads()).toMatchObject([{ status: 'refused', error: { code } }]);
-  expect(requestUpload).not.toHaveBeenCalled();
+  expect(requestUploads).not.toHaveBeenCalled();
 });
 
 test('retries after 1, 2 and 4 seconds, then fails', async () => {
@@ -125,7 +168,7 @@ test('a manual retry keeps the upload ID', async () => {
   retryUpload(id);
   await advanceTime();
 
-  expect(requestUpload.mock.calls).toMatchObject([[{ uploadId: id }], [{ uploadId: id }]]);
+  expect(requestUploads.mock.calls).toMatchObject(Array(2).fill([{ uploads: [{ uploadId: id }] }]));
 });
 
 test('treats 412 as already stored', async () => {
@@ -163,16 +206,16 @@ test('restarts a request 30 seconds after its last progress', async () => {
 });
 
 test('a lost attach reply repeats the command, not the transfer', async () => {
-  attachDocument.mockRejectedValueOnce(new AppError('unreachable'));
+  attachDocuments.mockRejectedValueOnce(new AppError('unreachable'));
   await addFiles();
   await respondToLastRequest(200, { thenWaitMs: SECOND_MS });
 
-  expect(attachDocument).toHaveBeenCalledTimes(2);
+  expect(attachDocuments).toHaveBeenCalledTimes(2);
   expect(requests).toHaveLength(1);
 });
 
 test('a file that the server refuses is neither retried nor kept', async () => {
-  attachDocument.mockRejectedValueOnce(new AppError('pdf_damaged'));
+  attachDocuments.mockRejectedValueOnce(new AppError('pdf_damaged'));
   await addFiles();
   await respondToLastRequest(200, { thenWaitMs: MINUTE_MS });
 
@@ -187,7 +230,7 @@ test('cancelling stops the request and attaches nothing', async () => {
 
   expect(requests).toHaveLength(1);
   expect(requests[0].isAborted()).toBe(true);
-  expect(attachDocument).not.toHaveBeenCalled();
+  expect(attachDocuments).not.toHaveBeenCalled();
 });
 
 test('an upload waits while offline and resumes on reconnecting', async () => {

@@ -13,6 +13,7 @@ import { getServerNow } from './serverClock';
 import {
   appendUploads,
   findUploads,
+  MAX_CONCURRENT_UPLOADS,
   refuseUpload,
   removeUploads,
   saveUploadGroup,
@@ -47,7 +48,6 @@ async function prepareUpload(upload, pickedFile) {
     const wasRemoved = findUploads(({ id }) => id === upload.id).length === 0;
     if (wasRemoved) return await deleteStoredFile(upload);
     updateUpload(upload.id, { ...storedFile, status: 'queued' });
-    startQueuedUploads();
     await saveUploadGroup(upload.groupKey);
   } catch (cause) {
     const error = cause.code in FILE_ERRORS ? cause : new AppError('file_unreadable', { cause });
@@ -62,7 +62,11 @@ export async function addUploads(groupKey, pickedFiles, attachment = null) {
   );
   appendUploads(uploads);
   // One at a time, because a decoded photo takes tens of megabytes.
-  for (const [index, upload] of uploads.entries()) await prepareUpload(upload, pickedFiles[index]);
+  for (const [index, upload] of uploads.entries()) {
+    await prepareUpload(upload, pickedFiles[index]);
+    // The first files start together, so that they share their requests.
+    if (index + 1 >= Math.min(uploads.length, MAX_CONCURRENT_UPLOADS)) startQueuedUploads();
+  }
 }
 
 /** Lists `pickedFiles` as refused with `error`, without reading or sending them. */

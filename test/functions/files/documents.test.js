@@ -117,6 +117,73 @@ describe('attaching to a draft', () => {
   });
 });
 
+async function storeUploads(files, fields) {
+  const uploadIds = [];
+  for (const bytes of files) uploadIds.push(await uploadFile(backend, advocate, bytes));
+  return uploadIds.map((uploadId) => ({ uploadId, name: 'Plaint.pdf', ...fields }));
+}
+
+function attachAll(taskId, uploads) {
+  return backend.call(advocate, 'files.attachDocuments', { taskId, uploads });
+}
+
+describe('attaching several files in one request', () => {
+  test('keeps their order', async () => {
+    const taskId = await createEmptyDraft();
+    const uploads = await storeUploads([pdf, pdf, pdf]);
+    await attachAll(taskId, uploads);
+
+    const documents = await readDocuments(backend, taskId);
+    expect(documents.map(({ id }) => id)).toEqual(uploads.map(({ uploadId }) => uploadId));
+  });
+
+  test('stores none when one is refused, and leaves the others attachable', async () => {
+    const taskId = await createEmptyDraft();
+    const uploads = await storeUploads([pdf, Buffer.from('plain text')]);
+    await expect(attachAll(taskId, uploads)).rejects.toMatchObject({
+      code: 'file_type_unsupported',
+    });
+    await expectStoredCount(taskId, 0);
+
+    await attachAll(taskId, [uploads[0]]);
+    await expectStoredCount(taskId, 1);
+  });
+
+  test('counts all of them against the limit of ten', async () => {
+    const taskId = await createEmptyDraft();
+    await attachAll(taskId, await storeUploads(Array(9).fill(pdf)));
+
+    await expect(attachAll(taskId, await storeUploads([pdf, pdf]))).rejects.toMatchObject({
+      code: 'too_many_documents',
+    });
+  });
+
+  test('returns the first result to a repeat', async () => {
+    const taskId = await createEmptyDraft();
+    const uploads = await storeUploads([pdf, pdf]);
+    const firstResult = await attachAll(taskId, uploads);
+
+    expect(await attachAll(taskId, uploads)).toEqual(firstResult);
+  });
+
+  test('refuses an upload that is listed twice', async () => {
+    const [upload] = await storeUploads([pdf]);
+    await expect(attachAll(await createEmptyDraft(), [upload, upload])).rejects.toMatchObject({
+      code: 'invalid_input',
+      details: { field: 'uploads' },
+    });
+  });
+
+  test('refuses two replacements of one document', async () => {
+    const { taskId, documentId } = await createTaskWithDocument('posted');
+    const uploads = await storeUploads([pdf, pdf], { replacesDocumentId: documentId });
+
+    await expect(attachAll(taskId, uploads)).rejects.toMatchObject({
+      code: 'document_already_replaced',
+    });
+  });
+});
+
 async function createTaskWithDocument(status) {
   const { id: taskId } = await createTaskInStatus(backend, { advocate, runner, status });
   const [{ id: documentId }] = await readDocuments(backend, taskId);

@@ -6,7 +6,7 @@ import { signUp } from '../../../dev/scenarios/people.js';
 import { setUpFixture } from '../../support/setUpFixture.js';
 import { putBytes } from './putBytes.js';
 
-const { backend, advocate } = await setUpFixture();
+const { backend, advocate, runner } = await setUpFixture();
 const bytes = Buffer.from('0123456789');
 
 function requestLink(sizeBytes = bytes.length, user = advocate) {
@@ -63,4 +63,15 @@ test('an account that is not approved gets 100 links a day', async () => {
     code: 'rate_limited',
     details: { retryAt: resetsAt },
   });
+});
+
+test('each link of a request counts against the daily limit', async () => {
+  const resetsAt = backend.clock.now() + DAY_MS;
+  await backend.db.doc(`rateLimits/uploads_${runner.id}`).set({ count: 997, resetsAt });
+  const uploads = ['first', 'second'].map((uploadId) => ({ uploadId, sizeBytes: 1 }));
+  const requestLinks = () => backend.call(runner, 'files.requestUploads', { uploads });
+
+  await requestLinks();
+
+  await expect(requestLinks()).rejects.toMatchObject({ code: 'rate_limited' });
 });

@@ -94,3 +94,31 @@ test('creates one payment for two concurrent requests', async () => {
   const outcomes = await collectOutcomes([createPayment(task), createPayment(task)]);
   expect(outcomes).toEqual(['ok', 'payment_confirming']);
 });
+
+/** A backend whose gateway runs `changeDraft` before it creates an order. */
+function createRacedBackend(changeDraft) {
+  const createOrder = (request) =>
+    changeDraft().then(() => fixture.backend.gateway.createOrder(request));
+  return createBackend({ ...fixture.backend, gateway: { createOrder } });
+}
+
+test('refuses a draft that was edited during the gateway call', async () => {
+  const { backend, advocate } = fixture;
+  const task = await fixture.createTask('draft');
+  const edit = buildDraftInput(backend, { taskId: task.id, service: 'EF_FRESH' });
+  const racedBackend = createRacedBackend(() => backend.call(advocate, 'drafts.saveDraft', edit));
+
+  await expect(createPayment(task, {}, racedBackend)).rejects.toMatchObject({
+    code: 'task_changed',
+  });
+});
+
+test('succeeds when a write during the gateway call leaves the version as it is', async () => {
+  const task = await fixture.createTask('draft');
+  const taskReference = fixture.backend.db.doc(`taskDetails/${task.id}`);
+  const racedBackend = createRacedBackend(() => taskReference.update({ searchTokens: [] }));
+
+  await expect(createPayment(task, {}, racedBackend)).resolves.toMatchObject({
+    amountPaise: 389_40,
+  });
+});

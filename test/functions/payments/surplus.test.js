@@ -46,6 +46,12 @@ test('refunds a charge for a draft whose documents changed', async () => {
   await expectLateChargeRefunded('draft_changed');
 });
 
+test('refunds a charge for a draft whose document was removed', async () => {
+  const [{ id: documentId }] = await fixture.findRecords(`tasks/${task.id}/documents`);
+  await backend.call(advocate, 'files.removeDocument', { taskId: task.id, documentId });
+  await expectLateChargeRefunded('draft_changed');
+});
+
 test('refunds a charge for a discarded draft', async () => {
   await backend.call(advocate, 'drafts.discardDraft', { taskId: task.id });
   await expectLateChargeRefunded('draft_discarded');

@@ -19,7 +19,7 @@ export function usePayment(taskId) {
     setCheckInput(null);
     // Not replayed after a lost reply, since that payment may have been released meanwhile. The
     // server refuses a second payment while one is being confirmed.
-    const payment = await createPayment.run({ taskId, expectedTotalPaise, requestId: uuid.v4() });
+    const payment = await createPayment.run({ taskId, expectedTotalPaise, requestId: null });
     if (payment) setSheetPayment(payment);
   }
 
