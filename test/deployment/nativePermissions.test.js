@@ -58,3 +58,11 @@ test('the iOS app asks only for the camera, Face ID and photos', () => {
 test('the iOS app has no entitlement', () => {
   expect(ios.entitlements).toEqual({});
 });
+
+// Android 12 ignores allowBackup in a device transfer. These rules include only shared preferences.
+test('the Android app excludes its files from backups and device transfers', () => {
+  expect(android.manifest.manifest.application[0].$).toMatchObject({
+    'android:allowBackup': 'false',
+    'android:dataExtractionRules': '@xml/secure_store_data_extraction_rules',
+  });
+});

@@ -5,6 +5,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 /** A file name is limited to 255 bytes, and a code point takes at most 4. */
 const MAX_BASE_NAME_LENGTH = 60;
 
+/** Never deleted, because it carries the attribute that excludes its files from iOS backups. */
 const getRootDirectory = () => new Directory(Paths.document, 'accountFiles');
 
 /** expo-file-system leaves some of these unescaped, and Android rejects them in a file URI. */
