@@ -179,7 +179,11 @@ const MONEY_ROWS = [
   [
     'payments.voidManualRefund',
     OPERATOR,
-    ({ manualRefund }) => ({ refundId: manualRefund.id, reason }),
+    ({ manualRefund }) => ({
+      refundId: manualRefund.id,
+      bankReference: manualRefund.refundRef,
+      reason,
+    }),
   ],
   ['fees.setCourtFeeCap', OPERATOR, () => ({ courtFeeCapPaise: 100_00 })],
   [

@@ -60,7 +60,8 @@ function wrapCall(simulation, call) {
 
 /**
  * The state of one run. `history` lists the commands that succeeded, and `latestAt` is the highest
- * time that the clock, which also jumps back, has shown.
+ * time that the clock, which also jumps back, has shown. The bank leaves the payments of
+ * `unansweredGatewayRefs` pending until they have timed out.
  */
 export async function createSimulation(seed) {
   const backend = await createTestBackend({ now: START_AT });
@@ -73,6 +74,7 @@ export async function createSimulation(seed) {
     fileBytes: await createSampleJpeg(),
     liveTaskIds: new Set(),
     endedTaskIds: new Set(),
+    unansweredGatewayRefs: new Set(),
     queuedWebhooks: [],
     triggeredOperationIds: new Set(),
     latestAt: START_AT,

@@ -42,9 +42,13 @@ export async function changeFaults({ backend, random }) {
 }
 
 /** The bank answers a pending payment, or turns a failed one into a charge. */
-export async function answerPayment({ backend: { gateway, clock }, random }) {
-  const canChange = ({ status, createdAt }) =>
-    status === 'pending' ||
+export async function answerPayment({
+  backend: { gateway, clock },
+  random,
+  unansweredGatewayRefs,
+}) {
+  const canChange = ({ gatewayRef, status, createdAt }) =>
+    (status === 'pending' && !unansweredGatewayRefs.has(gatewayRef)) ||
     (status === 'failed' && clock.now() < createdAt + LATE_SUCCESS_MAX_AGE_MS);
   const payment = random.pickItem(Object.values(gateway.records.payments).filter(canChange));
   if (!payment) return;

@@ -13,7 +13,7 @@ export const MONEY_ERRORS = {
   ],
   refund_taken_over: ['failed-precondition', 'An operator has taken the refund over.'],
   refund_not_taken_over: ['failed-precondition', 'No operator has taken the refund over.'],
-  refund_not_manual: ['failed-precondition', 'The refund has no recorded bank transfer.'],
+  refund_not_manual: ['failed-precondition', 'The refund has no transfer with bankReference.'],
   bank_reference_used: ['already-exists', "bankReference belongs to another advocate's refund."],
   dispute_already_open: ['failed-precondition', 'The caller has an open dispute on this task.'],
   too_many_disputes: ['resource-exhausted', 'The dispute count limit of the task is reached.'],

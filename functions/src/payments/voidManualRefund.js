@@ -1,5 +1,8 @@
 import { DomainError } from '@dasti/domain/errors';
-import { reason as reasonField } from '@dasti/domain/fields/freeText';
+import {
+  bankReference as bankReferenceField,
+  reason as reasonField,
+} from '@dasti/domain/fields/freeText';
 import { isPaidManually } from '@dasti/domain/refunds';
 import * as z from 'zod/mini';
 import { loadRecord } from '../core/records.js';
@@ -15,12 +18,15 @@ import { auditRefund, changeConfirmedRefundTotal } from './refundStore.js';
  */
 export const voidManualRefund = {
   roles: ['operator'],
-  input: z.object({ refundId: idSchema, reason: reasonField }),
-  run: (context, { refundId, reason }) =>
+  input: z.object({ refundId: idSchema, bankReference: bankReferenceField, reason: reasonField }),
+  run: (context, { refundId, bankReference, reason }) =>
     commitCommand(context, async (unit) => {
       const path = `refunds/${refundId}`;
       const refund = await loadRecord(unit, path);
-      if (!isPaidManually(refund)) throw new DomainError('refund_not_manual');
+      // A request from a stale screen must not void the entry that corrected the one it saw.
+      if (!isPaidManually(refund) || refund.refundRef !== bankReference) {
+        throw new DomainError('refund_not_manual');
+      }
 
       const { advocateId, paymentId, amountPaise } = refund;
       await changeConfirmedRefundTotal(unit, paymentId, -amountPaise);
@@ -37,6 +43,6 @@ export const voidManualRefund = {
         task: fromTaskLink(refund),
         params: { amountPaise },
       });
-      auditRefund(unit, refund, { action: 'voidManualRefund', reason });
+      auditRefund(unit, refund, { action: 'voidManualRefund', reason, details: { bankReference } });
     }),
 };

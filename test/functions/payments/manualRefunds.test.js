@@ -18,7 +18,8 @@ const runRefundCommand = (name, input) =>
 const takeOverRefund = () => runRefundCommand('takeOverRefund');
 const recordTransfer = () => runRefundCommand('recordManualRefund', { bankReference: 'UTR42' });
 const releaseRefund = () => runRefundCommand('releaseRefund', { reason: 'The card works again' });
-const voidTransfer = () => runRefundCommand('voidManualRefund', { reason: 'Wrong row' });
+const voidTransfer = (bankReference = 'UTR42') =>
+  runRefundCommand('voidManualRefund', { bankReference, reason: 'Wrong row' });
 const readRefund = () => fixture.readRecord(`refunds/${refund.id}`);
 
 test('a takeover is refused while a new key is in flight', async () => {
@@ -38,7 +39,8 @@ test('a transfer cannot be recorded before a takeover', async () => {
 
 test("a gateway's refund cannot be voided", async () => {
   await runRefundCommand('retryRefund');
-  await expect(voidTransfer()).rejects.toMatchObject({ code: 'refund_not_manual' });
+  const { refundRef } = await readRefund();
+  await expect(voidTransfer(refundRef)).rejects.toMatchObject({ code: 'refund_not_manual' });
 });
 
 describe('after a takeover', () => {
@@ -150,6 +152,11 @@ describe('after a transfer is voided', () => {
       state: 'paid',
       confirmedRefundPaise: 0,
     });
+  });
+
+  test('a stale request cannot void the corrected transfer', async () => {
+    await runRefundCommand('recordManualRefund', { bankReference: 'UTR43' });
+    await expect(voidTransfer()).rejects.toMatchObject({ code: 'refund_not_manual' });
   });
 
   test('the advocate is notified', async () => {

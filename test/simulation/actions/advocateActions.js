@@ -52,6 +52,9 @@ export async function payForDraft(simulation, task) {
   const { paymentId, gatewayRef, amountPaise } = await startPayment(backend, { advocate, task });
   const [gatewayOutcome, sheetOutcome] = random.pickWeighted(SHEET_RESULTS);
   const charge = { amountPaise: random.drawBoolean(0.02) ? amountPaise - 1 : amountPaise };
+  if (gatewayOutcome === 'unknown' && random.drawBoolean(0.4)) {
+    simulation.unansweredGatewayRefs.add(gatewayRef);
+  }
   if (gatewayOutcome) await backend.gateway.completePayment(gatewayRef, gatewayOutcome, charge);
   const isAppOpen = random.drawBoolean(0.7);
   if (isAppOpen) await backend.call(advocate, 'payments.checkPayment', { paymentId, sheetOutcome });

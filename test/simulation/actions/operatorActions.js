@@ -14,7 +14,7 @@ const SETTLEMENT_ACTIONS_BY_STATUS = {
   cancelled: [],
 };
 
-function callAsOperator({ backend, random, operators }, commandName, input) {
+export function callAsOperator({ backend, random, operators }, commandName, input) {
   return backend.call(random.pickItem(operators), commandName, input);
 }
 
@@ -47,11 +47,6 @@ export async function settleCourtFee(simulation) {
   const approvedPaise = simulation.random.drawBoolean(0.8) ? claim.amountPaise : null;
   const input = { taskId: claim.taskId, approvedPaise, reason };
   await callAsOperator(simulation, 'oversight.settleCourtFee', input);
-}
-
-export async function retryRefund(simulation) {
-  const refund = await pickRecord(simulation, 'refunds', 'pending');
-  if (refund) await callAsOperator(simulation, 'payments.retryRefund', { refundId: refund.id });
 }
 
 export async function startPayout(simulation, { runnerId }) {

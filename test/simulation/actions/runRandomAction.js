@@ -6,6 +6,7 @@ import { isLockTimeout } from '../isLockTimeout.js';
 import * as advocate from './advocateActions.js';
 import * as operator from './operatorActions.js';
 import * as party from './partyActions.js';
+import * as refunds from './refundActions.js';
 import * as runner from './runnerActions.js';
 
 const MAX_LIVE_TASK_COUNT = 20;
@@ -120,7 +121,10 @@ const ACTIONS = [
   [2, party.withdrawDispute],
   [4, operator.resolveDispute],
   [4, operator.settleCourtFee],
-  [2, operator.retryRefund],
+  [2, refunds.retryRefund],
+  [3, refunds.takeOverRefusedRefund],
+  [3, refunds.advanceTakenOverRefund],
+  [1, refunds.voidReportedTransfer],
   [4, operator.advancePayout],
   [1, operator.changeFee],
   [1, operator.closeCourt],

@@ -28,7 +28,7 @@ function computeExpectedTotals(snapshot) {
   const shares = snapshot.paidTasks.map(getExpectedShares);
   return {
     takenPaise: sumBy(snapshot.gatewayCharges),
-    refundedPaise: sumBy(snapshot.gatewayRefunds),
+    refundedPaise: sumBy(snapshot.receivedRefunds),
     heldPaise: sumBy(shares, 'heldPaise'),
     owedPaise: sumBy(filterBy(snapshot.lines, { state: 'pending' })),
     paidPaise: sumBankTransfers(snapshot.history),
@@ -77,13 +77,18 @@ function* checkMonths({ monthlyReports, taxDocuments }) {
 }
 
 /** A charge pays for one task or is refunded in full. */
-function* checkCharges({ gatewayCharges, gatewayRefunds, paidTasks, payments }) {
+function* checkCharges({ gatewayCharges, receivedRefunds, paidTasks, payments }) {
   for (const { paymentId, gatewayRef, amountPaise } of gatewayCharges) {
     const [task] = filterBy(paidTasks, { paymentId });
     const [payment] = filterBy(payments, { id: paymentId });
     const expectedPaise = task ? getExpectedShares(task).refundedPaise : amountPaise;
-    const refundedPaise = sumBy(filterBy(gatewayRefunds, { gatewayRef }));
-    yield [`Gateway refunds of payment ${paymentId}`, refundedPaise, expectedPaise];
+    const refundedPaise = sumBy(filterBy(receivedRefunds, { gatewayRef }));
+    yield [`Received refunds of payment ${paymentId}`, refundedPaise, expectedPaise];
+    yield [
+      `Confirmed refunds of payment ${paymentId}`,
+      payment.confirmedRefundPaise,
+      expectedPaise,
+    ];
     const expectedState = expectedPaise === amountPaise ? 'refunded' : 'paid';
     yield [`State of payment ${paymentId}`, payment.state, expectedState];
   }

@@ -1,5 +1,7 @@
 import { createBackend } from '../../../dev/scenarios/createBackend.js';
 import { readRecords } from '../../../functions/src/core/records.js';
+import { isRealTransfer } from '../actions/refundActions.js';
+import { filterBy } from './collections.js';
 
 const COLLECTION_NAMES = [
   'adjustments',
@@ -15,6 +17,13 @@ const COLLECTION_NAMES = [
   'taskDetails',
   'taxDocuments',
 ];
+
+/** Lists the refund of each transfer that the bank made, whatever state is stored for it. */
+function listBankRefunds(history, refunds) {
+  return filterBy(history, { commandName: 'payments.recordManualRefund' })
+    .filter(({ input }) => isRealTransfer(input.bankReference))
+    .flatMap(({ input }) => filterBy(refunds, { id: input.refundId }));
+}
 
 /** Reads the final state of a run: every collection by name, with what the outside world saw. */
 export async function readSnapshot({ backend, operators, runners, history }) {
@@ -55,7 +64,11 @@ export async function readSnapshot({ backend, operators, runners, history }) {
     now: backend.clock.now(),
     logs: backend.logs,
     notifierCalls: backend.notifier.calls,
-    gatewayCharges: Object.values(payments).filter(({ status }) => status === 'paid'),
-    gatewayRefunds: Object.values(refunds).filter(({ status }) => status === 'succeeded'),
+    gatewayCharges: filterBy(Object.values(payments), { status: 'paid' }),
+    pendingGatewayPayments: filterBy(Object.values(payments), { status: 'pending' }),
+    receivedRefunds: [
+      ...filterBy(Object.values(refunds), { status: 'succeeded' }),
+      ...listBankRefunds(history, collections.refunds),
+    ],
   };
 }

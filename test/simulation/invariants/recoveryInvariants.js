@@ -24,6 +24,17 @@ function* checkNothingIsPending({ payments, refunds, operations, paidTasks, now 
   yield ['Submitted tasks past autoConfirmAt', listIds(overdueTasks), []];
 }
 
+function* checkTimedOutPayments({ pendingGatewayPayments, payments, now }) {
+  for (const { paymentId } of pendingGatewayPayments) {
+    const [{ state, unansweredAt, nextCheckAt }] = filterBy(payments, { id: paymentId });
+    yield [
+      `Timed-out payment ${paymentId}`,
+      { state, unansweredAt, isPolled: nextCheckAt > now },
+      { state: 'failed', unansweredAt: null, isPolled: true },
+    ];
+  }
+}
+
 function* checkNoticeDelivery({ notices, notifierCalls, now }) {
   const undeliveredNotices = notices
     .filter(({ createdAt }) => now <= createdAt + NOTICE_DELIVERY_TIMEOUT_MS)
@@ -36,7 +47,7 @@ function* checkNoticeDelivery({ notices, notifierCalls, now }) {
 function* checkAuditLog({ history, auditLog }) {
   const commandNames = history
     .map(({ commandName }) => commandName)
-    .filter((name) => /^oversight\.|resolveDispute|(start|release|mark)Payout/.test(name));
+    .filter((name) => /^oversight\.|resolveDispute|(start|release|mark)Payout|Refund$/.test(name));
   for (const commandName of new Set(commandNames)) {
     const entries = filterBy(auditLog, { action: commandName.split('.')[1] });
     yield [
@@ -56,6 +67,7 @@ function* checkErrorLogs({ logs }) {
 
 export const RECOVERY_INVARIANTS = [
   checkNothingIsPending,
+  checkTimedOutPayments,
   checkNoticeDelivery,
   checkAuditLog,
   checkErrorLogs,
