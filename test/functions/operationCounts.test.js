@@ -10,7 +10,8 @@ import { putBytes } from './files/putBytes.js';
 
 const DOCUMENT_IDS = ['petition', 'affidavit', 'vakalatnama'];
 
-const { backend, advocate, runner, findRecords } = await setUpFixture();
+const { backend, advocate, runner, callAsOperator, createRunner, findRecords } =
+  await setUpFixture();
 const pdf = await createSamplePdf();
 let sdkMessages;
 
@@ -88,7 +89,17 @@ async function runFiling() {
   await runJobs();
 }
 
-test('a filing with 3 documents costs the server 62 reads and 56 writes', async () => {
+test('a filing with 3 documents costs the server 63 reads and 56 writes', async () => {
   await runFiling();
-  expect(getOperationCounts()).toEqual({ readCount: 62, writeCount: 56 });
+  expect(getOperationCounts()).toEqual({ readCount: 63, writeCount: 56 });
+});
+
+test('an idle sweep costs its 10 empty queries, also after a suspension', async () => {
+  const { id: userId } = await createRunner();
+  await callAsOperator('people.suspendUser', { userId, reason: 'Forged receipt.' });
+  await backend.runJobs();
+
+  await recordOperations(backend.runSweep);
+
+  expect(getOperationCounts()).toEqual({ readCount: 10, writeCount: 1 });
 });

@@ -13,6 +13,5 @@ export const jobs = {
 };
 
 export const sweepSteps = {
-  flagTasksOfRecentSuspensions: () => import('./suspendedTasks.js'),
   runFinalErasurePasses: () => import('./erasure/runErasure.js'),
 };

@@ -1,6 +1,4 @@
 // `partySuspendedAt` lists an active task in the operator's Needs Attention.
-import { HOUR_MS } from '@dasti/domain/durations';
-import { runTransaction } from '../core/unitOfWork.js';
 import { updateTaskDetails } from '../tasks/taskStore.js';
 import { buildActiveTasksQuery } from './userTasks.js';
 
@@ -21,13 +19,3 @@ export async function unflagActiveTasks(unit, user) {
     updateTaskDetails(unit, task, { partySuspendedAt: null });
   }
 }
-
-/** Flags a task that was accepted by a request already in flight at the suspension. */
-export const flagTasksOfRecentSuspensions = {
-  buildQuery: ({ db, clock }) =>
-    db.collection('users').where('suspendedAt', '>', clock.now() - HOUR_MS),
-  processRecord: (context, user) =>
-    runTransaction(context, async (unit) => {
-      if (await isSuspended(unit, user.id)) await flagActiveTasks(unit, user);
-    }),
-};

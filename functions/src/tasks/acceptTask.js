@@ -9,6 +9,11 @@ import { loadTask, readTaskForAction } from './taskStore.js';
 function commitAcceptance(context, { taskId, version }) {
   const { user, runnerProfile } = context;
   return commitCommand(context, async (unit) => {
+    // This read conflicts with a concurrent suspension, which therefore sees every accepted task.
+    const { state } = await unit.get(`users/${user.id}`);
+    if (state !== 'active') {
+      throw new DomainError(state === 'erased' ? 'account_erased' : 'account_suspended');
+    }
     const task = await loadTask(unit, taskId);
     // The winner can retry under a new requestId, as after a restart of the app.
     if (task.runnerId === user.id) {
