@@ -28,6 +28,7 @@ export function createJsonApiRouter(store) {
     .get(({ params, query }, response) => {
       const object = store.getObject(params.name, query.generation);
       if (query.alt !== 'media') return response.json(object);
+      response.setHeader('x-goog-generation', object.generation);
       response.setHeader('x-goog-hash', `crc32c=${object.crc32c},md5=${object.md5Hash}`);
       response.setHeader('x-goog-stored-content-encoding', 'identity');
       response.end(store.readBytes(object));

@@ -1,8 +1,7 @@
 import { DomainError } from '@dasti/domain/errors';
-import { assertFileSize } from '@dasti/domain/fileRules';
 import pLimit from 'p-limit';
 import { describeError } from '../core/describeError.js';
-import { deleteFile, getBucketFile, getIncomingKey, readFile, saveFile } from './fileStore.js';
+import { deleteFile, getBucketFile, getIncomingKey, readUpload, saveFile } from './fileStore.js';
 
 const HTTP_NOT_FOUND = 404;
 const HTTP_PRECONDITION_FAILED = 412;
@@ -10,23 +9,19 @@ const HTTP_PRECONDITION_FAILED = 412;
 /** Bounds the number of files that one instance holds in memory. */
 const limitInspections = pLimit(2);
 
-async function inspectGeneration(context, { incomingKey, generation, imagesOnly }) {
-  const [bytes, { inspectFile }] = await Promise.all([
-    readFile(context, incomingKey, { generation }),
+async function inspectUpload(context, { incomingKey, imagesOnly }) {
+  const [{ bytes, generation }, { inspectFile }] = await Promise.all([
+    readUpload(context, incomingKey),
     import('./inspectFile.js'),
   ]);
-  return inspectFile(bytes, { imagesOnly });
+  return { generation, sizeBytes: bytes.length, ...(await inspectFile(bytes, { imagesOnly })) };
 }
 
-/** The download and the copy name one generation, so the checked bytes are the stored bytes. */
+/** The copy names the generation that was downloaded, so the checked bytes are the stored bytes. */
 async function inspectAndCopy(context, { uploadId, fileKey, imagesOnly }) {
   const incomingKey = getIncomingKey(context.actor.id, uploadId);
-  const [{ generation, size }] = await (await getBucketFile(context, incomingKey)).getMetadata();
-  const sizeBytes = Number(size);
-  assertFileSize(sizeBytes);
-
-  const { mime, pageCount, sha256, rewrittenBytes } = await limitInspections(() =>
-    inspectGeneration(context, { incomingKey, generation, imagesOnly }),
+  const { generation, sizeBytes, mime, pageCount, sha256, rewrittenBytes } = await limitInspections(
+    () => inspectUpload(context, { incomingKey, imagesOnly }),
   );
   const metadata = { pageCount: String(pageCount), sha256 };
   const preconditionOpts = { ifGenerationMatch: 0 };

@@ -1,7 +1,15 @@
 import { MINUTE_MS } from '@dasti/domain/durations';
+import { assertFileSize } from '@dasti/domain/fileRules';
+import { MAX_FILE_BYTES } from '@dasti/domain/limits';
 import contentDisposition from 'content-disposition';
 
 const LINK_TTL_MS = 5 * MINUTE_MS;
+
+/**
+ * A download returns the stored bytes, never a decompressed form of them. MD5 validates it because
+ * it is native, while the SDK computes its default CRC32C in JavaScript.
+ */
+const DOWNLOAD_OPTIONS = { decompress: false, validation: 'md5' };
 
 export function getIncomingKey(userId, uploadId) {
   return `incoming/${userId}/${uploadId}`;
@@ -56,14 +64,27 @@ export async function saveFile(context, { fileKey, bytes, mime, metadata, precon
   });
 }
 
-/**
- * Returns the stored bytes, never a decompressed form of them. MD5 validates the transfer because
- * it is native, while the SDK computes its default CRC32C in JavaScript.
- */
-export async function readFile(context, fileKey, { generation } = {}) {
-  const file = await getBucketFile(context, fileKey, { generation });
-  const [bytes] = await file.download({ decompress: false, validation: 'md5' });
+export async function readFile(context, fileKey) {
+  const file = await getBucketFile(context, fileKey);
+  const [bytes] = await file.download(DOWNLOAD_OPTIONS);
   return bytes;
+}
+
+/** Resolves to an unchecked object's `{ bytes, generation }`. Stops at the size limit of an upload. */
+export async function readUpload(context, fileKey) {
+  const stream = (await getBucketFile(context, fileKey)).createReadStream(DOWNLOAD_OPTIONS);
+  let generation;
+  stream.on('response', ({ headers }) => (generation = headers['x-goog-generation']));
+  const chunks = [];
+  let sizeBytes = 0;
+  for await (const chunk of stream) {
+    sizeBytes += chunk.length;
+    if (sizeBytes > MAX_FILE_BYTES) break;
+    chunks.push(chunk);
+  }
+  assertFileSize(sizeBytes);
+  if (!generation) throw new Error('The download response has no x-goog-generation header.');
+  return { bytes: Buffer.concat(chunks), generation };
 }
 
 export async function copyFile(context, fromKey, toKey) {

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import sharp from 'sharp';
+import { MAX_FILE_BYTES } from '@dasti/domain/limits';
 import { describe, expect, test } from 'vitest';
 import { createSampleJpeg, createSamplePdf } from '../../../dev/sampleFiles.js';
 import { uploadFile } from '../../../dev/scenarios/uploads.js';
@@ -118,5 +119,21 @@ describe('a photo with a location', () => {
     await claimUpload(context, upload);
 
     expect(await readFile(backend, upload.fileKey)).toEqual(pdf);
+  });
+});
+
+test.each([
+  [0, 'file_empty'],
+  [MAX_FILE_BYTES + 1, 'file_too_large'],
+  [2 * MAX_FILE_BYTES, 'file_too_large'],
+])('a stored upload of %i bytes is refused with %s', async (sizeBytes, code) => {
+  const uploadId = `size-${sizeBytes}`;
+  await saveFile(backend, {
+    fileKey: getIncomingKey(advocate.id, uploadId),
+    bytes: Buffer.alloc(sizeBytes),
+  });
+
+  await expect(claimUpload(context, { uploadId, fileKey: uploadId })).rejects.toMatchObject({
+    code,
   });
 });
