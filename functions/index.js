@@ -1,4 +1,5 @@
 import { createFunctions } from './src/createFunctions.js';
+import { loadStorageSdk } from './src/files/loadStorageSdk.js';
 import { createSmtpMailer } from './src/mail/createSmtpMailer.js';
 import { readSettings, SECRET_NAMES } from './src/settings/readSettings.js';
 
@@ -11,7 +12,7 @@ function createDependencies() {
     notifier: null,
     mailer: createSmtpMailer(mail),
     async getBucket() {
-      const { IdempotencyStrategy, Storage } = await import('@google-cloud/storage');
+      const { IdempotencyStrategy, Storage } = loadStorageSdk();
       // Every write of ours is idempotent, but by default the SDK retries only conditional ones.
       const retryOptions = { idempotencyStrategy: IdempotencyStrategy.RetryAlways };
       bucket ??= new Storage({ retryOptions }).bucket(bucketName);

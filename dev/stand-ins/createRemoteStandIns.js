@@ -1,4 +1,5 @@
 import { getUrls } from '../addresses.js';
+import { readBucketAccess } from './bucket/sharedAccess.js';
 import { callStandIn } from './devPage/callStandIn.js';
 
 /** The gateway, Notifier and bucket of a function process, which `startStandIns` serves by HTTP. */
@@ -14,7 +15,7 @@ export function createRemoteStandIns(stack) {
     notifier: { notify: (userId, kind, taskId) => call('notifier/notify', userId, kind, taskId) },
     async getBucket() {
       const { createStandInBucket } = await import('./bucket/createStandInBucket.js');
-      return createStandInBucket(await call('bucket/getAccess'));
+      return createStandInBucket(readBucketAccess(stack));
     },
   };
 }

@@ -9,6 +9,8 @@ export async function startMailServer({ port }) {
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    // The default is a pause of 100 ms on every connection, to detect spam clients.
+    greetingDelay: 0,
     closeTimeout: 1,
     onData(stream, { envelope }, callback) {
       simpleParser(stream).then(({ subject, text }) => {

@@ -2,6 +2,7 @@ import { getAppUrlsByRole, getPorts, getUrls } from '../addresses.js';
 import { triggerSweep } from '../stack/emulatorApi.js';
 import { startHttpServer } from '../stack/startHttpServer.js';
 import { createStandInBucket } from './bucket/createStandInBucket.js';
+import { writeBucketAccess } from './bucket/sharedAccess.js';
 import { startBucketServer } from './bucket/startBucketServer.js';
 import { createRecordingNotifier } from './createRecordingNotifier.js';
 import { createSharedClock } from './createSharedClock.js';
@@ -32,6 +33,7 @@ export async function startStandIns(stack, { bucketDirectory, gatewayRecords, lo
     directory: bucketDirectory,
   });
   const bucketAccess = { url: urls.bucket, credentials: bucketServer.credentials };
+  writeBucketAccess(stack, bucketAccess);
 
   const devPage = {
     getState: async () => ({
@@ -50,7 +52,7 @@ export async function startStandIns(stack, { bucketDirectory, gatewayRecords, lo
       await triggerSweep(stack);
     },
   };
-  const targets = { gateway, notifier, devPage, bucket: { getAccess: () => bucketAccess } };
+  const targets = { gateway, notifier, devPage };
   const appUrls = [urls.app, `http://localhost:${ports.app}`, ...Object.values(appUrlsByRole)];
   const httpServer = await startHttpServer(createStandInApp({ targets, appUrls }), {
     port: ports.devPage,

@@ -1,5 +1,7 @@
-import { Bucket, File, Storage } from '@google-cloud/storage';
+import { loadStorageSdk } from '../../../functions/src/files/loadStorageSdk.js';
 import { SIGNING_CLOCK_OFFSET_MS } from './verifySignedRequest.js';
+
+const { Bucket, File, Storage } = loadStorageSdk();
 
 class StandInFile extends File {
   getSignedUrl({ accessibleAt, expires, ...config }) {

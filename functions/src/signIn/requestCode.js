@@ -12,6 +12,9 @@ import {
 import * as z from 'zod/mini';
 import { describeError } from '../core/describeError.js';
 import { runTransaction } from '../core/unitOfWork.js';
+import { createI18n } from '../i18n/createI18n.js';
+import en from './locales/en.js';
+import hi from './locales/hi.js';
 import { BACKUP_CODE_TTL_MS, formatBackupCode, listUnexpiredBackupCodes } from './backupCodes.js';
 import { generateCode, getCodePath, hashCode } from './signInCodes.js';
 import {
@@ -20,6 +23,9 @@ import {
   CODE_REQUEST_LIMITS,
   readSignInCounters,
 } from './signInLimits.js';
+
+/** Apart from the other translations, whose date formatters would slow this cold start. */
+const i18n = createI18n({ en: { signIn: en }, hi: { signIn: hi } });
 
 /** `expiresAt` is a Date because Firestore's TTL policy acts only on timestamps. */
 function saveCodeRecord(unit, codePath, fields) {
@@ -85,13 +91,8 @@ function revokeCode(context, { codePath, counterKeys, codeHash, backupCodeHash, 
   });
 }
 
-/** Imported on use, so that the cold start of verifyCode, which shares this area, omits it. */
-async function loadTranslator(language) {
-  const { getTranslator } = await import('../i18n/translate.js');
-  return getTranslator(language);
-}
-
-async function sendCodeMail({ mailer }, { email, code, backupCode }, t) {
+async function sendCodeMail({ mailer }, { email, language, code, backupCode }) {
+  const t = i18n.getFixedT(language);
   const paragraphs = [t('signIn:body', { code, minutes: SIGN_IN_CODE_TTL_MS / MINUTE_MS })];
   if (backupCode) {
     const minutes = BACKUP_CODE_TTL_MS / MINUTE_MS;
@@ -119,12 +120,14 @@ export const requestCode = {
       backupCodeHash: hashCode(context.settings, { email, code: backupCode }),
       language,
     };
-    const [{ resendAt, expiresAt, replacedCode, isResend }, t] = await Promise.all([
-      issueCode(context, request),
-      loadTranslator(language),
-    ]);
+    const { resendAt, expiresAt, replacedCode, isResend } = await issueCode(context, request);
     try {
-      await sendCodeMail(context, { email, code, backupCode: isResend ? backupCode : null }, t);
+      await sendCodeMail(context, {
+        email,
+        language,
+        code,
+        backupCode: isResend ? backupCode : null,
+      });
     } catch (error) {
       context.logger.error('Sign-in code mail failed', { error: describeError(error) });
       await revokeCode(context, { ...request, replacedCode });
