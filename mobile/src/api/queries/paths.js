@@ -38,6 +38,10 @@ export function getPaymentPath(paymentId) {
   return `payments/${paymentId}`;
 }
 
+export function getRefundPath(refundId) {
+  return `refunds/${refundId}`;
+}
+
 export function getCourtCalendarPath(court) {
   return `courtCalendars/${court}`;
 }

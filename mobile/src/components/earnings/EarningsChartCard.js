@@ -31,7 +31,7 @@ export default function EarningsChartCard({ month, currentMonth, onChangeMonth }
   return (
     <Card>
       <MonthSwitcher month={month} maxMonth={currentMonth} onChange={onChangeMonth} />
-      {summary.status === 'loading' && <Skeleton count={1} height={CHART_HEIGHT} />}
+      {summary.status === 'loading' && <Skeleton shape="inline" height={CHART_HEIGHT} />}
       {bars && (
         <BarChart label={t('chart')} bars={bars} selectedKey={month} onSelect={onChangeMonth} />
       )}

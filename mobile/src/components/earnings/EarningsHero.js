@@ -2,9 +2,9 @@ import { formatRupees } from '@dasti/domain/money';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/text/useFormatters';
-import HeroAmounts from '../runner/HeroAmounts';
 import DataState from '../ui/DataState';
 import HeroCard from '../ui/HeroCard';
+import HeroStats from '../ui/HeroStats';
 import Skeleton from '../ui/Skeleton';
 
 const HERO_HEIGHT = 166;
@@ -13,10 +13,10 @@ const HERO_HEIGHT = 166;
 export default function EarningsHero({ query }) {
   const { t } = useTranslation('earnings');
   const { formatMonth } = useFormatters();
-  if (query.status === 'loading') return <Skeleton count={1} height={HERO_HEIGHT} />;
+  if (query.status === 'loading') return <Skeleton shape="hero" height={HERO_HEIGHT} />;
 
   return (
-    <DataState query={query}>
+    <DataState query={query} compact>
       {({ month, earnedPaise, pendingPaise, paidPaise }) => (
         <HeroCard
           label={t('earnedIn', { month: formatMonth(month) })}
@@ -24,10 +24,10 @@ export default function EarningsHero({ query }) {
           titleVariant="display"
           icon="wallet-outline"
         >
-          <HeroAmounts
-            amounts={[
-              { label: t('state.pending'), amountPaise: pendingPaise },
-              { label: t('state.paid'), amountPaise: paidPaise },
+          <HeroStats
+            stats={[
+              { label: t('state.pending'), value: formatRupees(pendingPaise) },
+              { label: t('state.paid'), value: formatRupees(paidPaise) },
             ]}
           />
         </HeroCard>

@@ -15,7 +15,7 @@ export default function ListCard({ title, action, list, emptyText, renderItem })
   if (isEmpty && !emptyText) return null;
   if (isEmpty && list.status === 'loading') return <Skeleton count={1} />;
   if (isEmpty && list.status !== 'ready')
-    return <LoadError error={list.error} onRetry={list.refresh} />;
+    return <LoadError error={list.error} onRetry={list.refresh} compact />;
 
   return (
     <Card title={title} action={action} role="group" aria-label={title}>

@@ -54,6 +54,7 @@ export default function CourtFeeClaimCard({ task }) {
       )}
       <CourtFeeClaimSheet
         task={task}
+        isClaimed={!canClaim}
         visible={claimSheet.isOpen && canClaim}
         onClose={claimSheet.close}
       />

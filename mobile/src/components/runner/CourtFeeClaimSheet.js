@@ -1,4 +1,5 @@
 import { rupees } from '@dasti/domain/fields/rupees';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
@@ -11,7 +12,7 @@ import FormTextField from '../ui/FormTextField';
 const claimSchema = z.object({ amountPaise: rupees });
 const DEFAULT_VALUES = { amountPaise: '' };
 
-export default function CourtFeeClaimSheet({ task, visible, onClose }) {
+export default function CourtFeeClaimSheet({ task, isClaimed, visible, onClose }) {
   const { t } = useTranslation('runner');
   const claimCourtFee = useCommand('earnings.claimCourtFee');
   const form = useFileForm(claimSchema, {
@@ -20,11 +21,18 @@ export default function CourtFeeClaimSheet({ task, visible, onClose }) {
     isFileRequired: true,
   });
 
-  async function sendClaim({ amountPaise }, proofUploadId) {
-    if (!(await claimCourtFee.run({ taskId: task.id, amountPaise, proofUploadId }))) return;
+  const sendClaim = ({ amountPaise }, proofUploadId) =>
+    claimCourtFee.run({ taskId: task.id, amountPaise, proofUploadId });
+
+  const finishClaim = useEffectEvent(() => {
     form.discard();
+    claimCourtFee.reset();
     onClose();
-  }
+  });
+  // Follows the claim and not the command's reply, which can be lost.
+  useEffect(() => {
+    if (isClaimed) finishClaim();
+  }, [isClaimed]);
 
   return (
     <ConfirmSheet

@@ -1,17 +1,18 @@
+import { formatRupees } from '@dasti/domain/money';
 import { useTranslation } from 'react-i18next';
 
 import TaskHeaderCard from '../task/TaskHeaderCard';
-import HeroAmounts from './HeroAmounts';
+import HeroStats from '../ui/HeroStats';
 
 export default function RunnerTaskHeader({ task }) {
   const { t } = useTranslation('runner');
-  const amounts = [
-    { label: t('amounts.payout'), amountPaise: task.payoutPaise },
-    { label: t('terms:feeLine.court'), amountPaise: task.courtFeePaise },
+  const stats = [
+    { label: t('amounts.payout'), value: formatRupees(task.payoutPaise) },
+    { label: t('terms:feeLine.court'), value: formatRupees(task.courtFeePaise) },
   ];
   return (
     <TaskHeaderCard task={task}>
-      <HeroAmounts amounts={amounts} />
+      <HeroStats stats={stats} />
     </TaskHeaderCard>
   );
 }

@@ -1,38 +1,33 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/text/useFormatters';
 import { useSession } from '../../hooks/account/useSession';
 import CommandSheet from '../ui/CommandSheet';
 import Banner from '../ui/Banner';
-import Button from '../ui/Button';
 import Chip from '../ui/Chip';
 import InfoRow from '../ui/InfoRow';
+import SheetButton from '../ui/SheetButton';
 import Stack from '../ui/Stack';
 import Text from '../ui/Text';
 
 function WithdrawButton({ disputeId }) {
   const { t } = useTranslation('task');
-  const [isConfirming, setIsConfirming] = useState(false);
   return (
-    <>
-      <Button
-        title={t('disputes.withdraw')}
-        variant="secondary"
-        compact
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
+    <SheetButton
+      title={t('disputes.withdraw')}
+      variant="secondary"
+      compact
+      renderSheet={(closeSheet) => (
         <CommandSheet
           commandName="disputes.withdrawDispute"
           input={{ disputeId }}
-          onClose={() => setIsConfirming(false)}
           title={t('disputes.withdrawTitle')}
           message={t('disputes.withdrawMessage')}
           confirmTitle={t('disputes.withdraw')}
+          onClose={closeSheet}
         />
       )}
-    </>
+    />
   );
 }
 

@@ -43,6 +43,7 @@ export default function MessageThread({ task, messages, canSend }) {
       ref={listRef}
       list={messages}
       items={oldestFirst}
+      skeletonShape="thread"
       renderItem={renderMessage}
       header={messages.hasMore ? earlierButton : null}
       empty={{

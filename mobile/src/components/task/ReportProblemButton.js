@@ -1,6 +1,5 @@
 import { message } from '@dasti/domain/fields/freeText';
 import { MAX_TEXT_LENGTHS } from '@dasti/domain/limits';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
@@ -8,9 +7,9 @@ import { useSession } from '../../hooks/account/useSession';
 import { useCommandForm } from '../../hooks/forms/useCommandForm';
 import { useTaskActions } from '../../hooks/task/useTaskActions';
 import { useTaskDisputes } from '../../hooks/task/useTaskDisputes';
-import Button from '../ui/Button';
 import FormSheet from '../ui/FormSheet';
 import FormTextField from '../ui/FormTextField';
+import SheetButton from '../ui/SheetButton';
 
 const reportSchema = z.object({ text: message });
 
@@ -50,18 +49,14 @@ export default function ReportProblemButton({ task }) {
   const hasOwnOpenDispute = useTaskDisputes(task).some(
     ({ state, raisedBy }) => state === 'open' && raisedBy === actor.id,
   );
-  const [isOpen, setIsOpen] = useState(false);
   if (!isAllowed('openDispute') || hasOwnOpenDispute) return null;
 
   return (
-    <>
-      <Button
-        title={t('disputes.report')}
-        variant="ghost"
-        icon="flag-outline"
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && <ReportProblemSheet taskId={task.id} onClose={() => setIsOpen(false)} />}
-    </>
+    <SheetButton
+      title={t('disputes.report')}
+      variant="ghost"
+      icon="flag-outline"
+      renderSheet={(closeSheet) => <ReportProblemSheet taskId={task.id} onClose={closeSheet} />}
+    />
   );
 }

@@ -25,7 +25,7 @@ export default function BooksScreen() {
   const taxDocuments = useLiveList(buildTaxDocumentsQuery(month));
   useFocusEffect(books.retry);
 
-  function refresh() {
+  function refreshMonth() {
     books.retry();
     taxDocuments.refresh();
   }
@@ -33,7 +33,9 @@ export default function BooksScreen() {
   const header = (
     <>
       <MonthSwitcher month={month} maxMonth={currentMonth} onChange={setMonth} />
-      <DataState query={books}>{(data) => <MonthSummary books={data} />}</DataState>
+      <DataState query={books} skeletonShape="detail" compact>
+        {(data) => <MonthSummary books={data} />}
+      </DataState>
       <Row justify="space-between" wrap>
         <Text variant="heading" role="heading" aria-level={2}>
           {t('books.register')}
@@ -51,7 +53,7 @@ export default function BooksScreen() {
   return (
     <Screen scroll={false} cachedAt={books.cachedAt}>
       <DataList
-        list={{ ...taxDocuments, refresh }}
+        list={{ ...taxDocuments, refresh: refreshMonth }}
         header={header}
         renderItem={({ item }) => <TaxDocumentCard key={item.id} taxDocument={item} />}
         empty={{

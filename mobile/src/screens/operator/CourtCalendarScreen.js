@@ -24,7 +24,7 @@ export default function CourtCalendarScreen() {
         value={court}
         onChange={setCourt}
       />
-      <DataState query={{ ...list, data, retry: list.refresh }}>
+      <DataState query={{ ...list, data, retry: list.refresh }} skeletonShape="cards">
         {(calendars) => <CalendarEditor calendars={calendars} court={court} />}
       </DataState>
     </Screen>

@@ -53,6 +53,7 @@ export default function DisputesScreen() {
         onChange={setState}
       />
       <DataList
+        key={state}
         list={disputes}
         renderItem={renderDispute}
         empty={{

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import AttentionGroup from '../../components/operator/attention/AttentionGroup';
 import SweepBanner from '../../components/operator/attention/SweepBanner';
 import Columns from '../../components/operator/Columns';
-import HeroStats from '../../components/operator/HeroStats';
+import HeroStats from '../../components/ui/HeroStats';
 import EmptyState from '../../components/ui/EmptyState';
 import HeroCard from '../../components/ui/HeroCard';
 import LoadError from '../../components/ui/LoadError';
@@ -70,7 +70,7 @@ export default function NeedsAttentionScreen() {
   if (isLoading)
     return (
       <Screen>
-        <LoadingState />
+        <LoadingState shape="detail" />
       </Screen>
     );
   if (loadError && itemCount === 0) return <Screen>{loadError}</Screen>;

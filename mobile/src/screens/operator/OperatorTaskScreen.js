@@ -20,7 +20,7 @@ import { useMarkTaskNoticesRead } from '../../hooks/task/useMarkTaskNoticesRead'
 import { useTask } from '../../hooks/task/useTask';
 
 function renderTask(task) {
-  const caseColumn = (
+  const decisionColumn = (
     <>
       <TaskHeaderCard task={task} />
       <BlockerCard task={task} />
@@ -35,20 +35,20 @@ function renderTask(task) {
       )}
       <CourtFeeClaimCard task={task} />
       <TaskActionsCard task={task} />
-      <CaseDetailsCard task={task} />
       <ReceiptCard task={task} />
-      <DocumentList task={task} />
-    </>
-  );
-  const historyColumn = (
-    <>
       <PartiesCard task={task} />
       <TaskMoneyCard task={task} />
+    </>
+  );
+  const recordColumn = (
+    <>
+      <CaseDetailsCard task={task} />
+      <DocumentList task={task} />
       {task.status !== 'draft' && <TaskTimeline task={task} />}
       <AuditCard subject={{ taskId: task.id }} />
     </>
   );
-  return <Columns left={caseColumn} right={historyColumn} />;
+  return <Columns left={decisionColumn} right={recordColumn} />;
 }
 
 export default function OperatorTaskScreen({ route }) {
@@ -56,7 +56,9 @@ export default function OperatorTaskScreen({ route }) {
   useMarkTaskNoticesRead(route.params.taskId);
   return (
     <Screen cachedAt={query.cachedAt}>
-      <DataState query={query}>{renderTask}</DataState>
+      <DataState query={query} skeletonShape="detail">
+        {renderTask}
+      </DataState>
     </Screen>
   );
 }

@@ -57,7 +57,7 @@ export default function PeopleScreen() {
         renderItem={renderPerson}
         empty={{
           icon: 'people-outline',
-          title: t('people.emptyTitle'),
+          title: t(`people.emptyTitle.${query ? 'search' : tab}`),
           message: t('people.emptyMessage'),
         }}
       />

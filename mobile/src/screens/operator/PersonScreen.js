@@ -29,7 +29,9 @@ export default function PersonScreen({ route }) {
   const query = usePerson(route.params.userId);
   return (
     <Screen cachedAt={query.cachedAt}>
-      <DataState query={query}>{renderPerson}</DataState>
+      <DataState query={query} skeletonShape="cards">
+        {renderPerson}
+      </DataState>
     </Screen>
   );
 }

@@ -24,7 +24,7 @@ export default function ReviewScreen({ route, navigation }) {
         query.data && <ReviewActions verification={query.data} onDecided={navigation.goBack} />
       }
     >
-      <DataState query={query} missing={missing}>
+      <DataState query={query} skeletonShape="cards" missing={missing}>
         {(verification) => (
           <>
             <DuplicateWarning verificationId={verification.id} />

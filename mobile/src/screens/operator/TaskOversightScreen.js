@@ -18,7 +18,9 @@ export default function TaskOversightScreen({ navigation }) {
   const [searchText, setSearchText] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
   const search = parseTaskSearch(useDebouncedValue(searchText));
-  const tasks = useLiveList(search?.query ?? buildFilteredTasksQuery(filters));
+  const tasks = useLiveList(search?.query ?? buildFilteredTasksQuery(filters), {
+    keepAlive: !search,
+  });
   const openTask = (task) => navigation.navigate('TaskDetail', { taskId: task.id });
 
   return (
@@ -31,6 +33,7 @@ export default function TaskOversightScreen({ navigation }) {
       />
       <DataList
         list={tasks}
+        skeletonShape="cards"
         items={search ? tasks.items.filter(search.isMatch) : tasks.items}
         header={!search && <TaskFilters filters={filters} onChange={setFilters} />}
         renderItem={({ item }) => <TaskCard task={item} onPress={openTask} />}

@@ -53,7 +53,7 @@ export default function EarningsScreen({ navigation, route }) {
     return <EarningLineCard line={record} onPress={() => openTask(record.taskId)} />;
   }
 
-  function refresh() {
+  function refreshMonth() {
     summary.retry();
     list.refresh();
   }
@@ -82,7 +82,7 @@ export default function EarningsScreen({ navigation, route }) {
   return (
     <Screen scroll={false} cachedAt={list.cachedAt}>
       <DataList
-        list={{ ...list, refresh }}
+        list={{ ...list, refresh: refreshMonth }}
         items={rows}
         getItemType={({ type }) => type}
         renderItem={renderRow}

@@ -54,6 +54,7 @@ export default function MyTasksScreen({ navigation }) {
         <DataList
           key={tab}
           list={history}
+          skeletonShape="cards"
           renderItem={renderHistoryItem}
           empty={{ icon: 'archive-outline', title: t(`myTasks.empty.${tab}`) }}
         />

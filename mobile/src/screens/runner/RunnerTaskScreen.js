@@ -19,7 +19,7 @@ export default function RunnerTaskScreen({ route }) {
   if (!query.data) {
     return (
       <Screen>
-        <DataState query={query} />
+        <DataState query={query} skeletonShape="detail" />
       </Screen>
     );
   }

@@ -1,37 +1,75 @@
 import { checkRefundTakeover } from '@dasti/domain/refunds';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePerson } from '../../../hooks/operator/usePerson';
 import { useSession } from '../../../hooks/account/useSession';
+import { usePerson } from '../../../hooks/operator/usePerson';
 import Banner from '../../ui/Banner';
-import Button from '../../ui/Button';
-import Detail from '../../ui/Detail';
 import CommandSheet from '../../ui/CommandSheet';
-import ManualRefundSheet from './ManualRefundSheet';
+import Detail from '../../ui/Detail';
+import SheetButton from '../../ui/SheetButton';
+import BankReferenceSheet from '../BankReferenceSheet';
+import ReasonSheet from '../ReasonSheet';
 
-function TakeOverButton({ refund }) {
+function TakeOverButton({ refund: { id: refundId, amountPaise } }) {
   const { t } = useTranslation('operator');
-  const [isOpen, setIsOpen] = useState(false);
   return (
-    <>
-      <Button
-        title={t('manualRefund.takeOver')}
-        variant="ghost"
-        compact
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
+    <SheetButton
+      title={t('manualRefund.takeOver')}
+      variant="ghost"
+      compact
+      renderSheet={(closeSheet) => (
         <CommandSheet
           commandName="payments.takeOverRefund"
-          input={{ refundId: refund.id }}
+          input={{ refundId }}
           title={t('manualRefund.takeOverTitle')}
-          message={t('manualRefund.takeOverMessage', { amountPaise: refund.amountPaise })}
+          message={t('manualRefund.takeOverMessage', { amountPaise })}
           confirmTitle={t('manualRefund.stopRetries')}
-          onClose={() => setIsOpen(false)}
+          onClose={closeSheet}
         />
       )}
-    </>
+    />
+  );
+}
+
+function RecordTransferButton({ refund: { id: refundId, amountPaise } }) {
+  const { t } = useTranslation('operator');
+  return (
+    <SheetButton
+      title={t('manualRefund.record')}
+      compact
+      renderSheet={(closeSheet) => (
+        <BankReferenceSheet
+          commandName="payments.recordManualRefund"
+          input={{ refundId }}
+          title={t('manualRefund.record')}
+          hint={t('manualRefund.bankReferenceHint')}
+          confirmTitle={t('manualRefund.confirm', { amountPaise })}
+          onClose={closeSheet}
+        />
+      )}
+    />
+  );
+}
+
+function ReleaseButton({ refund: { id: refundId, amountPaise } }) {
+  const { t } = useTranslation('operator');
+  return (
+    <SheetButton
+      title={t('manualRefund.release')}
+      variant="ghost"
+      compact
+      renderSheet={(closeSheet) => (
+        <ReasonSheet
+          commandName="payments.releaseRefund"
+          input={{ refundId }}
+          title={t('manualRefund.release')}
+          message={t('manualRefund.releaseMessage', { amountPaise })}
+          confirmTitle={t('manualRefund.resumeRetries')}
+          destructive
+          onClose={closeSheet}
+        />
+      )}
+    />
   );
 }
 
@@ -39,7 +77,6 @@ function TransferInstructions({ refund }) {
   const { t } = useTranslation('operator');
   const { user } = useSession();
   const advocate = usePerson(refund.advocateId).data;
-  const [isOpen, setIsOpen] = useState(false);
   const message =
     refund.takenOverBy === user.id
       ? t('manualRefund.takenOver', { amountPaise: refund.amountPaise })
@@ -48,8 +85,8 @@ function TransferInstructions({ refund }) {
     <>
       {advocate && <Detail label={advocate.fullName} value={advocate.email} />}
       <Banner tone="warning" message={message} />
-      <Button title={t('manualRefund.record')} compact onPress={() => setIsOpen(true)} />
-      {isOpen && <ManualRefundSheet refund={refund} onClose={() => setIsOpen(false)} />}
+      <RecordTransferButton refund={refund} />
+      <ReleaseButton refund={refund} />
     </>
   );
 }

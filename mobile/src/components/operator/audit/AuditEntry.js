@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { getFeedTaskPath } from '../../../api/queries/paths';
+import { getFeedTaskPath, getRefundPath } from '../../../api/queries/paths';
 import { usePerson } from '../../../hooks/operator/usePerson';
 import { useFormatters } from '../../../hooks/text/useFormatters';
 import { useLiveDocument } from '../../../hooks/server/useLiveDocument';
 import InfoRow from '../../ui/InfoRow';
 import Stack from '../../ui/Stack';
 import Text from '../../ui/Text';
+import VoidManualRefundButton from '../VoidManualRefundButton';
 import { describeAuditDetails } from './describeAuditDetails';
 
 /** With `showsSubject`, the entry names the task or person that it concerns and opens them. */
@@ -19,6 +20,9 @@ export default function AuditEntry({ entry, showsSubject = false }) {
   const operator = usePerson(entry.operatorId).data;
   const person = usePerson(userId).data;
   const task = useLiveDocument(taskId ? getFeedTaskPath(taskId) : null).data;
+  // The refund of a discarded draft has no task screen, so the log offers to void its transfer.
+  const offersVoid = showsSubject && entry.action === 'recordManualRefund';
+  const refund = useLiveDocument(offersVoid ? getRefundPath(entry.details.refundId) : null).data;
 
   const summary = [task?.reference, person?.fullName, ...describeAuditDetails(entry.details, t)]
     .filter(Boolean)
@@ -41,6 +45,9 @@ export default function AuditEntry({ entry, showsSubject = false }) {
       <Text variant="caption" color="textSecondary">
         {byline}
       </Text>
+      {refund && refund.refundRef === entry.details.bankReference && (
+        <VoidManualRefundButton key={refund.id} refund={refund} />
+      )}
     </Stack>
   );
 }

@@ -7,7 +7,7 @@ import HeroCard from '../../ui/HeroCard';
 import InfoRow from '../../ui/InfoRow';
 import Text from '../../ui/Text';
 import Columns from '../Columns';
-import HeroStats from '../HeroStats';
+import HeroStats from '../../ui/HeroStats';
 import DailyChartCard from './DailyChartCard';
 
 /** These sum to `takenPaise`. */

@@ -45,7 +45,7 @@ export default function CourtFeeCapCard() {
   const [isEditing, setIsEditing] = useState(false);
   if (config.status === 'loading') return <Skeleton count={1} />;
   if (config.error && !config.data)
-    return <LoadError error={config.error} onRetry={config.retry} />;
+    return <LoadError error={config.error} onRetry={config.retry} compact />;
 
   const capPaise = config.data?.courtFeeCapPaise ?? DEFAULT_COURT_FEE_CAP_PAISE;
   return (

@@ -15,6 +15,7 @@ export default function OwedRunnerList({ empty, onStarted }) {
     <>
       <DataList
         list={runners}
+        skeletonShape="cards"
         empty={empty}
         renderItem={({ item }) => <OwedRunnerCard runner={item} onStart={setSelectedRunner} />}
       />

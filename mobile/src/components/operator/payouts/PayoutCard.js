@@ -30,7 +30,7 @@ export default function PayoutCard({ payout, onMarkPaid, onRelease }) {
           {isDisputed && <Banner tone="danger" message={t('payouts.disputed')} />}
           <ButtonRow>
             <Button
-              title={t('payouts.release')}
+              title={t('payouts.releaseToOwed')}
               variant={isDisputed ? 'primary' : 'secondary'}
               compact
               onPress={() => onRelease(payout)}

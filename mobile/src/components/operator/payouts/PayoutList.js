@@ -7,8 +7,9 @@ import { useLiveList } from '../../../hooks/server/useLiveList';
 import { useSession } from '../../../hooks/account/useSession';
 import FileButton from '../../files/FileButton';
 import DataList from '../../ui/DataList';
+import BankReferenceSheet from '../BankReferenceSheet';
 import ReasonSheet from '../ReasonSheet';
-import MarkPaidSheet from './MarkPaidSheet';
+import Payee from './Payee';
 import PayoutCard from './PayoutCard';
 
 export default function PayoutList({ state, empty }) {
@@ -36,6 +37,7 @@ export default function PayoutList({ state, empty }) {
     <>
       <DataList
         list={payouts}
+        skeletonShape="cards"
         header={exportButton}
         empty={empty}
         renderItem={({ item }) => (
@@ -47,7 +49,16 @@ export default function PayoutList({ state, empty }) {
         )}
       />
       {payoutToMarkPaid && (
-        <MarkPaidSheet payout={payoutToMarkPaid} onClose={() => setPayoutToMarkPaid(null)} />
+        <BankReferenceSheet
+          commandName="payouts.markPayoutPaid"
+          input={{ payoutId: payoutToMarkPaid.id }}
+          title={t('payouts.markPaid')}
+          hint={t('payouts.bankReferenceHint')}
+          confirmTitle={t('payouts.markAmountPaid', { amountPaise: payoutToMarkPaid.amountPaise })}
+          onClose={() => setPayoutToMarkPaid(null)}
+        >
+          <Payee payee={payoutToMarkPaid} amountPaise={payoutToMarkPaid.amountPaise} />
+        </BankReferenceSheet>
       )}
       {payoutToRelease && (
         <ReasonSheet

@@ -1,13 +1,12 @@
 import { formatRupees } from '@dasti/domain/money';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCommandQuery } from '../../../hooks/server/useCommandQuery';
-import Button from '../../ui/Button';
 import Card from '../../ui/Card';
 import DataState from '../../ui/DataState';
 import InfoRow from '../../ui/InfoRow';
+import SheetButton from '../../ui/SheetButton';
 import Text from '../../ui/Text';
 import AgeText from '../AgeText';
 import CommandSheet from '../../ui/CommandSheet';
@@ -24,7 +23,6 @@ export default function ErasureCard({ person }) {
   const { t } = useTranslation('operator');
   const navigation = useNavigation();
   const query = useCommandQuery('people.getErasureBlockers', { userId: person.id });
-  const [isConfirming, setIsConfirming] = useState(false);
   useFocusEffect(query.retry);
 
   function renderBlocker({ kind, id, taskId, reference, amountPaise }) {
@@ -45,29 +43,28 @@ export default function ErasureCard({ person }) {
   }
 
   return (
-    <DataState query={query} skeletonCount={1}>
+    <DataState query={query} skeletonCount={1} compact>
       {({ blockers }) => (
         <Card title={t('erasure.title')} action={<AgeText since={person.deletionRequestedAt} />}>
           {blockers.map(renderBlocker)}
           {blockers.length === 0 && <Text color="textSecondary">{t('erasure.noBlockers')}</Text>}
-          <Button
+          <SheetButton
             title={t('erasure.erase')}
             variant="danger"
             icon="trash-outline"
             disabledReason={blockers.length > 0 && t('erasure.settleFirst')}
-            onPress={() => setIsConfirming(true)}
+            renderSheet={(closeSheet) => (
+              <CommandSheet
+                commandName="people.eraseUser"
+                input={{ userId: person.id }}
+                title={t('erasure.erase')}
+                message={t('erasure.message', { name: person.fullName ?? person.email })}
+                confirmTitle={t('erasure.confirm')}
+                destructive
+                onClose={closeSheet}
+              />
+            )}
           />
-          {isConfirming && (
-            <CommandSheet
-              commandName="people.eraseUser"
-              input={{ userId: person.id }}
-              title={t('erasure.erase')}
-              message={t('erasure.message', { name: person.fullName ?? person.email })}
-              confirmTitle={t('erasure.confirm')}
-              destructive
-              onClose={() => setIsConfirming(false)}
-            />
-          )}
         </Card>
       )}
     </DataState>

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { getRunnerProfilePath } from '../../../api/queries/paths';
 import { useFormatters } from '../../../hooks/text/useFormatters';
 import { useLiveDocument } from '../../../hooks/server/useLiveDocument';
-import { formatPhone } from '../../account/formatPhone';
 import Card from '../../ui/Card';
 import Chip from '../../ui/Chip';
 import Detail from '../../ui/Detail';
 import Divider from '../../ui/Divider';
 import InfoRow from '../../ui/InfoRow';
+import CallRow from './CallRow';
 import PersonSummary from './PersonSummary';
 
 export default function PersonDetailsCard({ person }) {
@@ -25,7 +25,6 @@ export default function PersonDetailsCard({ person }) {
       <PersonSummary person={person} />
       <Divider />
       <Detail label={t('person.enrolmentId')} value={person.enrolmentId} />
-      <Detail label={t('person.phone')} value={formatPhone(person.phone)} />
       {runnerProfile && (
         <>
           <Detail
@@ -41,6 +40,7 @@ export default function PersonDetailsCard({ person }) {
         </>
       )}
       <Detail label={t('person.joinedAt')} value={formatInstant(person.createdAt)} />
+      {Boolean(person.phone) && <CallRow phone={person.phone} />}
       {verificationId && (
         <InfoRow
           icon="id-card-outline"

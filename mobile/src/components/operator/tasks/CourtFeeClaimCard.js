@@ -21,7 +21,7 @@ export default function CourtFeeClaimCard({ task }) {
   const { t } = useTranslation('operator');
   const [claim] = useLiveList(buildTaskRecordsQuery('courtFeeClaims', task.id)).items;
   const [openSheet, setOpenSheet] = useState(null);
-  const close = () => setOpenSheet(null);
+  const closeSheet = () => setOpenSheet(null);
   if (!claim) return null;
 
   return (
@@ -52,7 +52,9 @@ export default function CourtFeeClaimCard({ task }) {
           />
         </ButtonRow>
       )}
-      {openSheet === 'settle' && <SettleCourtFeeSheet task={task} claim={claim} onClose={close} />}
+      {openSheet === 'settle' && (
+        <SettleCourtFeeSheet task={task} claim={claim} onClose={closeSheet} />
+      )}
       {openSheet === 'reject' && (
         <ReasonSheet
           commandName="oversight.settleCourtFee"
@@ -62,7 +64,7 @@ export default function CourtFeeClaimCard({ task }) {
           hint={t('claim.reasonHint')}
           confirmTitle={t('claim.reject')}
           destructive
-          onClose={close}
+          onClose={closeSheet}
         />
       )}
     </Card>

@@ -5,22 +5,34 @@ import Card from '../../ui/Card';
 import DataState from '../../ui/DataState';
 import Divider from '../../ui/Divider';
 import Text from '../../ui/Text';
+import CallRow from '../people/CallRow';
 import PersonRow from '../people/PersonRow';
+
+function Party({ userId }) {
+  const query = usePerson(userId);
+  return (
+    <DataState query={query} skeletonShape="inline" compact>
+      {(person) => (
+        <>
+          <PersonRow person={person} />
+          {Boolean(person.phone) && <CallRow phone={person.phone} />}
+        </>
+      )}
+    </DataState>
+  );
+}
 
 export default function PartiesCard({ task }) {
   const { t } = useTranslation('operator');
-  const advocate = usePerson(task.advocateId);
-  const runner = usePerson(task.runnerId);
   return (
-    <DataState query={advocate} skeletonCount={1}>
-      {(person) => (
-        <Card title={t('sections.people')}>
-          <PersonRow person={person} />
-          <Divider />
-          {runner.data && <PersonRow person={runner.data} />}
-          {!task.runnerId && <Text color="textSecondary">{t('oversight.noRunner')}</Text>}
-        </Card>
+    <Card title={t('sections.people')}>
+      <Party userId={task.advocateId} />
+      <Divider />
+      {task.runnerId ? (
+        <Party userId={task.runnerId} />
+      ) : (
+        <Text color="textSecondary">{t('oversight.noRunner')}</Text>
       )}
-    </DataState>
+    </Card>
   );
 }

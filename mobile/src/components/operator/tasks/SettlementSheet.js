@@ -58,7 +58,7 @@ export default function SettlementSheet({ task, action, input, children, ...shee
       {hasChoices && renderChoice('payRunner', task.payoutPaise)}
       {hasChoices && task.courtFeePaise > 0 && renderChoice('refundCourtFee', task.courtFeePaise)}
       {action && (
-        <DataState query={paymentQuery} skeletonCount={1}>
+        <DataState query={paymentQuery} skeletonCount={1} compact>
           {() => <SettlementPreview plan={plan} />}
         </DataState>
       )}

@@ -21,7 +21,7 @@ export default function TaskActionsCard({ task }) {
   const { t } = useTranslation('operator');
   const { isAllowed } = useTaskActions(task);
   const [openAction, setOpenAction] = useState(null);
-  const close = () => setOpenAction(null);
+  const closeSheet = () => setOpenAction(null);
   const actions = Object.keys(BUTTON_VARIANTS).filter((action) => isAllowed(TASK_ACTIONS[action]));
 
   return (
@@ -48,7 +48,7 @@ export default function TaskActionsCard({ task }) {
           commandName={`oversight.${openAction}Task`}
           title={t(`actions.name.${openAction}`)}
           message={t(`actions.message.${openAction}`)}
-          onClose={close}
+          onClose={closeSheet}
         />
       )}
       {openAction === 'voidReceipt' && (
@@ -59,7 +59,7 @@ export default function TaskActionsCard({ task }) {
           message={t('actions.message.voidReceipt')}
           confirmTitle={t('actions.name.voidReceipt')}
           destructive
-          onClose={close}
+          onClose={closeSheet}
         />
       )}
     </>

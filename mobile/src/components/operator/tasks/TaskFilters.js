@@ -15,7 +15,7 @@ export default function TaskFilters({ filters, onChange }) {
   const { formatDate } = useFormatters();
   const [isOpen, setIsOpen] = useState(false);
   const setFilter = (name, value) => onChange({ ...filters, [name]: value });
-  const close = () => setIsOpen(false);
+  const closeSheet = () => setIsOpen(false);
 
   const labelFormatters = {
     status: (status) => t(`terms:status.${status}`),
@@ -64,8 +64,8 @@ export default function TaskFilters({ filters, onChange }) {
       <Sheet
         visible={isOpen}
         title={t('oversight.filters')}
-        onClose={close}
-        footer={<Button title={t('oversight.showTasks')} onPress={close} />}
+        onClose={closeSheet}
+        footer={<Button title={t('oversight.showTasks')} onPress={closeSheet} />}
       >
         {renderPills('status', PAID_TASK_STATUSES)}
         {renderPills('court', COURT_CODES)}

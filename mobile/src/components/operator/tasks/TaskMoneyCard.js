@@ -13,6 +13,7 @@ import LoadError from '../../ui/LoadError';
 import Skeleton from '../../ui/Skeleton';
 import Stack from '../../ui/Stack';
 import Text from '../../ui/Text';
+import VoidManualRefundButton from '../VoidManualRefundButton';
 
 function getEarningState({ state, isHeld, payoutId }) {
   if (state === 'paid') return 'paid';
@@ -28,7 +29,8 @@ export default function TaskMoneyCard({ task }) {
   const earnings = useLiveList(buildTaskRecordsQuery('earnings', task.id));
   const adjustments = useLiveList(buildTaskRecordsQuery('adjustments', task.id));
   const failedList = [payments, refunds, earnings, adjustments].find((list) => list.error);
-  if (failedList) return <LoadError error={failedList.error} onRetry={failedList.refresh} />;
+  if (failedList)
+    return <LoadError error={failedList.error} onRetry={failedList.refresh} compact />;
   if (payments.status === 'loading') return <Skeleton count={1} />;
   if (payments.items.length === 0) return null;
 
@@ -57,6 +59,7 @@ export default function TaskMoneyCard({ task }) {
       label: t('money.refund'),
       stateText: t(`money.refundState.${record.stuckAt ? 'stuck' : record.state}`),
       externalReference: record.refundRef,
+      action: <VoidManualRefundButton refund={record} />,
     })),
   ].sort((left, right) => left.record.createdAt - right.record.createdAt);
 
@@ -74,9 +77,9 @@ export default function TaskMoneyCard({ task }) {
           <InfoRow label={t('books.figure.gstPaise')} value={formatRupees(quote.gstPaise)} />
         </Stack>
       )}
-      {movements.map(({ record, stateText, externalReference, ...rowProps }) => (
+      {movements.map(({ record, stateText, externalReference, action, ...rowProps }, index) => (
         <Fragment key={`${rowProps.icon}/${record.id}`}>
-          <Divider />
+          {(Boolean(quote) || index > 0) && <Divider />}
           <Stack gap="xs">
             <InfoRow
               {...rowProps}
@@ -87,6 +90,7 @@ export default function TaskMoneyCard({ task }) {
               {[formatInstant(record.createdAt), externalReference].filter(Boolean).join(' · ')}
             </Text>
           </Stack>
+          {action}
         </Fragment>
       ))}
     </Card>

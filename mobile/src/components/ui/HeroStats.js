@@ -1,22 +1,28 @@
-import { formatRupees } from '@dasti/domain/money';
 import { StyleSheet } from 'react-native';
 
 import { colors, spacing } from '../../constants/theme';
-import Row from '../ui/Row';
-import Stack from '../ui/Stack';
-import Text from '../ui/Text';
+import Row from './Row';
+import Stack from './Stack';
+import Text from './Text';
 
-/** A row of `{ label, amountPaise }` figures at the foot of a HeroCard. */
-export default function HeroAmounts({ amounts }) {
+/** A row of `{ label, value }` figures at the foot of a HeroCard. */
+export default function HeroStats({ stats }) {
   return (
     <Row align="flex-start" wrap style={styles.row}>
-      {amounts.map(({ label, amountPaise }) => (
-        <Stack key={label} gap="none" accessible style={styles.amount}>
+      {stats.map(({ label, value }) => (
+        <Stack
+          key={label}
+          gap="none"
+          accessible
+          role="group"
+          aria-label={`${label}: ${value}`}
+          style={styles.stat}
+        >
           <Text variant="caption" color="onDarkMuted">
             {label}
           </Text>
           <Text variant="title" color="onDark">
-            {formatRupees(amountPaise)}
+            {value}
           </Text>
         </Stack>
       ))}
@@ -26,5 +32,5 @@ export default function HeroAmounts({ amounts }) {
 
 const styles = StyleSheet.create({
   row: { paddingTop: spacing.md, borderTopWidth: 1, borderColor: colors.onDarkSurface },
-  amount: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+  stat: { flexGrow: 1, maxWidth: '100%' },
 });
