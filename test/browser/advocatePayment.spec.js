@@ -10,7 +10,7 @@ import {
 } from './support/fixtures.js';
 import { getButton, getExactText, getTaskCard } from './support/locators.js';
 
-const POSTED_TEXT = 'Paid. Runners at Rohini can see it now.';
+const POSTED_TEXT = /^Paid\. Runners at Rohini can see it now/;
 
 test('acceptance 3: a payment posts the task, and a runner sees it within 5 s', async ({
   backend,

@@ -105,6 +105,11 @@ test("typed text survives the browser's Back and a restart", async ({ advocate, 
   await page.goto('/');
   await getButton(page, /^CS 9/).click();
   await expect(page.getByLabel('Case number')).toHaveValue('CS 9');
+
+  // The resumed draft has no earlier step in the browser's history.
+  await page.goBack();
+  await expect(page.getByRole('radio', { name: 'Certified Copy' })).toBeChecked();
+  await expect(page).toHaveURL(/\/service$/);
 });
 
 test('an earlier case is offered while typing and fills the form', async ({

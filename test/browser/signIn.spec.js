@@ -59,7 +59,7 @@ test('a new code can be requested after a wait, and replaces an expired one', as
   await expect(getRoleQuestion(page)).toBeVisible();
 });
 
-test('a lost reply leaves the user on the code screen, and a retry signs in', async ({
+test('a lost or failed reply leaves the user on the code screen, and a retry signs in', async ({
   backend,
   openApp,
 }) => {
@@ -72,6 +72,10 @@ test('a lost reply leaves the user on the code screen, and a retry signs in', as
   });
   await getCodeField(page).fill(readSignInCode(backend, EMAIL));
   await expect(page.getByRole('alert')).toContainText('Could not reach Dasti');
+
+  await page.route('**/verifyCode', (route) => route.fulfill({ status: 503 }));
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByRole('alert')).toContainText('Something went wrong on our side');
 
   await page.unrouteAll();
   await page.getByRole('button', { name: 'Try again' }).click();

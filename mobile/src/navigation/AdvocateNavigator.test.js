@@ -2,6 +2,7 @@ import { toIstDate } from '@dasti/domain/istDates';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
+import { AppError } from '../api/AppError';
 import { EMPTY_FORM_VALUES } from '../components/wizard/draftValues';
 import { accountStorage, clearAccountStorage } from '../store/accountStorage';
 import { setUpTestApp, TEST_USER } from '../testing/setUpTestApp';
@@ -41,6 +42,12 @@ async function openLink(path) {
   await screen.findByRole('button', { name: 'Back' });
 }
 
+async function openFeeReview() {
+  await openLink('drafts/draft-1/review');
+  await act(async () => connection.emitData('taskDetails/draft-1', SERVER_DRAFT));
+  await act(async () => connection.emitData('serviceTypes', [{ id: 'CC', baseFeePaise: 300_00 }]));
+}
+
 function storeLocalDraft(values) {
   const draft = { id: 'draft-1', updatedAt: Date.now(), isOnServer: false, savedVersion: null };
   return accountStorage.setItem('drafts', [
@@ -77,10 +84,26 @@ test('a link to Fee Review opens step 3 while the draft has unsaved input', asyn
   expect(await screen.findByLabelText('Case number')).toHaveDisplayValue('CS 10/2026');
 });
 
+test('a chosen kind of copy can be cleared again', async () => {
+  await storeLocalDraft({ court: 'ROHINI', service: 'CC', copyUrgency: 'urgent' });
+  await openLink('drafts/draft-1/case');
+  const urgentOption = await screen.findByRole('radio', { name: 'Urgent', checked: true });
+
+  await act(async () => fireEvent.press(urgentOption));
+
+  expect(screen.queryByRole('radio', { checked: true })).toBeNull();
+});
+
+test('Fee Review does not count documents that failed to load', async () => {
+  await openFeeReview();
+
+  await act(async () => connection.emitError('tasks/draft-1/documents', new AppError('internal')));
+
+  expect(screen.getByRole('button', { name: /document/i })).not.toHaveTextContent(/\d/);
+});
+
 test('without a payment sheet, Pay is disabled and says why', async () => {
-  await openLink('drafts/draft-1/review');
-  await act(async () => connection.emitData('taskDetails/draft-1', SERVER_DRAFT));
-  await act(async () => connection.emitData('serviceTypes', [{ id: 'CC', baseFeePaise: 300_00 }]));
+  await openFeeReview();
 
   expect(screen.getByRole('button', { name: 'Pay ₹389.40' })).toBeDisabled();
   expect(screen.getByText(/cannot take payments yet/)).toBeOnTheScreen();

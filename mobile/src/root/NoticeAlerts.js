@@ -2,6 +2,7 @@ import { useLinkTo, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { markNoticesRead } from '../api/writes';
+import { describeNotice } from '../components/inbox/describeNotice';
 import { getNoticeTarget } from '../components/inbox/noticeTargets';
 import {
   dismissLocalNotifications,
@@ -31,8 +32,7 @@ export default function NoticeAlerts() {
     if (kind === 'message_received' && isThreadOpen) return;
     showLocalNotification({
       id,
-      title: t(`notices:${kind}.title`, params),
-      body: t(`notices:${kind}.body`, params),
+      ...describeNotice(t, { kind, params }),
       data: { id, kind, taskId },
       channelName: t('alerts.channelName'),
     }).catch((error) => logWarning('Showing a local notification failed.', error));

@@ -114,7 +114,11 @@ export default function VerificationForm({
         <Banner
           tone="danger"
           title={t('verification.states.rejected.title')}
-          message={t('verification.rejectionReason', { reason: previousSubmission?.reason ?? '…' })}
+          message={
+            previousSubmission
+              ? t('verification.rejectionReason', { reason: previousSubmission.reason })
+              : t('verification.states.rejected.message')
+          }
         />
       ) : (
         <HeroCard

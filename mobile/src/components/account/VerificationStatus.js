@@ -51,7 +51,7 @@ export default function VerificationStatus({ verificationQuery, onEdit, onContin
         message={t(isRenewal ? 'verification.keepWorking' : messageKey)}
       />
       {Boolean(user.verificationId) && (
-        <DataState query={verificationQuery} compact>
+        <DataState query={verificationQuery} skeletonShape="cards" skeletonCount={1} compact>
           {(verification) => <SubmissionCard verification={verification} />}
         </DataState>
       )}

@@ -9,6 +9,7 @@ import IconButton from '../ui/IconButton';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
+import { describeCourtAndService } from '../wizard/draftValues';
 import { getResumeRoute } from '../wizard/wizardSteps';
 
 export default function DraftRow({ draft, onDiscard }) {
@@ -16,9 +17,8 @@ export default function DraftRow({ draft, onDiscard }) {
   const navigation = useNavigation();
   const task = draft.task ?? {};
   const isConfirming = isPaymentConfirming(task, useTaskActions(task).now);
-  const { court, service, caseTitle, caseNumber } = draft.values;
+  const { caseTitle, caseNumber } = draft.values;
   const title = caseTitle.trim() || caseNumber.trim() || t('drafts.untitled');
-  const details = [t(`terms:court.${court}`), service && t(`terms:service.${service}`)];
 
   return (
     <Row>
@@ -36,7 +36,7 @@ export default function DraftRow({ draft, onDiscard }) {
           {title}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {details.filter(Boolean).join(' · ')}
+          {describeCourtAndService(t, draft.values)}
         </Text>
       </Touchable>
       {!isConfirming && (

@@ -5,6 +5,7 @@ import { useDraftList } from '../../hooks/advocate/useDraftList';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Divider from '../ui/Divider';
+import Text from '../ui/Text';
 import DiscardDraftSheet from './DiscardDraftSheet';
 import DraftRow from './DraftRow';
 
@@ -22,8 +23,14 @@ export default function DraftsCard() {
   );
   const draftToDiscard = drafts.find(({ id }) => id === discardedDraftId);
 
+  const hint = (
+    <Text variant="caption" color="warning">
+      {t('drafts.notPosted')}
+    </Text>
+  );
+
   return (
-    <Card title={t('drafts.title')}>
+    <Card title={t('drafts.title')} action={hint}>
       {visibleDrafts.map((draft, index) => (
         <Fragment key={draft.id}>
           {index > 0 && <Divider />}

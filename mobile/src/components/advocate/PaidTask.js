@@ -1,13 +1,10 @@
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useFeeQuote } from '../../hooks/advocate/useFeeQuote';
 import { useTaskActions } from '../../hooks/task/useTaskActions';
 import PaperworkCard from '../billing/PaperworkCard';
 import RefundsCard from '../billing/RefundsCard';
 import DocumentList from '../files/DocumentList';
 import ReceiptCard from '../files/ReceiptCard';
-import ItemisedFeesCard from '../payment/ItemisedFeesCard';
 import BlockerCard from '../task/BlockerCard';
 import CaseDetailsCard from '../task/CaseDetailsCard';
 import DisputesCard from '../task/DisputesCard';
@@ -18,6 +15,7 @@ import DataState from '../ui/DataState';
 import Screen from '../ui/Screen';
 import Text from '../ui/Text';
 import CancellationCard from './CancellationCard';
+import PaidFeesCard from './PaidFeesCard';
 import PostAgainButton from './PostAgainButton';
 import RunnerCard from './RunnerCard';
 import TaskCommandButton from './TaskCommandButton';
@@ -25,9 +23,7 @@ import TaskStatusText from './TaskStatusText';
 
 /** `query` is a useTask result for a task that is no longer a draft. */
 export default function PaidTask({ query }) {
-  const { t } = useTranslation('advocate');
   const task = query.data;
-  const { data: quote } = useFeeQuote(task.id);
   const canPostAgain = useTaskActions(task).isAllowed('copyToDraft');
   const hasEnded = task.endedAt !== null;
   const isSubmitted = task.status === 'submitted';
@@ -68,7 +64,7 @@ export default function PaidTask({ query }) {
       <TaskTimeline task={task} />
       <CaseDetailsCard task={task} />
       {!task.blocker && <DocumentList task={task} />}
-      {quote && <ItemisedFeesCard title={t('task.paid')} quote={quote} />}
+      <PaidFeesCard taskId={task.id} />
       <PaperworkCard task={task} />
       {canPostAgain && !hasEnded && <PostAgainButton task={task} variant="secondary" />}
       {!isSubmitted && <ReportProblemButton task={task} />}

@@ -25,6 +25,7 @@ export default function TaskCommandButton({ task, action }) {
   const command = useTaskCommand(commandName, task);
   const { data: quote, status: quoteStatus, error: quoteError } = useFeeQuote(task.id);
   const refusalText = getErrorText(useTaskActions(task).getRefusal(action));
+  const missingQuoteText = quote ? null : getErrorText(quoteError);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   function closeSheet() {
@@ -41,7 +42,7 @@ export default function TaskCommandButton({ task, action }) {
       <Button
         title={t(`command.${action}.button`)}
         loading={quoteStatus === 'loading'}
-        disabledReason={command.disabledReason ?? refusalText ?? getErrorText(quoteError)}
+        disabledReason={command.disabledReason ?? refusalText ?? missingQuoteText}
         onPress={() => setIsSheetVisible(true)}
         {...buttonProps}
       />

@@ -12,25 +12,27 @@ import IconTile from '../ui/IconTile';
 import Row from '../ui/Row';
 import Stack from '../ui/Stack';
 import Text from '../ui/Text';
+import { describeNotice } from './describeNotice';
 import { getNoticeIcon } from './noticeIcons';
 
 export default function NoticeCard({ notice, now, onPress }) {
   const { t } = useTranslation('inbox');
   const { formatRelativeTime } = useFormatters();
   const { role } = useSession().actor;
-  const { kind, params, taskId } = notice;
+  const { kind, taskId } = notice;
+  const { title, body } = describeNotice(t, notice);
   const isUnread = notice.readAt === null;
   return (
     <Card onPress={() => onPress(notice)} style={isUnread && styles.unread}>
       <Row align="flex-start">
         <IconTile
           icon={getNoticeIcon(kind)}
-          tone={isUnread ? NOTICE_KINDS[kind].tone : 'neutral'}
+          tone={isUnread ? NOTICE_KINDS[kind]?.tone : 'neutral'}
         />
         <Stack gap="xs" fill>
-          <Text variant="strong">{t(`notices:${kind}.title`, params)}</Text>
+          <Text variant="strong">{title}</Text>
           {role === 'advocate' && taskId !== null && <CaseTitleText taskId={taskId} />}
-          <Text color="textSecondary">{t(`notices:${kind}.body`, params)}</Text>
+          <Text color="textSecondary">{body}</Text>
           <Row justify="space-between" gap="sm" wrap>
             <Text variant="caption" color="textSecondary">
               {formatRelativeTime(notice.createdAt, Math.max(now, notice.createdAt))}
@@ -44,5 +46,5 @@ export default function NoticeCard({ notice, now, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  unread: { borderColor: colors.chartBar },
+  unread: { borderColor: colors.actionMuted },
 });

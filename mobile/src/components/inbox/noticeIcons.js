@@ -1,4 +1,9 @@
 const ICONS_BY_KIND_PATTERN = [
+  [/^task_posted$/, 'megaphone-outline'],
+  [/^task_accepted$/, 'person-outline'],
+  [/^task_on_the_way$/, 'walk-outline'],
+  [/^task_at_court$/, 'business-outline'],
+  [/^task_completed$/, 'checkmark-done-outline'],
   [/^message_/, 'chatbubble-outline'],
   [/^(payment|refund|earning|payout|upi|court_fee)_/, 'wallet-outline'],
   [/^(verification|account|deletion)_/, 'shield-checkmark-outline'],

@@ -6,10 +6,12 @@ import Card from '../ui/Card';
 import InfoRow from '../ui/InfoRow';
 
 /** What is being paid for. While the draft can be edited, each row opens its wizard step. */
-export default function DraftSummaryCard({ task, documents }) {
+export default function DraftSummaryCard({ task, documentList }) {
   const { t } = useTranslation('payment');
   const navigation = useNavigation();
   const canEdit = useTaskActions(task).isAllowed('editDraft');
+  const { items: documents, cachedAt } = documentList;
+  const isCountKnown = cachedAt !== null;
   const pageCount = documents.reduce((sum, document) => sum + document.pageCount, 0);
 
   function createEditHandler(stepName) {
@@ -26,8 +28,12 @@ export default function DraftSummaryCard({ task, documents }) {
       />
       <InfoRow
         icon="attach-outline"
-        label={t('summary.documents', { count: documents.length })}
-        description={t('summary.pages', { count: pageCount })}
+        label={
+          isCountKnown
+            ? t('summary.documents', { count: documents.length })
+            : t('files:documents.title')
+        }
+        description={isCountKnown && t('files:pageCount', { count: pageCount })}
         onPress={createEditHandler('DraftDocuments')}
       />
     </Card>

@@ -85,12 +85,14 @@ export default function FeeReview({ task, baseFeePaise, PaymentSheet }) {
           date: task.filingDate,
         })}
         icon={getServiceIcon(task.service)}
-      />
+      >
+        <Text variant="strong" color="onDark" numberOfLines={2}>
+          {task.caseTitle}
+        </Text>
+      </HeroCard>
       <ItemisedFeesCard title={t('fees.itemised')} quote={quote} />
       <InclusiveFeesCard quote={quote} />
-      {documentList.status !== 'loading' && (
-        <DraftSummaryCard task={task} documents={documentList.items} />
-      )}
+      <DraftSummaryCard task={task} documentList={documentList} />
       <Text variant="caption" color="textSecondary" align="center">
         {t('refundPolicy')}
       </Text>

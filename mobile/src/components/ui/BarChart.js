@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
   bar: {
     borderTopLeftRadius: radii.small,
     borderTopRightRadius: radii.small,
-    backgroundColor: colors.chartBar,
+    backgroundColor: colors.actionMuted,
   },
   selectedBar: { backgroundColor: colors.action },
   sparseLabel: { width: spacing.xxxl, maxWidth: spacing.xxxl },

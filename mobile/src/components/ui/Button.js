@@ -8,7 +8,7 @@ import Touchable from './Touchable';
 
 const APPEARANCES = {
   primary: { color: 'onDark', backgroundColor: colors.action },
-  secondary: tones.brand,
+  secondary: { ...tones.brand, borderColor: colors.actionMuted },
   ghost: { color: 'action' },
   danger: { color: 'onDark', backgroundColor: colors.danger },
   dangerSoft: tones.danger,

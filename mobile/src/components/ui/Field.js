@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { colors, radii, sizes } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/text/useAnnouncement';
 import Row from './Row';
 import Stack from './Stack';
@@ -65,7 +65,6 @@ export const fieldStyles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.controlBorder,
   },
-  leadingIcon: { marginLeft: spacing.md },
   focused: {
     backgroundColor: colors.card,
     borderColor: colors.action,

@@ -16,6 +16,7 @@ export default function HeroCard({
   title,
   subtitle,
   icon,
+  leading,
   titleVariant = 'title',
   children,
 }) {
@@ -23,6 +24,7 @@ export default function HeroCard({
   return (
     <LinearGradient colors={gradients.hero} start={[0, 0]} end={[1, 1]} style={styles.card}>
       <Row>
+        {leading}
         <Stack gap="none" fill>
           {Boolean(label) && (
             <Text variant="label" color="onDarkMuted">

@@ -18,6 +18,7 @@ export default function InfoRow({
   trailing,
   onPress,
   emphasized = false,
+  style,
   ...props
 }) {
   const isValueStacked = useIsLargeText();
@@ -45,13 +46,13 @@ export default function InfoRow({
   );
   if (onPress) {
     return (
-      <Touchable onPress={() => onPress()} style={styles.row} {...props}>
+      <Touchable onPress={() => onPress()} style={[styles.row, style]} {...props}>
         {content}
       </Touchable>
     );
   }
   return (
-    <View style={styles.row} {...props}>
+    <View style={[styles.row, style]} {...props}>
       {content}
     </View>
   );

@@ -72,9 +72,10 @@ export default function TextField({
           fieldStyles.control,
           isFocused && fieldStyles.focused,
           error && fieldStyles.invalid,
+          inputProps.readOnly && styles.readOnly,
         ]}
       >
-        {icon && <Icon name={icon} color="textSecondary" style={fieldStyles.leadingIcon} />}
+        {icon && <Icon name={icon} color="textSecondary" style={styles.icon} />}
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
@@ -108,5 +109,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 96, maxHeight: 160, textAlignVertical: 'top' },
+  icon: { marginLeft: spacing.md },
+  readOnly: { backgroundColor: colors.disabled, borderColor: colors.disabled },
+  multiline: { minHeight: 84, maxHeight: 160, textAlignVertical: 'top' },
 });

@@ -10,7 +10,12 @@ export const INPUT_PRESETS = {
   phone: { inputMode: 'tel', autoComplete: 'tel' },
   billingAddress: { autoCapitalize: 'words', autoComplete: 'street-address' },
   upiId: { ...VERBATIM, inputMode: 'email', autoComplete: 'off' },
-  caseTitle: { autoCapitalize: 'words', autoCorrect: false, autoComplete: 'off' },
+  caseTitle: {
+    autoCapitalize: 'words',
+    autoCorrect: false,
+    autoComplete: 'off',
+    submitBehavior: 'blurAndSubmit',
+  },
   rupees: { inputMode: 'decimal', autoComplete: 'off' },
   search: { ...VERBATIM, inputMode: 'search', enterKeyHint: 'search', autoComplete: 'off' },
   wholeRupees: DIGITS,

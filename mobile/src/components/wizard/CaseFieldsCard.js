@@ -53,6 +53,7 @@ export default function CaseFieldsCard({ draft, form }) {
         name="caseTitle"
         label={t('case.caseTitle')}
         placeholder={t('case.titleExample')}
+        multiline
         onChange={() => setLastTypedField('caseTitle')}
       />
       {renderSuggestions('caseTitle')}

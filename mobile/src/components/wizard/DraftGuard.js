@@ -30,7 +30,7 @@ function replaceWizard(navigation, routeName, taskId) {
  * Renders `children(draft)` for the route's draft, or redirects to the screen that its state needs.
  * With `needsTask`, it also waits for the server's record in `draft.task`.
  */
-export default function DraftGuard({ needsTask = false, children }) {
+export default function DraftGuard({ needsTask = false, skeletonShape, children }) {
   const navigation = useNavigation();
   const { name: routeName, params } = useRoute();
   const { taskId } = params;
@@ -56,7 +56,9 @@ export default function DraftGuard({ needsTask = false, children }) {
   if (data && targetName === routeName) return children(draft);
   return (
     <Screen>
-      <DataState query={{ ...draftQuery, data }}>{() => <LoadingState />}</DataState>
+      <DataState query={{ ...draftQuery, data }} skeletonShape={skeletonShape}>
+        {() => <LoadingState shape={skeletonShape} />}
+      </DataState>
     </Screen>
   );
 }

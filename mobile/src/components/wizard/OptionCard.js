@@ -40,6 +40,6 @@ export default function OptionCard({ isSelected, disabled = false, children, ...
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
   selected: { borderColor: colors.action, boxShadow: `0 0 0 1px ${colors.action}` },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
+  row: { padding: spacing.lg },
   subOptions: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

@@ -26,7 +26,8 @@ function UrgencyField({ control, name, ...props }) {
     value: urgency,
     label: t(`case.urgency.${urgency}`),
   }));
-  return <ChoicePills options={options} value={value} onChange={onChange} {...props} />;
+  const toggleUrgency = (urgency) => onChange(urgency === value ? null : urgency);
+  return <ChoicePills options={options} value={value} onChange={toggleUrgency} {...props} />;
 }
 
 const FIELD_COMPONENTS = {

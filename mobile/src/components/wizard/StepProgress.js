@@ -7,7 +7,7 @@ import Stack from '../ui/Stack';
 import Text from '../ui/Text';
 import { WIZARD_STEPS } from './wizardSteps';
 
-export default function StepProgress({ stepIndex, title }) {
+export default function StepProgress({ stepIndex, title, summary }) {
   const { t } = useTranslation('wizard');
   return (
     <Stack>
@@ -17,9 +17,14 @@ export default function StepProgress({ stepIndex, title }) {
         ))}
       </Row>
       <Stack gap="none">
-        <Text variant="label" color="info">
-          {t('progress', { stepNumber: stepIndex + 1, stepCount: WIZARD_STEPS.length })}
-        </Text>
+        <Row justify="space-between">
+          <Text variant="label" color="info" style={styles.stepNumber}>
+            {t('progress', { stepNumber: stepIndex + 1, stepCount: WIZARD_STEPS.length })}
+          </Text>
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {summary}
+          </Text>
+        </Row>
         <Text variant="title" role="heading" aria-level={2}>
           {title}
         </Text>
@@ -35,5 +40,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: tones.brand.borderColor,
   },
+  stepNumber: { flexShrink: 0 },
   reached: { backgroundColor: colors.action },
 });

@@ -11,8 +11,8 @@ import StepProgress from './StepProgress';
 import { useStepBack } from '../../hooks/advocate/useStepBack';
 import { WIZARD_STEPS } from './wizardSteps';
 
-/** The frame of a wizard step. `next` holds the props of its footer Button. */
-export default function WizardStep({ title, next, errorText, children }) {
+/** The frame of a wizard step. `summary` recalls earlier steps. `next` holds its Button's props. */
+export default function WizardStep({ title, summary, next, errorText, children }) {
   const { t } = useTranslation('wizard');
   const { name, params } = useRoute();
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -40,7 +40,7 @@ export default function WizardStep({ title, next, errorText, children }) {
 
   return (
     <Screen footer={footer}>
-      <StepProgress stepIndex={stepIndex} title={title} />
+      <StepProgress stepIndex={stepIndex} title={title} summary={summary} />
       {children}
       {isKeyboardVisible && disclaimer}
     </Screen>

@@ -30,3 +30,9 @@ export function toFormValues(task) {
     courtFee: task.courtFeePaise > 0 ? formatRupees(task.courtFeePaise).replace(/[₹,]/g, '') : '',
   };
 }
+
+/** `service` is null until step 2 is complete. */
+export function describeCourtAndService(t, { court, service }) {
+  const courtName = t(`terms:court.${court}`);
+  return service ? `${courtName} · ${t(`terms:service.${service}`)}` : courtName;
+}

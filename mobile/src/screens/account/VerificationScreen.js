@@ -37,14 +37,18 @@ export default function VerificationScreen({ navigation }) {
     [verificationId, storageKey],
   );
 
-  if (!isLoaded || (verificationId && verificationQuery.status === 'loading')) {
+  const showsForm = needsSubmission || draft !== null;
+  // The form takes its initial values from the previous submission.
+  const isLoadingSubmission = Boolean(verificationId) && verificationQuery.status === 'loading';
+
+  if (!isLoaded || (showsForm && isLoadingSubmission)) {
     return (
       <Screen>
-        <Skeleton shape={needsSubmission ? 'form' : 'cards'} />
+        <Skeleton shape={showsForm ? 'form' : 'cards'} />
       </Screen>
     );
   }
-  if (needsSubmission || draft) {
+  if (showsForm) {
     return (
       <VerificationForm
         key={storageKey}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import CaseFieldsCard from '../../components/wizard/CaseFieldsCard';
+import { describeCourtAndService } from '../../components/wizard/draftValues';
 import DraftGuard from '../../components/wizard/DraftGuard';
 import FeeAndInstructionsCard from '../../components/wizard/FeeAndInstructionsCard';
 import FilingDateCard from '../../components/wizard/FilingDateCard';
@@ -9,7 +10,11 @@ import WizardStep from '../../components/wizard/WizardStep';
 import { useCaseForm } from '../../hooks/advocate/useCaseForm';
 
 export default function DraftCaseScreen({ navigation }) {
-  return <DraftGuard>{(draft) => <CaseStep draft={draft} navigation={navigation} />}</DraftGuard>;
+  return (
+    <DraftGuard skeletonShape="form">
+      {(draft) => <CaseStep draft={draft} navigation={navigation} />}
+    </DraftGuard>
+  );
 }
 
 function CaseStep({ draft, navigation }) {
@@ -27,6 +32,7 @@ function CaseStep({ draft, navigation }) {
   return (
     <WizardStep
       title={t('case.title')}
+      summary={describeCourtAndService(t, draft.values)}
       next={next}
       errorText={hasFieldError ? null : saveDraft.errorText}
     >

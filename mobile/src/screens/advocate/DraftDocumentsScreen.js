@@ -7,7 +7,9 @@ import { useDocumentUploads } from '../../hooks/files/useDocumentUploads';
 
 export default function DraftDocumentsScreen({ navigation }) {
   return (
-    <DraftGuard>{(draft) => <DocumentsStep draft={draft} navigation={navigation} />}</DraftGuard>
+    <DraftGuard skeletonShape="cards">
+      {(draft) => <DocumentsStep draft={draft} navigation={navigation} />}
+    </DraftGuard>
   );
 }
 
@@ -26,7 +28,7 @@ function DocumentsStep({ draft, navigation }) {
     onPress: () => navigation.navigate('FeeReview', { taskId: draft.id }),
   };
   return (
-    <WizardStep title={t('documents.title')} next={next}>
+    <WizardStep title={t('documents.title')} summary={draft.values.caseTitle} next={next}>
       <DocumentUploader documentUploads={documentUploads} />
     </WizardStep>
   );

@@ -23,7 +23,11 @@ function ServiceStep({ draft, navigation }) {
     onPress: () => navigation.navigate('DraftCase', { taskId: draft.id }),
   };
   return (
-    <WizardStep title={t('service.title')} next={next}>
+    <WizardStep
+      title={t('service.title')}
+      summary={t(`terms:court.${draft.values.court}`)}
+      next={next}
+    >
       <DataState query={feesQuery}>
         {(baseFees) => (
           <Stack role="radiogroup" aria-label={t('service.title')}>

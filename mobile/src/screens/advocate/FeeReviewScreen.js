@@ -11,7 +11,7 @@ import { usePaymentSheet } from '../../hooks/advocate/usePaymentSheet';
 
 export default function FeeReviewScreen({ navigation }) {
   return (
-    <DraftGuard needsTask>
+    <DraftGuard needsTask skeletonShape="detail">
       {({ task }) => <PricedDraft task={task} navigation={navigation} />}
     </DraftGuard>
   );
@@ -39,7 +39,9 @@ function PricedDraft({ task, navigation }) {
   );
   return (
     <Screen>
-      <DataState query={feesQuery}>{() => inactiveServiceState}</DataState>
+      <DataState query={feesQuery} skeletonShape="detail">
+        {() => inactiveServiceState}
+      </DataState>
     </Screen>
   );
 }

@@ -41,7 +41,8 @@ export default function HomeScreen({ navigation }) {
   const header = (
     <>
       <VerificationBanner />
-      <TodayCard />
+      {/* The matches need its space above the keyboard. */}
+      {!isSearching && <TodayCard />}
       <SearchField
         label={t('search.label')}
         placeholder={t('search.placeholder')}
@@ -86,7 +87,12 @@ export default function HomeScreen({ navigation }) {
 
   return (
     <Screen scroll={false} cachedAt={groupList.cachedAt}>
-      <DataList header={header} renderItem={({ item }) => renderTask(item)} {...getListProps()} />
+      <DataList
+        header={header}
+        skeletonShape="cards"
+        renderItem={({ item }) => renderTask(item)}
+        {...getListProps()}
+      />
     </Screen>
   );
 }

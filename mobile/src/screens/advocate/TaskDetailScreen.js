@@ -28,7 +28,7 @@ export default function TaskDetailScreen({ route, navigation }) {
   );
   return (
     <Screen cachedAt={query.cachedAt} footer={footer}>
-      <DataState query={query}>
+      <DataState query={query} skeletonShape="detail">
         {() => (
           <TaskHeaderCard task={task}>
             <TaskStatusText task={task} />
