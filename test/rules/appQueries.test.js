@@ -49,7 +49,7 @@ function buildPageQuery(db, { path, where = [], orderBy = [] }) {
 }
 
 const listSharedQueries = (user) => [
-  tasksApi.buildStatusEventsQuery(taskId),
+  tasksApi.buildTravelEventsQuery(taskId),
   tasksApi.buildMessagesQuery(taskId),
   tasksApi.buildTaskDisputesQuery(taskId, user),
   filesApi.buildDocumentsQuery(taskId),

@@ -84,7 +84,12 @@ export const createPayment = {
         `payments/${paymentId}`,
         buildPayment({ task, documents, quote, payoutPaise, gatewayRef, now: unit.now }),
       );
-      const pendingPayment = { id: paymentId, startedAt: unit.now, taskVersion: task.version };
+      const pendingPayment = {
+        id: paymentId,
+        startedAt: unit.now,
+        taskVersion: task.version,
+        baseFeePaise: quote.lines.find(({ code }) => code === 'service').amountPaise,
+      };
       updateTaskDetails(unit, task, { pendingPayment });
       return { paymentId, gatewayRef, amountPaise };
     });

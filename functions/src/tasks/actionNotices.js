@@ -22,6 +22,9 @@ const ACTION_NOTICES = {
   abandon: { advocate: 'task_abandoned', runner: 'task_cancelled', includesActor: true },
 };
 
+/** Each of these makes the one before it obsolete, so they share one notice for each task. */
+const PROGRESS_KINDS = ['task_accepted', 'task_on_the_way', 'task_at_court', 'task_submitted'];
+
 /** Notifies each party that `action` concerns; the one who took it only with `includesActor`. */
 export function recordActionNotices(unit, task, action) {
   const { advocate, runner, deadlineField, includesActor } = ACTION_NOTICES[action] ?? {};
@@ -32,7 +35,8 @@ export function recordActionNotices(unit, task, action) {
   ];
   for (const { userId, kind } of recipients) {
     if (userId && kind && (includesActor || userId !== unit.actor.id)) {
-      recordNotice(unit, { userId, kind, task, params });
+      const id = PROGRESS_KINDS.includes(kind) ? `progress_${task.id}` : unit.generateId();
+      recordNotice(unit, { id, userId, kind, task, params });
     }
   }
 }

@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@dasti/domain/durations';
 import { expect, test } from 'vitest';
 import { createAdvocate } from '../../../dev/scenarios/people.js';
 import { setUpFixture } from '../../support/setUpFixture.js';
+import { findRecords } from '../../support/storedRecords.js';
 
 const fixture = await setUpFixture();
 
@@ -83,4 +84,18 @@ test('a new task alerts only approved, active runners of its court who have aler
   await fixture.createRunner({ courts: ['TIS_HAZARI'] });
 
   expect(listPushedUserIds(await postTaskAndRunJobs(), 'new_task')).toEqual([fixture.runner.id]);
+});
+
+test("a runner's step replaces the notice of the step before it", async () => {
+  const task = await fixture.createTask('submitted');
+  const notices = await findRecords(fixture.backend, 'notices', { taskId: task.id });
+  expect(notices.map(({ kind }) => kind).sort()).toEqual(['task_posted', 'task_submitted']);
+});
+
+test('a notice that was replaced before its jobs ran is still mailed', async () => {
+  const task = await fixture.createTask('at_court');
+  await fixture.backend.runJobs();
+  expect(listMail(task).map(({ subject }) => subject)).toContainEqual(
+    expect.stringContaining('accepted'),
+  );
 });

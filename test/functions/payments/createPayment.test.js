@@ -18,7 +18,7 @@ test('orders the quoted total, court fee included, and leaves the task a draft',
   expect(fixture.backend.gateway.records.payments[gatewayRef].amountPaise).toBe(439_40);
   expect(await fixture.readTask(task)).toMatchObject({
     status: 'draft',
-    pendingPayment: { id: paymentId },
+    pendingPayment: { id: paymentId, baseFeePaise: 30_000 },
   });
 });
 

@@ -1,5 +1,7 @@
 import { ACTIVE_STATUSES } from '@dasti/domain/taskStatuses';
 
+import { NEWEST_FIRST } from './orderings';
+
 const TASK_GROUPS = {
   active: { statuses: ACTIVE_STATUSES, order: ['filingDate', 'asc'] },
   completed: { statuses: ['done'], order: ['updatedAt', 'desc'] },
@@ -22,7 +24,7 @@ export function buildTaskGroupQuery(advocateId, groupName) {
 
 export function buildTasksBySearchTokenQuery(advocateId, token) {
   const filter = ['searchTokens', 'array-contains', token];
-  return buildOwnRecordsQuery('taskDetails', advocateId, filter, [['createdAt', 'desc']]);
+  return buildOwnRecordsQuery('taskDetails', advocateId, filter, NEWEST_FIRST);
 }
 
 export function buildTasksByReferenceQuery(advocateId, reference) {

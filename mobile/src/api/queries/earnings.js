@@ -1,4 +1,4 @@
-const NEWEST_FIRST = [['createdAt', 'desc']];
+import { NEWEST_FIRST } from './orderings';
 
 function buildRunnerRecordsQuery(path, runnerId, filters = []) {
   return { path, where: [['runnerId', '==', runnerId], ...filters] };

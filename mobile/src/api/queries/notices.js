@@ -1,10 +1,12 @@
+import { NEWEST_FIRST } from './orderings';
+
 const IS_UNREAD = ['readAt', '==', null];
 
 export function buildNoticesQuery(userId, filters = []) {
   return {
     path: 'notices',
     where: [['userId', '==', userId], ...filters],
-    orderBy: [['createdAt', 'desc']],
+    orderBy: NEWEST_FIRST,
   };
 }
 

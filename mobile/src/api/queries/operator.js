@@ -1,7 +1,6 @@
 import { IN_PROGRESS_STATUSES, STATUS_SEQUENCE } from '@dasti/domain/taskStatuses';
 
-const OLDEST_FIRST = [['createdAt', 'asc']];
-const NEWEST_FIRST = [['createdAt', 'desc']];
+import { NEWEST_FIRST, OLDEST_FIRST } from './orderings';
 
 export const PAID_TASK_STATUSES = [...STATUS_SEQUENCE, 'cancelled'];
 

@@ -1,5 +1,7 @@
+import { OLDEST_FIRST } from './orderings';
+
 /** The task itself holds the instant of every other status. */
-export function buildStatusEventsQuery(taskId) {
+export function buildTravelEventsQuery(taskId) {
   return {
     path: `tasks/${taskId}/statusEvents`,
     where: [['to', 'in', ['on_the_way', 'at_court']]],
@@ -15,6 +17,6 @@ export function buildTaskDisputesQuery(taskId, actor) {
   return {
     path: 'disputes',
     where: [...partyFilters, ['taskId', '==', taskId]],
-    orderBy: [['createdAt', 'asc']],
+    orderBy: OLDEST_FIRST,
   };
 }

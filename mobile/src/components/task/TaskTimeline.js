@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { buildStatusEventsQuery } from '../../api/queries/tasks';
+import { buildTravelEventsQuery } from '../../api/queries/tasks';
 import { useLiveList } from '../../hooks/server/useLiveList';
 import Card from '../ui/Card';
 import TimelineStep from './TimelineStep';
@@ -9,7 +9,9 @@ import { buildTimelineSteps } from './timelineSteps';
 
 export default function TaskTimeline({ task }) {
   const { t } = useTranslation('task');
-  const statusEvents = useLiveList(buildStatusEventsQuery(task.id), { persist: true });
+  const mayHaveTravelled = task.acceptedAt !== null && task.status !== 'accepted';
+  const eventsQuery = mayHaveTravelled ? buildTravelEventsQuery(task.id) : null;
+  const statusEvents = useLiveList(eventsQuery, { persist: true });
   const steps = buildTimelineSteps(task, statusEvents.items);
   return (
     <Card title={t('timeline')}>

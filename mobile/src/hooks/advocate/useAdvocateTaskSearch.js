@@ -19,9 +19,11 @@ const MAX_AUTOMATIC_SCAN_COUNT = 100;
 export function useAdvocateTaskSearch(text, { pageSize } = {}) {
   const { user } = useSession();
   const debouncedText = useDebouncedValue(text, DEBOUNCE_DELAY_MS);
-  const searchQuery = parseSearchQuery(debouncedText);
+  // Clearing the text closes the listeners without a delay.
+  const queryText = text === '' ? '' : debouncedText;
+  const searchQuery = parseSearchQuery(queryText);
   // A six-letter name such as "Sharma" is also a well-formed reference, so both queries run.
-  const reference = parseReference(debouncedText);
+  const reference = parseReference(queryText);
   const referenceList = useLiveList(reference && buildTasksByReferenceQuery(user.id, reference), {
     keepAlive: false,
   });
@@ -43,7 +45,7 @@ export function useAdvocateTaskSearch(text, { pageSize } = {}) {
   }, [isScanning, candidateCount, loadMore]);
 
   const isLoading =
-    text !== debouncedText ||
+    text !== queryText ||
     (isScanning && candidateList.status === 'ready') ||
     (reference !== null && referenceList.status === 'loading');
   if (isLoading) return { ...candidateList, items, status: 'loading' };

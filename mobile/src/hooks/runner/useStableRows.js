@@ -31,7 +31,7 @@ export function useStableRows(items) {
     setFrozen(null);
   }
 
-  function freeze() {
+  function freezeRows() {
     setFrozen((current) => current ?? { items, rows: items });
     clearTimeout(timerRef.current);
     if (!isTouchingRef.current) timerRef.current = setTimeout(unfreeze, INTERACTION_TIMEOUT_MS);
@@ -39,12 +39,12 @@ export function useStableRows(items) {
 
   function startTouch() {
     isTouchingRef.current = true;
-    freeze();
+    freezeRows();
   }
 
   function endTouch() {
     isTouchingRef.current = false;
-    freeze();
+    freezeRows();
   }
 
   return {
@@ -54,11 +54,11 @@ export function useStableRows(items) {
       onTouchStart: startTouch,
       onTouchEnd: endTouch,
       onTouchCancel: endTouch,
-      onPointerMove: freeze,
+      onPointerMove: freezeRows,
       // Android cancels a touch when it becomes a scroll, so the drag events continue it.
       onScrollBeginDrag: startTouch,
       onScrollEndDrag: endTouch,
-      onScroll: freeze,
+      onScroll: freezeRows,
     },
   };
 }

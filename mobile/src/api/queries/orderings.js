@@ -1,0 +1,2 @@
+export const OLDEST_FIRST = [['createdAt', 'asc']];
+export const NEWEST_FIRST = [['createdAt', 'desc']];
