@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import Card from '../ui/Card';
@@ -12,6 +13,7 @@ export default function CaseFieldsCard({ draft, form }) {
   const { t } = useTranslation('wizard');
   const [lastTypedField, setLastTypedField] = useState(null);
   const { control, setValue, clearErrors } = form;
+  const { isSubmitting } = useFormState({ control });
   const { isCaseNumberPending } = draft.values;
 
   function fillFromTask(task) {
@@ -28,7 +30,8 @@ export default function CaseFieldsCard({ draft, form }) {
   }
 
   function renderSuggestions(name) {
-    const text = lastTypedField === name ? draft.values[name] : '';
+    // During a save, the search would read the draft that is being created.
+    const text = lastTypedField === name && !isSubmitting ? draft.values[name] : '';
     return <CaseSuggestions text={text} draftId={draft.id} onSelect={fillFromTask} />;
   }
 
