@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { isTransientUploadError } from '../../api/uploadFile';
 import { colors, sizes } from '../../constants/theme';
 import { useErrorText } from '../../hooks/text/useErrorText';
-import { useIsOnline } from '../../hooks/server/useIsOnline';
+import { useOfflineReason } from '../../hooks/server/useOfflineReason';
 import { retryUpload } from '../../store/uploadQueue';
 import { discardUpload } from '../../store/uploadStore';
 import Button from '../ui/Button';
@@ -31,9 +31,9 @@ const CANCELLABLE_STATUSES = ['preparing', 'queued', 'uploading'];
 function UploadRow({ upload }) {
   const { t } = useTranslation('files');
   const getErrorText = useErrorText();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const { id, name, percent, sizeBytes, error } = upload;
-  const status = upload.status === 'queued' && !isOnline ? 'offline' : upload.status;
+  const status = upload.status === 'queued' && offlineReason ? 'offline' : upload.status;
   const size = sizeBytes && formatFileSize(t, sizeBytes);
 
   // The server may already be attaching a file that is being checked, so it cannot be cancelled.
@@ -67,7 +67,7 @@ function UploadRow({ upload }) {
           icon="refresh"
           variant="dangerSoft"
           compact
-          disabledReason={isOnline ? null : getErrorText('offline')}
+          disabledReason={offlineReason}
           onPress={() => retryUpload(id)}
         />
       )}

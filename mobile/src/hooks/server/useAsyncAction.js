@@ -1,6 +1,6 @@
 import { useCallback, useRef, useState } from 'react';
 import { useErrorText } from '../text/useErrorText';
-import { useIsOnline } from './useIsOnline';
+import { useOfflineReason } from './useOfflineReason';
 
 const IDLE_STATE = { isPending: false, error: null };
 
@@ -12,7 +12,7 @@ export function useAsyncAction(action) {
   const [{ isPending, error }, setState] = useState(IDLE_STATE);
   // A second tap can arrive before React renders the pending state.
   const isRunningRef = useRef(false);
-  const isOnline = useIsOnline();
+  const disabledReason = useOfflineReason();
   const getErrorText = useErrorText();
 
   const run = useCallback(
@@ -43,6 +43,6 @@ export function useAsyncAction(action) {
     isPending,
     error,
     errorText: getErrorText(error),
-    disabledReason: isOnline ? null : getErrorText('offline'),
+    disabledReason,
   };
 }

@@ -1,14 +1,15 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import SupportRow from '../../components/account/SupportRow';
 import Banner from '../../components/ui/Banner';
 import Button from '../../components/ui/Button';
 import Card from '../../components/ui/Card';
-import ConfirmSheet from '../../components/ui/ConfirmSheet';
+import CommandSheet from '../../components/ui/CommandSheet';
 import ErrorBanner from '../../components/ui/ErrorBanner';
 import InfoRow from '../../components/ui/InfoRow';
 import Screen from '../../components/ui/Screen';
+import SheetButton from '../../components/ui/SheetButton';
 import { useCommand } from '../../hooks/server/useCommand';
+import { useOfflineReason } from '../../hooks/server/useOfflineReason';
 import { useSession } from '../../hooks/account/useSession';
 
 const CONSEQUENCES = [
@@ -19,33 +20,26 @@ const CONSEQUENCES = [
 
 function RequestDeletionButton({ user }) {
   const { t } = useTranslation('account');
-  const [isConfirming, setIsConfirming] = useState(false);
-  const request = useCommand('account.requestDeletion');
+  const offlineReason = useOfflineReason();
 
-  async function handleConfirm() {
-    if (await request.run()) setIsConfirming(false);
-  }
-
+  const renderSheet = (closeSheet) => (
+    <CommandSheet
+      commandName="account.requestDeletion"
+      destructive
+      title={t('deletion.question')}
+      message={t('deletion.warning', { email: user.email })}
+      confirmTitle={t('deletion.confirm')}
+      cancelTitle={t('deletion.cancel')}
+      onClose={closeSheet}
+    />
+  );
   return (
-    <>
-      <Button
-        title={t('deletion.request')}
-        variant="danger"
-        disabledReason={user.role === 'operator' ? t('deletion.operator') : request.disabledReason}
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmSheet
-        visible={isConfirming}
-        destructive
-        title={t('deletion.question')}
-        message={t('deletion.warning', { email: user.email })}
-        confirmTitle={t('deletion.confirm')}
-        cancelTitle={t('deletion.cancel')}
-        command={request}
-        onConfirm={handleConfirm}
-        onClose={() => setIsConfirming(false)}
-      />
-    </>
+    <SheetButton
+      title={t('deletion.request')}
+      variant="danger"
+      disabledReason={user.role === 'operator' ? t('deletion.operator') : offlineReason}
+      renderSheet={renderSheet}
+    />
   );
 }
 
