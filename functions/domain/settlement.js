@@ -13,8 +13,12 @@ export function sumAmounts(records) {
   return records.reduce((totalPaise, { amountPaise }) => totalPaise + amountPaise, 0);
 }
 
+export function sumCourtFee(lines) {
+  return sumAmounts(lines.filter(isCourtFeeLine));
+}
+
 function getQuotedCourtFee(payment) {
-  return sumAmounts(payment.quote.lines.filter(isCourtFeeLine));
+  return sumCourtFee(payment.quote.lines);
 }
 
 /** The cumulative shares of a payment that the advocate and the runner have received. */

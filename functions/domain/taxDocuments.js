@@ -1,5 +1,5 @@
 import { toIstMonth } from './istDates.js';
-import { sumAmounts } from './settlement.js';
+import { sumAmounts, sumCourtFee } from './settlement.js';
 
 const FIRST_MONTH_OF_FINANCIAL_YEAR = 4;
 const SERIAL_PREFIXES = { invoice: 'DI', creditNote: 'DC' };
@@ -26,7 +26,7 @@ export function formatSerial(series, sequenceNumber) {
  * CGST and SGST within the supplier's state, and IGST across states.
  */
 export function buildTaxAmounts({ lines, gstPaise, supplierStateCode, placeOfSupply }) {
-  const courtFeePaise = sumAmounts(lines.filter(({ code }) => code === 'court'));
+  const courtFeePaise = sumCourtFee(lines);
   const taxablePaise = sumAmounts(lines) - courtFeePaise;
   const igstPaise = placeOfSupply === supplierStateCode ? 0 : gstPaise;
   const cgstPaise = Math.round((gstPaise - igstPaise) / 2);

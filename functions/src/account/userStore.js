@@ -10,7 +10,7 @@ export function getEmailAddressPath(email) {
 }
 
 function buildUserSearchTokens({ fullName, email, enrolmentId }) {
-  return buildSearchTokens([fullName, email, enrolmentId].filter(Boolean));
+  return buildSearchTokens([fullName, email, enrolmentId]);
 }
 
 /** A complete user document in which every field that `overrides` omits is empty. */

@@ -9,16 +9,26 @@ import { applyOperatorAction, choicesShape } from '../oversight/applyOperatorAct
 import { loadTask } from '../tasks/taskStore.js';
 import { closeDispute, notifyParties } from './disputeStore.js';
 
-/** With an `action`, the money moves in the same transaction that resolves the dispute. */
-export const resolveDispute = {
-  roles: ['operator'],
-  input: z.object({
+/** An `action` needs the `version` for which the operator was shown who gets what. */
+const inputSchema = z
+  .object({
     disputeId: idSchema,
     reason: reasonField,
     action: z.nullish(z.enum(Object.keys(OPERATOR_TASK_ACTIONS), 'choice_required')),
     version: z.nullish(nonNegativeIntSchema),
     ...choicesShape,
-  }),
+  })
+  .check(
+    z.refine(({ action, version }) => !action || Number.isInteger(version), {
+      path: ['version'],
+      error: 'required',
+    }),
+  );
+
+/** With an `action`, the money moves in the same transaction that resolves the dispute. */
+export const resolveDispute = {
+  roles: ['operator'],
+  input: inputSchema,
   run: (context, { disputeId, reason, ...settlement }) =>
     commitCommand(context, async (unit) => {
       const dispute = await loadRecord(unit, `disputes/${disputeId}`);

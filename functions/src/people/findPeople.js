@@ -1,4 +1,6 @@
-import { fields } from '@dasti/domain/fields';
+import { email } from '@dasti/domain/fields/email';
+import { enrolmentId } from '@dasti/domain/fields/enrolmentId';
+import { phone } from '@dasti/domain/fields/phone';
 import { matchesSearch, parseSearchQuery } from '@dasti/domain/search';
 import * as z from 'zod/mini';
 import { readPages, readRecords } from '../core/records.js';
@@ -7,13 +9,15 @@ import { toPersonSummary } from './toPersonSummary.js';
 const MAX_QUERY_LENGTH = 300;
 const MAX_RESULT_COUNT = 25;
 const MAX_SCANNED_COUNT = 500;
-const IDENTIFIER_FIELDS = ['email', 'enrolmentId', 'phone'];
+const IDENTIFIER_SCHEMAS = { email, enrolmentId, phone };
 
 /** Parses `query` with the field's own schema, so every accepted spelling finds the stored value. */
 async function findByIdentifier(users, query) {
-  const field = IDENTIFIER_FIELDS.find((name) => fields[name].safeParse(query).success);
-  if (!field) return [];
-  return readRecords(users.where(field, '==', fields[field].parse(query)).limit(MAX_RESULT_COUNT));
+  for (const [field, schema] of Object.entries(IDENTIFIER_SCHEMAS)) {
+    const { success, data } = schema.safeParse(query);
+    if (success) return readRecords(users.where(field, '==', data).limit(MAX_RESULT_COUNT));
+  }
+  return [];
 }
 
 async function findByWords(users, query) {

@@ -1,5 +1,5 @@
 import { DomainError } from '@dasti/domain/errors';
-import { fields } from '@dasti/domain/fields';
+import { reason as reasonField } from '@dasti/domain/fields/freeText';
 import { makeOptional } from '@dasti/domain/fields/optional';
 import * as z from 'zod/mini';
 import { deleteReplacedImages } from '../account/accountImages.js';
@@ -13,7 +13,7 @@ const inputSchema = z
   .object({
     verificationId: idSchema,
     decision: z.enum(['approved', 'rejected'], 'invalid'),
-    reason: makeOptional(fields.reason),
+    reason: makeOptional(reasonField),
   })
   .check(
     z.refine(({ decision, reason }) => decision === 'approved' || reason !== null, {

@@ -1,5 +1,5 @@
 import { DomainError } from '@dasti/domain/errors';
-import { fields } from '@dasti/domain/fields';
+import { reason as reasonField } from '@dasti/domain/fields/freeText';
 import * as z from 'zod/mini';
 import { loadUser, updateUser } from '../account/userStore.js';
 import { recordAuditEntry } from '../core/auditLog.js';
@@ -10,7 +10,7 @@ import { flagActiveTasks } from './suspendedTasks.js';
 
 export const suspendUser = {
   roles: ['operator'],
-  input: z.object({ userId: idSchema, reason: fields.reason }),
+  input: z.object({ userId: idSchema, reason: reasonField }),
   run: (context, { userId, reason }) =>
     commitCommand(context, async (unit) => {
       if (userId === unit.actor.id) throw new DomainError('own_account');

@@ -7,7 +7,7 @@ const CHUNK_PATTERN = /[\s\S]{1,500}/gu;
 // Excludes the session from backups, and lets a token refresh finish after the screen locks.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-const enqueue = pLimit(1);
+const runSerially = pLimit(1);
 
 /** SecureStore keys allow only letters, digits, ".", "-" and "_". Firebase's contain ":" and "[". */
 function encodeKey(key) {
@@ -62,7 +62,7 @@ async function deleteValue(key) {
 
 /** AsyncStorage's interface on the Keychain or Keystore, for any key and any length of string. */
 export const credentialStorage = {
-  getItem: (key) => enqueue(readValue, key),
-  setItem: (key, value) => enqueue(writeValue, key, value),
-  removeItem: (key) => enqueue(deleteValue, key),
+  getItem: (key) => runSerially(readValue, key),
+  setItem: (key, value) => runSerially(writeValue, key, value),
+  removeItem: (key) => runSerially(deleteValue, key),
 };

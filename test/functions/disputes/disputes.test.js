@@ -84,11 +84,21 @@ test('creates a payable earning when it is resolved by confirming', async () => 
 });
 
 test('stays open when its action is refused', async () => {
-  const disputeId = await openDispute(await fixture.createTask('accepted'));
-  await expect(resolveDispute(disputeId, { action: 'confirm' })).rejects.toMatchObject({
+  const task = await fixture.createTask('accepted');
+  const disputeId = await openDispute(task);
+  await expect(
+    resolveDispute(disputeId, { action: 'confirm', version: task.version }),
+  ).rejects.toMatchObject({
     code: 'wrong_status',
   });
   expect((await fixture.readRecord(`disputes/${disputeId}`)).state).toBe('open');
+});
+
+test("moves no money without the task's version", async () => {
+  const disputeId = await openDispute(await fixture.createTask('posted'));
+  await expect(resolveDispute(disputeId, { action: 'cancel' })).rejects.toMatchObject({
+    details: { field: 'version', cause: 'required' },
+  });
 });
 
 test('can be withdrawn only by its author', async () => {
