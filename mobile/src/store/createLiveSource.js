@@ -105,7 +105,8 @@ export function createLiveSource(watch) {
     },
 
     refresh() {
-      store.setState({ isRefreshing: true });
+      const hasData = store.getState().cachedAt !== null;
+      store.setState(hasData ? { isRefreshing: true } : INITIAL_SOURCE_STATE);
       start();
     },
   };

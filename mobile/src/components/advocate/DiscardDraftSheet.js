@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useCommand } from '../../hooks/server/useCommand';
 import { useLocalDrafts } from '../../hooks/advocate/useLocalDrafts';
 import ConfirmSheet from '../ui/ConfirmSheet';
+import { getDraftTitle } from '../wizard/draftValues';
 
 export default function DiscardDraftSheet({ draft, onClose }) {
   const { t } = useTranslation('advocate');
@@ -22,7 +23,7 @@ export default function DiscardDraftSheet({ draft, onClose }) {
     <ConfirmSheet
       visible
       title={t('drafts.discardTitle')}
-      message={t('drafts.discardMessage')}
+      message={t('drafts.discardMessage', { title: getDraftTitle(t, draft.values) })}
       confirmTitle={t('drafts.discard')}
       cancelTitle={t('drafts.keep')}
       destructive

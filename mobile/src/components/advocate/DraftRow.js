@@ -9,7 +9,7 @@ import IconButton from '../ui/IconButton';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
-import { describeCourtAndService } from '../wizard/draftValues';
+import { describeCourtAndService, getDraftTitle } from '../wizard/draftValues';
 import { getResumeRoute } from '../wizard/wizardSteps';
 
 export default function DraftRow({ draft, onDiscard }) {
@@ -17,8 +17,7 @@ export default function DraftRow({ draft, onDiscard }) {
   const navigation = useNavigation();
   const task = draft.task ?? {};
   const isConfirming = isPaymentConfirming(task, useTaskActions(task).now);
-  const { caseTitle, caseNumber } = draft.values;
-  const title = caseTitle.trim() || caseNumber.trim() || t('drafts.untitled');
+  const title = getDraftTitle(t, draft.values);
 
   return (
     <Row>

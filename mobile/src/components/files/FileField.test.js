@@ -19,7 +19,8 @@ jest.mock('expo-image-picker');
 const GRANTED = { status: 'granted', granted: true, canAskAgain: true, expires: 'never' };
 const DENIED = { status: 'denied', granted: false, canAskAgain: false, expires: 'never' };
 const CANCELLED_RESULT = { canceled: true, assets: null };
-const KEPT_TEXT = /^Saved on this device/;
+const UPLOAD_LINK = { url: 'http://127.0.0.1/upload', headers: {} };
+const STORED_TEXT = /^Saved on this device/;
 
 const onChange = jest.fn();
 let storageKey;
@@ -49,7 +50,8 @@ async function reconnectAndFinishUpload() {
 }
 
 beforeEach(() => {
-  setUpTestApp({ user: { role: 'runner' } });
+  const { firebaseClient } = setUpTestApp({ user: { role: 'runner' } });
+  firebaseClient.callFunction.mockResolvedValue({ links: [UPLOAD_LINK], serverTime: Date.now() });
   useNetworkStore.setState({ isOnline: false });
   storageKey = `receipt/${uuid.v4()}`;
   mockImageManipulator({ size: { width: 3000, height: 4000 } });
@@ -61,7 +63,7 @@ test('a photo taken offline is previewed and kept', async () => {
   await renderField();
   await pressButton('Take photo');
 
-  expect(await screen.findByText(KEPT_TEXT)).toBeOnTheScreen();
+  expect(await screen.findByText(STORED_TEXT)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Enlarge Receipt' })).toBeOnTheScreen();
   expect(onChange).not.toHaveBeenCalled();
 });
@@ -85,7 +87,7 @@ test('the photo comes back after the app was destroyed behind the camera', async
   ImagePicker.getPendingResultAsync.mockResolvedValueOnce(createCameraResult());
   await renderField();
 
-  expect(await screen.findByText(KEPT_TEXT)).toBeOnTheScreen();
+  expect(await screen.findByText(STORED_TEXT)).toBeOnTheScreen();
 });
 
 test.each([
@@ -137,7 +139,7 @@ test('a cancelled picker leaves the field empty', async () => {
   await pressButton('Take photo');
 
   expect(screen.root).toHaveTextContent(/Choose file$/);
-  expect(screen.queryByText(KEPT_TEXT)).toBeNull();
+  expect(screen.queryByText(STORED_TEXT)).toBeNull();
 });
 
 test('denied camera access offers the settings and still the file picker', async () => {

@@ -8,6 +8,7 @@ import Card from '../ui/Card';
 import Detail from '../ui/Detail';
 import ErrorBanner from '../ui/ErrorBanner';
 import InfoRow from '../ui/InfoRow';
+import Skeleton from '../ui/Skeleton';
 import { describeFile } from './fileDescriptions';
 import RemoteImage from './RemoteImage';
 
@@ -17,7 +18,7 @@ const MAX_PREVIEW_BYTES = 2 * 1024 * 1024;
 export default function ReceiptCard({ task }) {
   const { t } = useTranslation('files');
   const receiptPath = task.receiptId ? getReceiptPath(task) : null;
-  const { data: receipt } = useLiveDocument(receiptPath, { persist: true });
+  const { data: receipt, status } = useLiveDocument(receiptPath, { persist: true });
   const opener = useOpenFile('files.getFileLink', { offlineKey: receiptPath });
   if (!receiptPath) return null;
 
@@ -26,6 +27,7 @@ export default function ReceiptCard({ task }) {
 
   return (
     <Card title={t('receipt.title')}>
+      {status === 'loading' && <Skeleton shape="inline" />}
       {receipt && (
         <InfoRow
           icon="receipt"

@@ -25,8 +25,15 @@ export default function ConfirmSheet({
         disabledReason={command?.disabledReason || disabledReason}
         onPress={onConfirm}
       />
+      {/* A command that was sent cannot be withdrawn. */}
       {cancelTitle && (
-        <Button title={cancelTitle} variant="ghost" compact onPress={sheetProps.onClose} />
+        <Button
+          title={cancelTitle}
+          variant="ghost"
+          compact
+          disabled={command?.isPending}
+          onPress={sheetProps.onClose}
+        />
       )}
     </>
   );

@@ -36,3 +36,7 @@ export function describeCourtAndService(t, { court, service }) {
   const courtName = t(`terms:court.${court}`);
   return service ? `${courtName} · ${t(`terms:service.${service}`)}` : courtName;
 }
+
+export function getDraftTitle(t, { caseTitle, caseNumber }) {
+  return caseTitle.trim() || caseNumber.trim() || t('advocate:drafts.untitled');
+}

@@ -184,3 +184,25 @@ describe('on a covered screen', () => {
     expect(result.current.items).toEqual([]);
   });
 });
+
+test('a retry without data returns to the loading state', async () => {
+  const { result } = await renderList();
+  await flushPromises(() => connection.emitError('tasks', new AppError('internal')));
+
+  await flushPromises(result.current.refresh);
+
+  expect(result.current.status).toBe('loading');
+});
+
+test('a refresh also restarts the other listeners that failed', async () => {
+  const { result } = await renderLoadedList();
+  renderHook(() => useLiveDocument('feeQuotes/a'));
+  await flushPromises();
+  const [failedListener] = connection.getListeners('feeQuotes/a');
+  await flushPromises(() => failedListener.onError(new AppError('internal')));
+
+  await flushPromises(result.current.refresh);
+
+  expect(connection.getListeners('feeQuotes/a')).toHaveLength(1);
+  expect(connection.getListeners('feeQuotes/a')).not.toContain(failedListener);
+});

@@ -2,7 +2,11 @@ import { NavigationContext } from '@react-navigation/native';
 import { useCallback, useContext, useSyncExternalStore } from 'react';
 import { OFFLINE_ERROR } from '../../api/AppError';
 import { INITIAL_SOURCE_STATE } from '../../store/createLiveSource';
-import { findLiveSource, subscribeToLiveSource } from '../../store/liveSources';
+import {
+  findLiveSource,
+  restartFailedLiveSources,
+  subscribeToLiveSource,
+} from '../../store/liveSources';
 import { probeNetwork } from '../../store/network';
 import { useIsOnline } from './useIsOnline';
 
@@ -38,6 +42,8 @@ export function useLiveSource({ key, persist, watch, keepAlive }) {
   const loadMore = useCallback(() => findLiveSource(key)?.loadMore(), [key]);
   const refresh = useCallback(() => {
     probeNetwork();
+    // One outage fails every listener of a screen, and not all of them show a retry.
+    restartFailedLiveSources();
     findLiveSource(key)?.refresh();
   }, [key]);
 
