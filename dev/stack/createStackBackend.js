@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
+import { MINUTE_MS } from '@dasti/domain/durations';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
+import { readRecords } from '../../functions/src/core/records.js';
 import { createServices } from '../../functions/src/createServices.js';
 import { DEV_PROJECT_ID } from '../addresses.js';
 import { createBackend } from '../scenarios/createBackend.js';
@@ -7,16 +10,22 @@ import { createStackDependencies } from './stack.js';
 
 const PROBLEM_LOGGER = { info() {}, warn: console.warn, error: console.error };
 
-/** Resolves once the `processOperation` trigger has attempted every job. */
-function waitForTriggers(db) {
-  return new Promise((resolve, reject) => {
-    const unfinishedQuery = db.collection('operations').where('dueAt', '>', 0);
-    const unsubscribe = unfinishedQuery.onSnapshot(({ docs }) => {
-      if (docs.some((operation) => operation.get('attemptCount') === 0)) return;
-      unsubscribe();
-      resolve();
-    }, reject);
-  });
+const POLL_INTERVAL_MS = 25;
+const TRIGGER_TIMEOUT_MS = 2 * MINUTE_MS;
+
+/**
+ * Resolves once the `processOperation` trigger has attempted every job. It polls, because the
+ * emulator can withhold a write that commits while a listener starts, until the next write.
+ */
+async function waitForTriggers(db) {
+  const unfinishedQuery = db.collection('operations').where('dueAt', '>', 0);
+  const deadline = performance.now() + TRIGGER_TIMEOUT_MS;
+  while ((await readRecords(unfinishedQuery)).some(({ attemptCount }) => attemptCount === 0)) {
+    if (performance.now() > deadline) {
+      throw new Error(`processOperation left a job unattempted for ${TRIGGER_TIMEOUT_MS} ms.`);
+    }
+    await setTimeout(POLL_INTERVAL_MS);
+  }
 }
 
 /**
