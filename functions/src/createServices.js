@@ -4,29 +4,16 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 /**
  * The `context` of jobs and sweep steps. A command's context adds `user`, `runnerProfile` and its
- * own `actor`. `getBucket` is asynchronous so that the storage SDK stays out of a cold start.
- * `gateway` and `notifier` are null when the deployment has none.
+ * own `actor`. `gateway` and `notifier` are null when the deployment has none. `dependencies` are
+ * `mailer`, `clock`, `settings`, `logger` and `getBucket`, which loads the storage SDK on first use.
  */
-export function createServices({
-  app,
-  gateway = null,
-  notifier = null,
-  mailer,
-  getBucket,
-  clock,
-  settings,
-  logger,
-}) {
+export function createServices({ app, gateway = null, notifier = null, ...dependencies }) {
   return {
+    ...dependencies,
     db: getFirestore(app),
     auth: getAuth(app),
     actor: SYSTEM_ACTOR,
     gateway,
     notifier,
-    mailer,
-    getBucket,
-    clock,
-    settings,
-    logger,
   };
 }

@@ -1,16 +1,17 @@
-import { CANCELLATION_WINDOW_MS } from '@dasti/domain/limits';
+import { DAY_MS } from '@dasti/domain/durations';
+import { ABANDONED_DATA_TTL_MS, CANCELLATION_WINDOW_MS } from '@dasti/domain/limits';
 import { setLogFunction } from 'firebase-admin/firestore';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { parseSdkLog } from '../../bench/server/parseSdkLog.js';
 import { createSamplePdf } from '../../dev/sampleFiles.js';
-import { advanceTask, createDraft } from '../../dev/scenarios/tasks.js';
+import { advanceTask, attachDocument, createDraft } from '../../dev/scenarios/tasks.js';
 import { runOperationJobs } from '../../functions/src/core/jobRunner.js';
 import { setUpFixture } from '../support/setUpFixture.js';
 import { putBytes } from './files/putBytes.js';
 
 const DOCUMENT_IDS = ['petition', 'affidavit', 'vakalatnama'];
 
-const { backend, advocate, runner, callAsOperator, createRunner, findRecords } =
+const { backend, advocate, runner, callAsOperator, createRunner, createTask, findRecords } =
   await setUpFixture();
 const pdf = await createSamplePdf();
 let sdkMessages;
@@ -94,12 +95,31 @@ test('a filing with 3 documents costs the server 63 reads and 56 writes', async 
   expect(getOperationCounts()).toEqual({ readCount: 63, writeCount: 56 });
 });
 
-test('an idle sweep costs its 10 empty queries, also after a suspension', async () => {
-  const { id: userId } = await createRunner();
-  await callAsOperator('people.suspendUser', { userId, reason: 'Forged receipt.' });
-  await backend.runJobs();
+describe('an idle sweep costs only its 10 empty queries', () => {
+  async function expectIdleSweep() {
+    await backend.runJobs();
+    await backend.runSweep();
+    await recordOperations(backend.runSweep);
+    expect(getOperationCounts()).toEqual({ readCount: 10, writeCount: 1 });
+  }
 
-  await recordOperations(backend.runSweep);
+  test('after a suspension', async () => {
+    const { id: userId } = await createRunner();
+    await callAsOperator('people.suspendUser', { userId, reason: 'Forged receipt.' });
+    await expectIdleSweep();
+  });
 
-  expect(getOperationCounts()).toEqual({ readCount: 10, writeCount: 1 });
+  test('while a dispute defers a reminder', async () => {
+    const { id: taskId } = await createTask('submitted');
+    await backend.call(advocate, 'disputes.openDispute', { taskId, text: 'No stamp.' });
+    backend.clock.advance(DAY_MS);
+    await expectIdleSweep();
+  });
+
+  test('while a later upload keeps an old draft', async () => {
+    const { id: taskId } = await createTask('draft');
+    backend.clock.advance(ABANDONED_DATA_TTL_MS);
+    await attachDocument(backend, { advocate, taskId });
+    await expectIdleSweep();
+  });
 });

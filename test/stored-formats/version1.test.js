@@ -125,6 +125,12 @@ describe('once its live tasks are finished', () => {
     ]);
   });
 
+  test('the saved mail job was sent', async () => {
+    const { reference } = await readTask(backend, 'posted');
+    const subjects = backend.mailer.messages.map(({ subject }) => subject);
+    expect(subjects).toContain(`Dasti: Task posted (${reference})`);
+  });
+
   test('Books accounts for every paisa', async () => {
     const { totals, balances } = await callAsOperator('books.getMonth', { month: '2027-01' });
     expect(totals).toMatchObject({

@@ -1,7 +1,7 @@
 import { ABANDONED_DATA_TTL_MS } from '@dasti/domain/limits';
 import { runTransaction } from '../core/unitOfWork.js';
 import { loadDocuments } from '../files/documentStore.js';
-import { assertTaskAction, loadTask } from '../tasks/taskStore.js';
+import { assertTaskAction, loadTask, updateTask } from '../tasks/taskStore.js';
 import { deleteDraft } from './deleteDraft.js';
 
 export const deleteAbandonedDrafts = {
@@ -21,6 +21,11 @@ export const deleteAbandonedDrafts = {
         task.pendingPayment?.startedAt ?? 0,
         ...documents.map(({ uploadedAt }) => uploadedAt),
       );
-      if (lastActivityAt <= unit.now - ABANDONED_DATA_TTL_MS) await deleteDraft(unit, task);
+      if (lastActivityAt <= unit.now - ABANDONED_DATA_TTL_MS) {
+        await deleteDraft(unit, task);
+      } else {
+        // This takes the draft out of the query until it is due.
+        updateTask(unit, task, { updatedAt: lastActivityAt });
+      }
     }),
 };

@@ -6,13 +6,14 @@ import { toSale } from '../paperwork/toSale.js';
 import { changeTask } from '../tasks/changeTask.js';
 import { fromTaskLink, toTaskLink } from '../tasks/taskLink.js';
 import { updateTaskDetails } from '../tasks/taskStore.js';
-import { hashDraft } from './draftHash.js';
 import { recordSurplusRefund } from './recordRefund.js';
 
 /** Every edit raises the version of a draft with a pending payment, so an equal one needs no hash. */
 async function isDraftUnchanged(unit, task, payment) {
   const { pendingPayment } = task;
   if (pendingPayment?.id === payment.id && pendingPayment.taskVersion === task.version) return true;
+  // Imported on use, because it loads every field schema of a draft.
+  const { hashDraft } = await import('./draftHash.js');
   return hashDraft(task, await loadDocuments(unit, task.id)) === payment.contentHash;
 }
 

@@ -1,20 +1,26 @@
 import { getWarningKind } from '@dasti/domain/deadlineWarnings';
 import { toIstDate } from '@dasti/domain/istDates';
+import { whereEqual } from '../core/records.js';
 import { runTransaction } from '../core/unitOfWork.js';
 import { notifyOperators, recordNotice } from '../notices/recordNotice.js';
 import { loadTask, updateTaskDetails } from './taskStore.js';
 
 /**
  * A sweep step that calls `recordReminder(unit, task)` once, when the instant in `dueField` has
- * passed. The reminder stays due while `isDeferred(task)`.
+ * passed. The reminder is deferred until the task's fields equal `requiredFields`.
  */
-function createReminderStep({ dueField, isDeferred = () => false, recordReminder }) {
+function createReminderStep({ dueField, requiredFields = {}, recordReminder }) {
+  const isDue = (task, now) =>
+    task[dueField] !== null &&
+    task[dueField] <= now &&
+    Object.entries(requiredFields).every(([name, value]) => task[name] === value);
   return {
-    buildQuery: ({ db, clock }) => db.collection('taskDetails').where(dueField, '<=', clock.now()),
+    buildQuery: ({ db, clock }) =>
+      whereEqual(db.collection('taskDetails'), requiredFields).where(dueField, '<=', clock.now()),
     processRecord: (context, { id }) =>
       runTransaction(context, async (unit) => {
         const task = await loadTask(unit, id);
-        if (task[dueField] === null || task[dueField] > unit.now || isDeferred(task)) return;
+        if (!isDue(task, unit.now)) return;
         updateTaskDetails(unit, task, { [dueField]: null });
         recordReminder(unit, task);
       }),
@@ -34,7 +40,7 @@ export const warnOfDeadlines = createReminderStep({
 
 export const remindOfAutoConfirmation = createReminderStep({
   dueField: 'confirmReminderDueAt',
-  isDeferred: (task) => task.openDisputeCount > 0,
+  requiredFields: { openDisputeCount: 0 },
   recordReminder(unit, task) {
     const params = { at: task.autoConfirmAt };
     recordNotice(unit, { userId: task.advocateId, kind: 'auto_confirm_reminder', task, params });

@@ -71,7 +71,7 @@ export function createTask(unit, taskId, fields) {
 
 /** Writes `changes` to both documents of the task under a new version, and returns the result. */
 export function updateTask(unit, task, changes) {
-  const fields = { ...changes, version: task.version + 1, updatedAt: unit.now };
+  const fields = { updatedAt: unit.now, ...changes, version: task.version + 1 };
   unit.update(`tasks/${task.id}`, pickFeedFields(fields));
   return updateTaskDetails(unit, task, fields);
 }
