@@ -17,6 +17,8 @@ import { useFieldErrorText } from '../../hooks/text/useFieldErrorText';
 import BrandCard from './BrandCard';
 import ResendCodeButton from './ResendCodeButton';
 
+const LIMIT_ERROR_CODES = ['code_attempts_exhausted', 'sign_in_locked', 'rate_limited'];
+
 export default function CodeStep({ codeRequest: { email, resendAt }, onUseBackupCode }) {
   const { t, i18n } = useTranslation('signIn');
   const getFieldErrorText = useFieldErrorText();
@@ -26,8 +28,9 @@ export default function CodeStep({ codeRequest: { email, resendAt }, onUseBackup
   const verification = useVerifyCode(email);
   const resend = useAsyncAction(requestSignInCode);
   const canRetry = verification.error !== null && isRetryableError(verification.error);
-  const isCodeRefused = verification.error !== null && !canRetry;
-  const offersBackupCode = wasResent || isCodeRefused || resend.error?.code === 'rate_limited';
+  const offersBackupCode =
+    wasResent ||
+    [verification, resend].some(({ error }) => LIMIT_ERROR_CODES.includes(error?.code));
 
   function handleChangeText(text) {
     setTypedCode(text);
