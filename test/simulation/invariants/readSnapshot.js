@@ -1,5 +1,5 @@
 import { createBackend } from '../../../dev/scenarios/createBackend.js';
-import { readRecords } from '../../../functions/src/core/records.js';
+import { readRecords, toRecord } from '../../../functions/src/core/records.js';
 import { isRealTransfer } from '../actions/refundActions.js';
 import { filterBy } from './collections.js';
 
@@ -25,6 +25,13 @@ function listBankRefunds(history, refunds) {
     .flatMap(({ input }) => filterBy(refunds, { id: input.refundId }));
 }
 
+/** Compares commit times, because the simulated clock also jumps back. */
+async function readDocumentsAtPosting({ db }, taskId) {
+  const { createTime: postedTime } = await db.doc(`feeQuotes/${taskId}`).get();
+  const { docs } = await db.collection(`tasks/${taskId}/documents`).get();
+  return docs.filter(({ createTime }) => createTime < postedTime).map(toRecord);
+}
+
 /** Reads the final state of a run: every collection by name, with what the outside world saw. */
 export async function readSnapshot({ backend, operators, runners, history }) {
   const { call } = createBackend(backend);
@@ -39,6 +46,7 @@ export async function readSnapshot({ backend, operators, runners, history }) {
       .map(async (task) => ({
         ...task,
         payment: collections.payments.find(({ id }) => id === task.paymentId),
+        documentsAtPosting: await readDocumentsAtPosting(backend, task.id),
         events: await readCollection(`tasks/${task.id}/statusEvents`),
         receipts: await readCollection(`tasks/${task.id}/receipts`),
         commands: history.filter(({ input }) => input.taskId === task.id),

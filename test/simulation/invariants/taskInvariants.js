@@ -1,4 +1,5 @@
 import { TASK_ACTIONS } from '@dasti/domain/transitions';
+import { hashDraft } from '../../../functions/src/payments/draftHash.js';
 import { filterBy } from './collections.js';
 
 function* checkEventChains({ paidTasks }) {
@@ -11,6 +12,13 @@ function* checkEventChains({ paidTasks }) {
         !TASK_ACTIONS[action].from.includes(from) || TASK_ACTIONS[action].to !== to,
     );
     yield [`Events of task ${id} outside the transition table`, illegalEvents, []];
+  }
+}
+
+function* checkPaidContent({ paidTasks }) {
+  for (const task of paidTasks) {
+    const contentHash = hashDraft(task, task.documentsAtPosting);
+    yield [`Content hash of posted task ${task.id}`, contentHash, task.payment.contentHash];
   }
 }
 
@@ -52,6 +60,7 @@ function* checkDisputeHolds({ paidTasks, disputes, lines }) {
 
 export const TASK_INVARIANTS = [
   checkEventChains,
+  checkPaidContent,
   checkRunners,
   checkReceiptsAndEarnings,
   checkDocumentLinks,

@@ -6,7 +6,6 @@ import { runTransaction } from '../../core/unitOfWork.js';
 import { deleteDraft } from '../../drafts/deleteDraft.js';
 import { deleteFiles } from '../../files/deleteFiles.js';
 import { getPartyIds } from '../../tasks/taskStore.js';
-import { flagActiveTasks } from '../suspendedTasks.js';
 import { buildUserTasksQuery } from '../userTasks.js';
 import { eraseFromTask } from './eraseFromTask.js';
 import { ERASED_TEXT } from './textMask.js';
@@ -89,8 +88,6 @@ async function deleteExports(erasure, partyIds) {
 export async function eraseUserData(erasure) {
   await deleteAuthUser(erasure);
   await deleteAccountData(erasure);
-  // An acceptance that was in flight at the erasure leaves an active task for the operator.
-  await runTransaction(erasure, (unit) => flagActiveTasks(unit, erasure.user));
   const partyIds = await eraseFromTasks(erasure);
   await eraseFromDisputes(erasure);
   await eraseFromPayouts(erasure);
