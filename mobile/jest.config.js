@@ -24,4 +24,8 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 30_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  // With an empty cache, the first test to open a lazily loaded screen also transforms its modules.
+  testTimeout: 120_000,
+};

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -11,5 +12,11 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// React captures a stack trace for each element that it creates, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
+
+// The default of 1 s expires when other suites share the CPU, or a screen's code is loaded lazily.
+configure({ asyncUtilTimeout: 30_000 });
 
 beforeEach(() => AsyncStorage.clear());
