@@ -40,18 +40,18 @@ const SAMPLE_TASKS = [
 ];
 
 async function seedRestrictedAccounts(backend, operator) {
-  const create = (createUser, loginName, fullName, verification) =>
+  const createAccount = (createUser, loginName, fullName, verification) =>
     createUser(backend, { email: TEST_LOGINS[loginName].email, fullName, verification });
-  await create(createAdvocate, 'pendingAdvocate', 'Farah Siddiqui', 'pending');
-  await create(createRunner, 'pendingRunner', 'Deepak Yadav', 'pending');
-  await create(createAdvocate, 'rejectedAdvocate', 'Vikram Malhotra', 'rejected');
-  await create(createRunner, 'rejectedRunner', 'Sanjay Rawat', 'rejected');
+  await createAccount(createAdvocate, 'pendingAdvocate', 'Farah Siddiqui', 'pending');
+  await createAccount(createRunner, 'pendingRunner', 'Deepak Yadav', 'pending');
+  await createAccount(createAdvocate, 'rejectedAdvocate', 'Vikram Malhotra', 'rejected');
+  await createAccount(createRunner, 'rejectedRunner', 'Sanjay Rawat', 'rejected');
   await signUp(backend, { email: TEST_LOGINS.newAdvocate.email, role: 'advocate' });
   await signUp(backend, { email: TEST_LOGINS.newRunner.email, role: 'runner' });
 
   const suspendedUsers = [
-    await create(createAdvocate, 'suspendedAdvocate', 'Nitin Arora', 'approved'),
-    await create(createRunner, 'suspendedRunner', 'Mohan Lal', 'approved'),
+    await createAccount(createAdvocate, 'suspendedAdvocate', 'Nitin Arora', 'approved'),
+    await createAccount(createRunner, 'suspendedRunner', 'Mohan Lal', 'approved'),
   ];
   for (const { id: userId } of suspendedUsers) {
     await backend.call(operator, 'people.suspendUser', { userId, reason: 'ID reported as lost.' });

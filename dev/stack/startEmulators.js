@@ -64,9 +64,9 @@ export async function startEmulators({
     },
   );
 
-  async function stop() {
+  async function stopEmulators() {
     await cli.stop();
     await rm(directory, { recursive: true, force: true });
   }
-  return { ...cli, stop };
+  return { ...cli, stop: stopEmulators };
 }

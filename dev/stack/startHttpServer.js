@@ -1,16 +1,16 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 
-/** Serves `requestListener` and resolves to `{ close }`, which also ends open connections. */
+/** Serves `requestListener` and resolves to `{ port, close }`. `close` also ends open connections. */
 export async function startHttpServer(requestListener, { port, host }) {
   // Without a keep-alive timeout, the server never closes a connection that a client is reusing.
   const server = createServer({ keepAliveTimeout: 0 }, requestListener).listen(port, host);
   await once(server, 'listening');
 
-  async function close() {
+  async function closeServer() {
     server.close();
     server.closeAllConnections();
     await once(server, 'close');
   }
-  return { close };
+  return { port: server.address().port, close: closeServer };
 }

@@ -23,9 +23,9 @@ export function startProcess(command, args, { cwd, env, readyPattern, onLine }) 
     killSignal: 'SIGINT',
     forceKillAfterDelay: FORCE_KILL_DELAY_MS,
   });
-  const interrupt = () => subprocess.killed || subprocess.kill();
-  process.once('exit', interrupt);
-  const exited = subprocess.then(() => void process.off('exit', interrupt));
+  const interruptProcess = () => subprocess.killed || subprocess.kill();
+  process.once('exit', interruptProcess);
+  const exited = subprocess.then(() => void process.off('exit', interruptProcess));
 
   const ready = new Promise((resolve, reject) => {
     let recentLines = [];
@@ -40,9 +40,9 @@ export function startProcess(command, args, { cwd, env, readyPattern, onLine }) 
     });
   });
 
-  async function stop() {
-    interrupt();
+  async function stopProcess() {
+    interruptProcess();
     await exited;
   }
-  return { ready, exited, stop };
+  return { ready, exited, stop: stopProcess };
 }

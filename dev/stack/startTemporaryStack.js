@@ -32,7 +32,7 @@ export async function startTemporaryStack() {
   });
   const webServer = await serveWebApp(stack, exportDirectory);
 
-  async function stop() {
+  async function stopStack() {
     await Promise.all([emulators.stop(), webServer.close()]);
     await rm(directory, { recursive: true, force: true });
   }
@@ -43,8 +43,8 @@ export async function startTemporaryStack() {
       emulators.ready.then(() => warmUpFunctions(stack, SIGN_IN_FUNCTION_NAMES)),
     ]);
   } catch (error) {
-    await stop();
+    await stopStack();
     throw error;
   }
-  return { stack, stop };
+  return { stack, stop: stopStack };
 }

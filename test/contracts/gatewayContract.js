@@ -20,7 +20,7 @@ export function describeGatewayContract(name, createHarness) {
     });
 
     const getStatus = async () => (await gateway.getPayment({ gatewayRef })).status;
-    const refund = (amountPaise, idempotencyKey = randomUUID()) =>
+    const requestRefund = (amountPaise, idempotencyKey = randomUUID()) =>
       gateway.refund({ gatewayRef, amountPaise, idempotencyKey });
 
     describe('payments', () => {
@@ -84,29 +84,29 @@ export function describeGatewayContract(name, createHarness) {
       });
 
       test('returns the same refund for a repeated idempotencyKey', async () => {
-        const { refundRef, idempotencyKey } = await refund(100_00);
-        expect((await refund(100_00, idempotencyKey)).refundRef).toBe(refundRef);
+        const { refundRef, idempotencyKey } = await requestRefund(100_00);
+        expect((await requestRefund(100_00, idempotencyKey)).refundRef).toBe(refundRef);
       });
 
       test('returns the current status for a repeated idempotencyKey', async () => {
-        const report = await refund(AMOUNT_PAISE);
+        const report = await requestRefund(AMOUNT_PAISE);
         await harness.completeRefund(report);
-        expect((await refund(AMOUNT_PAISE, report.idempotencyKey)).status).toBe('succeeded');
+        expect((await requestRefund(AMOUNT_PAISE, report.idempotencyKey)).status).toBe('succeeded');
       });
 
       test('makes a separate partial refund for each idempotencyKey', async () => {
-        const { refundRef } = await refund(100_00);
-        expect((await refund(100_00)).refundRef).not.toBe(refundRef);
+        const { refundRef } = await requestRefund(100_00);
+        expect((await requestRefund(100_00)).refundRef).not.toBe(refundRef);
       });
 
       test('rejects a refund above what is left of the charge', async () => {
-        await refund(AMOUNT_PAISE);
-        await expect(refund(1_00)).rejects.toThrow();
+        await requestRefund(AMOUNT_PAISE);
+        await expect(requestRefund(1_00)).rejects.toThrow();
       });
 
       test("parses a refund's webhook with its idempotencyKey", async () => {
         const idempotencyKey = randomUUID();
-        const report = await refund(AMOUNT_PAISE, idempotencyKey);
+        const report = await requestRefund(AMOUNT_PAISE, idempotencyKey);
         expect(await gateway.parseWebhook(await harness.completeRefund(report))).toEqual({
           type: 'refund',
           report: { idempotencyKey, refundRef: report.refundRef, status: 'succeeded' },

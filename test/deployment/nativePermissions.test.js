@@ -1,20 +1,21 @@
 import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import { resolveFromRoot } from '../../dev/stack/paths.js';
+import { EXPO_ENVIRONMENT } from '../../dev/loopback.js';
+import { readProjectJson, resolveFromRoot } from '../../dev/stack/paths.js';
 
 /** Returns the manifest, Info.plist and entitlements that `expo prebuild` would write. */
 function introspectNativeConfig() {
   const output = execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
     cwd: resolveFromRoot('mobile'),
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { ...process.env, ...EXPO_ENVIRONMENT },
   });
   return JSON.parse(output)._internal.modResults;
 }
 
 /** Gradle merges the manifest of each native package into the app's. */
 function listPackagePermissions() {
-  const { dependencies } = JSON.parse(readFileSync(resolveFromRoot('mobile/package.json')));
+  const { dependencies } = readProjectJson('mobile/package.json');
   return Object.keys(dependencies)
     .map((name) => resolveFromRoot(`node_modules/${name}/android/src/main/AndroidManifest.xml`))
     .filter((manifestPath) => existsSync(manifestPath))

@@ -1,6 +1,5 @@
 import { randomBytes } from 'node:crypto';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
-import { LOOPBACK_HOST } from '../../dev/addresses.js';
 import { createBackend } from '../../dev/scenarios/createBackend.js';
 import { DEV_SETTINGS } from '../../dev/settings.js';
 import { clearProjectData } from '../../dev/stack/emulatorApi.js';
@@ -28,7 +27,7 @@ export async function createTestBackend({
 } = {}) {
   const projectId = `demo-test-${randomBytes(6).toString('hex')}`;
   const app = initializeApp({ projectId }, projectId);
-  const bucketServer = await startBucketServer({ port: 0, host: LOOPBACK_HOST, clock });
+  const bucketServer = await startBucketServer({ clock });
   const bucket = createStandInBucket(bucketServer);
   const logger = createRecordingLogger();
   const services = {
@@ -46,9 +45,9 @@ export async function createTestBackend({
   };
   gateway?.setWebhookHandler((webhook) => handleWebhook(services, webhook));
 
-  async function close() {
+  async function closeBackend() {
     await Promise.all([deleteApp(app), bucketServer.close(), clearProjectData(projectId)]);
     await assertIndexesAreDeclared(projectId);
   }
-  return { ...createBackend(services), logs: logger.entries, projectId, close };
+  return { ...createBackend(services), logs: logger.entries, projectId, close: closeBackend };
 }

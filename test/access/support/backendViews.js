@@ -16,11 +16,11 @@ export function buildCallableRequest(user, data, headers = {}) {
 
 /** Routes `call` through the callable wrapper, which logs and maps errors as in production. */
 export function routeThroughCallables(backend) {
-  const call = (user, command, input) => {
+  const callCommand = (user, command, input) => {
     const request = buildCallableRequest(user, { command, requestId: randomUUID(), ...input });
     return handleCallable(backend, getCallableName(command), request);
   };
-  return { ...backend, call };
+  return { ...backend, call: callCommand };
 }
 
 /** Rolls back each transaction that would commit, so that one fixture serves every command. */
