@@ -10,6 +10,15 @@ process.env.DASTI_TEST_RUN_ID ??= String(process.pid);
 // A step can wait for the emulator to start a function's process, while other suites share the CPU.
 const STEP_TIMEOUT_MS = 45_000;
 
+// A test's page runs too briefly to repay optimizing compilers and parallel garbage collection.
+const V8_ARGUMENT =
+  '--js-flags=--max-lazy --no-maglev --no-turbofan --single-threaded-gc --min-semi-space-size=32';
+
+const launchOptions = {
+  executablePath: process.env.DASTI_CHROMIUM_PATH ?? findPrerequisite('chromium'),
+  args: CHROMIUM_ARGUMENTS,
+};
+
 export default defineConfig({
   testDir: 'test/browser',
   outputDir: `test-results/${process.env.DASTI_TEST_RUN_ID}`,
@@ -26,9 +35,10 @@ export default defineConfig({
     locale: 'en-IN',
     timezoneId: 'Asia/Kolkata',
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: process.env.DASTI_CHROMIUM_PATH ?? findPrerequisite('chromium'),
-      args: CHROMIUM_ARGUMENTS,
-    },
+    launchOptions,
   },
+  // The benchmark launches Chromium with `use.launchOptions`, so it keeps V8's defaults.
+  projects: [
+    { use: { launchOptions: { ...launchOptions, args: [...CHROMIUM_ARGUMENTS, V8_ARGUMENT] } } },
+  ],
 });

@@ -4,6 +4,8 @@ import { FUNCTIONS_REGION } from '@dasti/domain/callables';
 /** The `demo-` prefix tells the Firebase tools that no real project exists. */
 export const DEV_PROJECT_ID = 'demo-dasti';
 
+export const DEV_FIREBASE_OPTIONS = { apiKey: 'emulator', projectId: DEV_PROJECT_ID };
+
 export const LOOPBACK_HOST = '127.0.0.1';
 
 /** A stack takes consecutive ports in this order, so the app derives them from its own address. */

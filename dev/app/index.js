@@ -1,7 +1,7 @@
 import App from '@dasti/mobile/App';
 import { createConnection } from '@dasti/mobile/src/api/createConnection';
 import { registerRootComponent } from 'expo';
-import { DEV_PROJECT_ID, getPorts, getUrls } from '../addresses';
+import { DEV_FIREBASE_OPTIONS, getPorts, getUrls } from '../addresses';
 import { DEV_SETTINGS } from '../settings';
 import { stackAddress } from './stackAddress';
 
@@ -10,7 +10,7 @@ const ports = getPorts(stackAddress.basePort);
 const settings = { supportEmail: DEV_SETTINGS.supportEmail };
 
 const connection = createConnection({
-  firebaseOptions: { apiKey: 'emulator', projectId: DEV_PROJECT_ID },
+  firebaseOptions: DEV_FIREBASE_OPTIONS,
   functionsUrl: urls.functions,
   configureAuth: (auth, sdk) => sdk.connectAuthEmulator(auth, urls.auth, { disableWarnings: true }),
   configureFirestore: (db, sdk) =>

@@ -13,18 +13,23 @@ export function readTokenUserId(customToken) {
   return JSON.parse(Buffer.from(customToken.split('.')[1], 'base64url')).uid;
 }
 
-/** Signs in with an e-mailed code and chooses `role`, unless it is null. */
-export async function signUp(
-  backend,
-  { role = null, email = generateEmail(role ?? 'user'), language } = {},
-) {
+/** Requests a code for `email` and resolves to the custom token that the code is exchanged for. */
+export async function requestSignInToken(backend, { email, language }) {
   const mailer = createRecordingMailer();
   const { call } = createBackend({ ...backend, mailer });
   const source = { sourceAddress: `127.1.${randomInt(256)}.${randomInt(256)}` };
   await call(null, 'signIn.requestCode', { email, language }, source);
   const [code] = mailer.messages[0].text.match(/\d{6}/);
   const { token } = await call(null, 'signIn.verifyCode', { email, code }, source);
+  return token;
+}
 
+/** Signs in with an e-mailed code and chooses `role`, unless it is null. */
+export async function signUp(
+  backend,
+  { role = null, email = generateEmail(role ?? 'user'), language } = {},
+) {
+  const token = await requestSignInToken(backend, { email, language });
   const user = { id: readTokenUserId(token), email, role: null, fullName: null };
   if (role) await backend.call(user, 'account.chooseRole', { role });
   return { ...user, role };

@@ -1,21 +1,17 @@
 import { HOUR_MS } from '@dasti/domain/durations';
 import { createTaskInStatus } from '../../dev/scenarios/tasks.js';
+import { findRecords } from '../support/storedRecords.js';
 import { downloadText } from './support/files.js';
-import { checkScreen, expect, readCollection, test } from './support/fixtures.js';
+import { checkScreen, expect, test } from './support/fixtures.js';
 import { getExactText, getTaskCard } from './support/locators.js';
 
 test('Billing totals the month and leads to the statement, tax documents and filing record', async ({
   backend,
   advocate,
-  runner,
+  createTask,
   openApp,
 }) => {
-  const task = await createTaskInStatus(backend, {
-    advocate,
-    runner,
-    status: 'done',
-    courtFeePaise: 50_00,
-  });
+  const task = await createTask('done', { courtFeePaise: 50_00 });
   await createTaskInStatus(backend, { advocate, status: 'cancelled' });
   const page = await openApp(advocate, { path: '/billing' });
   await expect(getExactText(page, 'Paid ₹828.80 · Refunded ₹389.40')).toBeVisible();
@@ -50,6 +46,6 @@ test('a refund shows as on its way, and then with its reference', async ({
   await advanceClock(HOUR_MS);
   await backend.runSweep();
 
-  const [{ refundRef }] = await readCollection(backend, 'refunds');
+  const [{ refundRef }] = await findRecords(backend, 'refunds');
   await expect(getTaskCard(page, task)).toContainText(refundRef);
 });

@@ -1,13 +1,7 @@
 import { PAYMENT_CONFIRMATION_TIMEOUT_MS } from '@dasti/domain/limits';
-import { ensureOperator } from '../../dev/scenarios/people.js';
 import { createDraft, startPayment } from '../../dev/scenarios/tasks.js';
-import {
-  checkScreen,
-  completePaymentSheet,
-  expect,
-  readCollection,
-  test,
-} from './support/fixtures.js';
+import { findRecords } from '../support/storedRecords.js';
+import { checkScreen, completePaymentSheet, expect, test } from './support/fixtures.js';
 import { getButton, getExactText, getTaskCard } from './support/locators.js';
 
 const POSTED_TEXT = /^Paid\. Runners at Rohini can see it now/;
@@ -39,10 +33,10 @@ test('acceptance 3: a payment posts the task, and a runner sees it within 5 s', 
 test('a failed payment returns to the review, where the draft can be paid again', async ({
   backend,
   advocate,
-  openApp,
+  openFeeReview,
 }) => {
   const draft = await createDraft(backend, { advocate });
-  const page = await openApp(advocate, { path: `/drafts/${draft.id}/review` });
+  const page = await openFeeReview(draft);
 
   await getButton(page, 'Pay ₹389.40').click();
   await completePaymentSheet(page, 'failed');
@@ -57,10 +51,10 @@ test('a failed payment returns to the review, where the draft can be paid again'
 test('an unknown result shows on Home until the gateway posts the task', async ({
   backend,
   advocate,
-  openApp,
+  openFeeReview,
 }) => {
   const draft = await createDraft(backend, { advocate });
-  const page = await openApp(advocate, { path: `/drafts/${draft.id}/review` });
+  const page = await openFeeReview(draft);
 
   await getButton(page, 'Pay ₹389.40').click();
   await completePaymentSheet(page, 'unknown');
@@ -71,7 +65,7 @@ test('an unknown result shows on Home until the gateway posts the task', async (
   await expect(getButton(page, /Confirming payment/)).toBeVisible();
   await checkScreen(page, 'home-confirming');
 
-  const [{ gatewayRef }] = await readCollection(backend, 'payments');
+  const [{ gatewayRef }] = await findRecords(backend, 'payments');
   await backend.gateway.completePayment(gatewayRef, 'paid');
   await expect(getTaskCard(page, draft)).toContainText('Posted');
   await expect(getButton(page, /Confirming payment/)).toBeHidden();
@@ -100,12 +94,17 @@ test('after 15 minutes without an answer, paying again refunds the double charge
   await expect(getExactText(page, 'Refunded')).toBeVisible();
 });
 
-test('a changed price is shown before any charge', async ({ backend, advocate, openApp }) => {
+test('a changed price is shown before any charge', async ({
+  backend,
+  advocate,
+  operator,
+  openFeeReview,
+}) => {
   const draft = await createDraft(backend, { advocate, courtFeePaise: 50_00 });
-  const page = await openApp(advocate, { path: `/drafts/${draft.id}/review` });
+  const page = await openFeeReview(draft);
   await expect(getButton(page, 'Pay ₹439.40')).toBeEnabled();
 
-  await backend.call(await ensureOperator(backend), 'fees.setServiceFee', {
+  await backend.call(operator, 'fees.setServiceFee', {
     code: 'CC',
     baseFeePaise: 400_00,
     runnerPayoutPaise: 200_00,
@@ -122,18 +121,19 @@ test('a changed price is shown before any charge', async ({ backend, advocate, o
 test('a fee change does not alter a payment that is being confirmed', async ({
   backend,
   advocate,
-  openApp,
+  operator,
+  openFeeReview,
 }) => {
   const draft = await createDraft(backend, { advocate });
   await startPayment(backend, { advocate, task: draft });
-  await backend.call(await ensureOperator(backend), 'fees.setServiceFee', {
+  await backend.call(operator, 'fees.setServiceFee', {
     code: 'CC',
     baseFeePaise: 400_00,
     runnerPayoutPaise: 200_00,
     active: false,
   });
 
-  const page = await openApp(advocate, { path: `/drafts/${draft.id}/review` });
+  const page = await openFeeReview(draft);
 
   await expect(page.getByRole('list', { name: 'Itemised fees' })).toContainText('Total₹389.40');
 });

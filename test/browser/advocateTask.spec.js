@@ -8,25 +8,21 @@ import {
   readTask,
   runTaskCommand,
 } from '../../dev/scenarios/tasks.js';
-import {
-  checkScreen,
-  completePaymentSheet,
-  expect,
-  readCollection,
-  test,
-} from './support/fixtures.js';
+import { findRecords } from '../support/storedRecords.js';
+import { checkScreen, completePaymentSheet, expect, test } from './support/fixtures.js';
 import { getButton, getExactText, getTaskCard } from './support/locators.js';
 
 test('acceptance 9: cancelling 5 minutes after acceptance refunds and tells the runner', async ({
   backend,
   advocate,
   runner,
-  openApp,
+  createTask,
+  openTask,
   advanceClock,
 }) => {
-  const task = await createTaskInStatus(backend, { advocate, runner, status: 'accepted' });
+  const task = await createTask('accepted');
   await advanceClock(5 * MINUTE_MS);
-  const page = await openApp(advocate, { path: `/tasks/${task.id}` });
+  const page = await openTask(advocate, task);
   await expect(page.getByRole('timer').first()).toHaveText(/^[34]:\d\d$/);
   await checkScreen(page, 'task-accepted');
 
@@ -38,7 +34,7 @@ test('acceptance 9: cancelling 5 minutes after acceptance refunds and tells the 
   await expect(getExactText(page, 'Refunded')).toBeVisible();
   await backend.runJobs();
   expect(await readTask(backend, task.id)).toMatchObject({ status: 'cancelled' });
-  expect(await readCollection(backend, 'payments')).toMatchObject([{ state: 'refunded' }]);
+  expect(await findRecords(backend, 'payments')).toMatchObject([{ state: 'refunded' }]);
   expect(backend.notifier.calls).toContainEqual(
     expect.objectContaining({ userId: runner.id, kind: 'task_cancelled', taskId: task.id }),
   );
@@ -49,15 +45,12 @@ test("acceptance 11: confirming a submitted task creates the runner's pending ea
   backend,
   advocate,
   runner,
+  createTask,
   openApp,
+  openTask,
 }) => {
-  const task = await createTaskInStatus(backend, {
-    advocate,
-    runner,
-    status: 'submitted',
-    receipt: { filingNumber: 'CA/7781/2027' },
-  });
-  const page = await openApp(advocate, { path: `/tasks/${task.id}` });
+  const task = await createTask('submitted', { receipt: { filingNumber: 'CA/7781/2027' } });
+  const page = await openTask(advocate, task);
   await expect(getExactText(page, 'CA/7781/2027')).toBeVisible();
   await checkScreen(page, 'task-submitted');
 
@@ -76,11 +69,11 @@ test('the task follows the runner live, and Cancel ends with the window', async 
   backend,
   advocate,
   runner,
-  openApp,
+  openTask,
   advanceClock,
 }) => {
   const task = await postTask(backend, { advocate });
-  const page = await openApp(advocate, { path: `/tasks/${task.id}` });
+  const page = await openTask(advocate, task);
   await expect(getButton(page, 'Cancel task')).toBeEnabled();
 
   await advanceTask(backend, { task, runner, status: 'at_court' });
@@ -100,9 +93,10 @@ test("the advocate sees a runner's objection and message, and clears it", async 
   backend,
   advocate,
   runner,
+  createTask,
   openApp,
 }) => {
-  const task = await createTaskInStatus(backend, { advocate, runner, status: 'at_court' });
+  const task = await createTask('at_court');
   await createDraft(backend, { advocate, documents: [] });
   const page = await openApp(advocate);
   await expect(getExactText(page, 'Drafts')).toBeVisible();
@@ -130,13 +124,12 @@ test("the advocate sees a runner's objection and message, and clears it", async 
 });
 
 test("the advocate's report holds confirmation until it is withdrawn", async ({
-  backend,
   advocate,
-  runner,
-  openApp,
+  createTask,
+  openTask,
 }) => {
-  const task = await createTaskInStatus(backend, { advocate, runner, status: 'submitted' });
-  const page = await openApp(advocate, { path: `/tasks/${task.id}` });
+  const task = await createTask('submitted');
+  const page = await openTask(advocate, task);
 
   await getButton(page, 'Report a problem').click();
   await page.getByLabel('What went wrong?').fill('The stamp is unreadable.');
@@ -168,8 +161,8 @@ test('Post again reaches the payment sheet in 4 taps, with the documents copied'
 
   await expect(getExactText(page, /^Paid\. Runners at Rohini/)).toBeVisible();
   await expect(getButton(page, /^Petition\.pdf/)).toBeVisible();
-  expect(await readCollection(backend, 'taskDetails')).toMatchObject([
-    { id: task.id, status: 'cancelled' },
-    { caseNumber: task.caseNumber, status: 'posted' },
+  expect(await readTask(backend, task.id)).toMatchObject({ status: 'cancelled' });
+  expect(await findRecords(backend, 'taskDetails', { status: 'posted' })).toMatchObject([
+    { caseNumber: task.caseNumber },
   ]);
 });

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@dasti/domain/durations';
-import { ensureOperator } from '../../dev/scenarios/people.js';
 import { createDraft, postTask, readTask } from '../../dev/scenarios/tasks.js';
-import { checkScreen, expect, readCollection, test } from './support/fixtures.js';
+import { findRecords } from '../support/storedRecords.js';
+import { checkScreen, expect, test } from './support/fixtures.js';
 import { getButton, getExactText } from './support/locators.js';
 import { attachPdf, fillCase, openCaseStep } from './support/wizard.js';
 
@@ -78,7 +78,7 @@ test('step 3 names each invalid field and saves the corrected values', async ({
   await page.getByLabel('Court fee (₹)').fill('Rs. ७५/-');
   await getButton(page, 'Next').click();
   await expect(page.getByRole('heading', { name: 'Attach documents' })).toBeVisible();
-  expect(await readCollection(backend, 'taskDetails')).toMatchObject([
+  expect(await findRecords(backend, 'taskDetails')).toMatchObject([
     {
       service: 'PF_RC',
       caseNumber: 'Not yet allotted',
@@ -137,10 +137,11 @@ test('an earlier case is offered while typing and fills the form', async ({
 test('a closed day or a missed cut-off is explained and needs a confirmation', async ({
   backend,
   advocate,
+  operator,
   openApp,
   advanceClock,
 }) => {
-  await backend.call(await ensureOperator(backend), 'courts.saveCourtCalendar', {
+  await backend.call(operator, 'courts.saveCourtCalendar', {
     court: 'ROHINI',
     closures: [{ date: '2027-01-12', note: 'Bar election' }],
     workingDays: [],
@@ -167,9 +168,7 @@ test('a closed day or a missed cut-off is explained and needs a confirmation', a
   await getButton(page, 'Next').click();
 
   await expect(page.getByRole('heading', { name: 'Attach documents' })).toBeVisible();
-  expect(await readCollection(backend, 'taskDetails')).toMatchObject([
-    { filingDate: '2027-01-12' },
-  ]);
+  expect(await findRecords(backend, 'taskDetails')).toMatchObject([{ filingDate: '2027-01-12' }]);
 });
 
 test('a draft is sent to the server only after a change', async ({

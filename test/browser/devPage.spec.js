@@ -1,13 +1,7 @@
 import { HOUR_MS } from '@dasti/domain/durations';
 import { getAppUrlsByRole, getUrls } from '../../dev/addresses.js';
-import { seedFees } from '../../dev/scenarios/fees.js';
 import { createAdvocate, createRunner, signUp } from '../../dev/scenarios/people.js';
-import {
-  createDraft,
-  createTaskInStatus,
-  readTask,
-  startPayment,
-} from '../../dev/scenarios/tasks.js';
+import { createDraft, readTask, startPayment } from '../../dev/scenarios/tasks.js';
 import { readStack } from '../../dev/stack/stack.js';
 import { checkScreen, expect, readSignInCode, signIn, test } from './support/fixtures.js';
 
@@ -17,7 +11,7 @@ function openDevPage(openApp) {
 
 test('the dev page shows the sign-in mail that a function sent', async ({ backend, openApp }) => {
   const user = await signUp(backend);
-  await openApp(user);
+  await openApp(user, { isFirstVisit: true });
 
   const page = await openDevPage(openApp);
 
@@ -27,10 +21,9 @@ test('the dev page shows the sign-in mail that a function sent', async ({ backen
 
 test('approving an unanswered payment on the dev page posts its task by webhook', async ({
   backend,
+  advocate,
   openApp,
 }) => {
-  await seedFees(backend);
-  const advocate = await createAdvocate(backend);
   const task = await createDraft(backend, { advocate });
   const { gatewayRef } = await startPayment(backend, { advocate, task });
   await backend.gateway.completePayment(gatewayRef, 'unknown');
@@ -46,12 +39,10 @@ test('approving an unanswered payment on the dev page posts its task by webhook'
 
 test('moving the clock on the dev page runs the scheduled sweep at the new time', async ({
   backend,
+  createTask,
   openApp,
 }) => {
-  await seedFees(backend);
-  const advocate = await createAdvocate(backend);
-  const runner = await createRunner(backend);
-  const task = await createTaskInStatus(backend, { advocate, runner, status: 'submitted' });
+  const task = await createTask('submitted');
   backend.clock.advance(47 * HOUR_MS);
   const page = await openDevPage(openApp);
 
@@ -67,7 +58,10 @@ test('two role addresses keep separate sessions in one browser profile', async (
   openApp,
 }) => {
   const appUrls = getAppUrlsByRole(readStack());
-  const advocatePage = await openApp(await createAdvocate(backend), { path: appUrls.advocate });
+  const advocatePage = await openApp(await createAdvocate(backend), {
+    path: appUrls.advocate,
+    isFirstVisit: true,
+  });
   const runnerPage = await advocatePage.context().newPage();
   await runnerPage.goto(appUrls.runner);
   await signIn(runnerPage, backend, await createRunner(backend));

@@ -1,9 +1,9 @@
 import { CANCELLATION_WINDOW_MS } from '@dasti/domain/limits';
 import { createOperator } from '../../dev/scenarios/people.js';
 import {
+  addPhoto,
   chooseFile,
   createPdfFile,
-  createPhotoFile,
   downloadBytes,
   fillFileField,
 } from './support/files.js';
@@ -11,17 +11,12 @@ import { checkScreen, completePaymentSheet, expect, test } from './support/fixtu
 import { getButton, getCurrentStep, getVisibleText, openTab } from './support/locators.js';
 import { acceptTask, confirmTravelStep } from './support/runnerSteps.js';
 import { openSection, submitSheet } from './support/operatorDesk.js';
+import { fillCase, openCaseStep } from './support/wizard.js';
 
 async function fillFields(page, valuesByLabel) {
   for (const [name, value] of Object.entries(valuesByLabel)) {
     await page.getByRole('textbox', { name }).fill(value);
   }
-}
-
-async function attachPhoto(page, label) {
-  const field = page.getByRole('group', { name: label });
-  await chooseFile(page, getButton(field, 'Take photo'), await createPhotoFile(label));
-  await expect(field.getByText(/^Ready/)).toBeVisible();
 }
 
 async function sendForReview(page) {
@@ -33,7 +28,7 @@ async function joinAsAdvocate(page) {
   await getButton(page, /^I am an advocate/).click();
   await getButton(page, 'Join as an advocate').click();
   await fillFields(page, { 'Full name': 'Anita Sharma', 'Enrolment ID': 'D/1234/2015' });
-  await attachPhoto(page, 'Bar Council ID card');
+  await addPhoto(page, 'Bar Council ID card');
   await sendForReview(page);
 }
 
@@ -46,8 +41,8 @@ async function joinAsRunner(page) {
     'Last 4 digits of Aadhaar': '0042',
   });
   await page.getByRole('checkbox', { name: 'Rohini' }).click();
-  await attachPhoto(page, 'Aadhaar front');
-  await attachPhoto(page, 'Aadhaar back');
+  await addPhoto(page, 'Aadhaar front');
+  await addPhoto(page, 'Aadhaar back');
   await page.getByRole('checkbox', { name: /^I agree/ }).click();
   await sendForReview(page);
 }
@@ -59,12 +54,8 @@ async function approvePerson(page, fullName) {
 }
 
 async function postCertifiedCopy(page, document) {
-  await getButton(page, 'Post a task').last().click();
-  await page.getByRole('radio', { name: 'Rohini' }).click();
-  await getButton(page, 'Next').click();
-  await page.getByRole('radio', { name: 'Certified Copy' }).click();
-  await getButton(page, 'Next').click();
-  await fillFields(page, { 'Case number': 'CS DJ/123/2024', 'Case title': 'Mehta vs. Kapoor' });
+  await openCaseStep(page);
+  await fillCase(page);
   await getButton(page, 'Next').click();
   await chooseFile(page, getButton(page, 'Choose file'), document);
   await expect(getVisibleText(page, /^1 page/)).toBeVisible();
@@ -83,8 +74,8 @@ test('the main job: from empty accounts to a downloaded receipt and a pending ea
   const receipt = await createPdfFile('Receipt');
   const [operatorPage, advocatePage, runnerPage] = await Promise.all([
     openApp(await createOperator(backend)),
-    openApp({ email: 'anita@dasti.test' }),
-    openApp({ email: 'ravi@dasti.test' }),
+    openApp({ email: 'anita@dasti.test' }, { isFirstVisit: true }),
+    openApp({ email: 'ravi@dasti.test' }, { isFirstVisit: true }),
   ]);
 
   await test.step('an advocate and a runner join', async () => {

@@ -1,38 +1,25 @@
 import { HOUR_MS } from '@dasti/domain/durations';
-import { seedFees } from '../../dev/scenarios/fees.js';
-import { createAdvocate, createRunner, ensureOperator } from '../../dev/scenarios/people.js';
-import { createTaskInStatus, runTaskCommand } from '../../dev/scenarios/tasks.js';
+import { createAdvocate } from '../../dev/scenarios/people.js';
+import { runTaskCommand } from '../../dev/scenarios/tasks.js';
 import { blockBackend } from './support/blockBackend.js';
+import { readStoredText } from './support/deviceStorage.js';
 import { checkScreen, expect, signIn, test } from './support/fixtures.js';
 
 const CASE_TITLE = 'Mehta Traders vs. Kapoor & Sons';
 
 const getCaseTitle = (page) => page.getByText(CASE_TITLE).filter({ visible: true }).first();
 const getOfflineBanner = (page) => page.getByRole('status').filter({ hasText: 'Offline' });
-const readStoredText = (page) => page.evaluate(() => JSON.stringify(localStorage));
-
-async function createTask(backend, status) {
-  await seedFees(backend);
-  const advocate = await createAdvocate(backend);
-  const runner = status === 'posted' ? undefined : await createRunner(backend);
-  const task = await createTaskInStatus(backend, {
-    advocate,
-    runner,
-    status,
-    caseTitle: CASE_TITLE,
-  });
-  return { advocate, runner, task };
-}
 
 async function waitForSavedCopy(page, text = CASE_TITLE) {
   await expect.poll(() => readStoredText(page)).toContain(text);
 }
 
 test('acceptance 12: offline, Home shows the cached tasks and Cancel is disabled', async ({
-  backend,
+  advocate,
+  createTask,
   openApp,
 }) => {
-  const { advocate } = await createTask(backend, 'posted');
+  await createTask('posted');
   const page = await openApp(advocate);
   await waitForSavedCopy(page);
 
@@ -53,10 +40,11 @@ test('acceptance 12: offline, Home shows the cached tasks and Cancel is disabled
 });
 
 test('a cold start shows the cached tasks while every request hangs', async ({
-  backend,
+  advocate,
+  createTask,
   openApp,
 }) => {
-  const { advocate } = await createTask(backend, 'posted');
+  await createTask('posted');
   const page = await openApp(advocate);
   await waitForSavedCopy(page);
 
@@ -70,9 +58,12 @@ test('a cold start shows the cached tasks while every request hangs', async ({
 
 test('a list stays while the network is down and goes live when it returns', async ({
   backend,
+  advocate,
+  runner,
+  createTask,
   openApp,
 }) => {
-  const { advocate, runner, task } = await createTask(backend, 'accepted');
+  const task = await createTask('accepted');
   const page = await openApp(advocate);
   await expect(getCaseTitle(page)).toBeVisible();
 
@@ -88,9 +79,11 @@ test('a list stays while the network is down and goes live when it returns', asy
 
 test('sign-out wipes the saved copy, and the next account sees none of it', async ({
   backend,
+  advocate,
+  createTask,
   openApp,
 }) => {
-  const { advocate } = await createTask(backend, 'posted');
+  await createTask('posted');
   const page = await openApp(advocate);
   await waitForSavedCopy(page);
 
@@ -106,10 +99,13 @@ test('sign-out wipes the saved copy, and the next account sees none of it', asyn
 
 test("a cancellation while the runner's app was closed wipes that task's copy", async ({
   backend,
-  openApp,
+  advocate,
+  runner,
+  createTask,
+  openTask,
 }) => {
-  const { advocate, runner, task } = await createTask(backend, 'accepted');
-  const page = await openApp(runner, { path: `/tasks/${task.id}` });
+  const task = await createTask('accepted');
+  const page = await openTask(runner, task);
   await waitForSavedCopy(page, 'Petition.pdf');
 
   await page.goto('about:blank');
@@ -120,11 +116,13 @@ test("a cancellation while the runner's app was closed wipes that task's copy", 
 
 test('a suspended runner keeps their account and money only, until restored', async ({
   backend,
-  openApp,
+  operator,
+  runner,
+  createTask,
+  openTask,
 }) => {
-  const { runner, task } = await createTask(backend, 'done');
-  const operator = await ensureOperator(backend);
-  const page = await openApp(runner, { path: `/tasks/${task.id}` });
+  const task = await createTask('done');
+  const page = await openTask(runner, task);
   await waitForSavedCopy(page);
 
   await backend.call(operator, 'people.suspendUser', {
@@ -145,9 +143,12 @@ test('a suspended runner keeps their account and money only, until restored', as
 
 test("a device with a wrong clock and time zone shows the server's time", async ({
   backend,
+  advocate,
+  runner,
+  createTask,
   openApp,
 }) => {
-  const { advocate, runner, task } = await createTask(backend, 'accepted');
+  const task = await createTask('accepted');
   async function openWithWrongClock(user, path) {
     const page = await openApp(null, { path, timezoneId: 'America/Los_Angeles' });
     await page.clock.setSystemTime(backend.clock.now() + HOUR_MS);

@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@dasti/domain/durations';
-import { createAdvocate, ensureOperator } from '../../dev/scenarios/people.js';
+import { createAdvocate } from '../../dev/scenarios/people.js';
 import { createRefusedRefund } from '../../dev/scenarios/refunds.js';
 import { createDraft, createTaskInStatus, startPayment } from '../../dev/scenarios/tasks.js';
 import { checkScreen, expect, test } from './support/fixtures.js';
@@ -8,25 +8,25 @@ import { submitSheet } from './support/operatorDesk.js';
 
 test('Needs Attention lists each waiting item with its age', async ({
   backend,
-  parties,
+  advocate,
+  runner,
+  createTask,
   openDesk,
 }) => {
-  const createTask = (status, options) =>
-    createTaskInStatus(backend, { ...parties, status, ...options });
   const overdueTask = await createTask('accepted');
   backend.clock.advance(DAY_MS);
   const unacceptedTask = await createTask('posted');
   const lateTask = await createTask('on_the_way');
   const blockedTask = await createTask('at_court');
-  await backend.call(parties.runner, 'tasks.reportBlocker', {
+  await backend.call(runner, 'tasks.reportBlocker', {
     taskId: blockedTask.id,
     reason: 'papers_missing',
   });
-  await backend.call(parties.advocate, 'disputes.openDispute', {
+  await backend.call(advocate, 'disputes.openDispute', {
     taskId: overdueTask.id,
     text: 'The runner has not replied since yesterday.',
   });
-  await backend.call(parties.advocate, 'account.requestDeletion', {});
+  await backend.call(advocate, 'account.requestDeletion', {});
   await createAdvocate(backend, { fullName: 'Farah Khan', verification: 'pending' });
   await backend.runJobs();
   backend.clock.advance(5 * HOUR_MS + MINUTE_MS);
@@ -52,8 +52,7 @@ test('Needs Attention lists each waiting item with its age', async ({
   await checkScreen(page, 'operator-attention');
 });
 
-test('an unanswered payment is settled from its row', async ({ backend, parties, openDesk }) => {
-  const { advocate } = parties;
+test('an unanswered payment is settled from its row', async ({ backend, advocate, openDesk }) => {
   const task = await createDraft(backend, { advocate });
   const { gatewayRef } = await startPayment(backend, { advocate, task });
   await backend.gateway.completePayment(gatewayRef, 'unknown');
@@ -73,9 +72,9 @@ test('an unanswered payment is settled from its row', async ({ backend, parties,
   await expect(page.getByRole('group', { name: 'Unanswered payments' })).toBeHidden();
 });
 
-test('a stuck refund is retried from its row', async ({ backend, parties, openDesk }) => {
+test('a stuck refund is retried from its row', async ({ backend, advocate, openDesk }) => {
   await backend.gateway.setFaults({ refund: 'timeout' });
-  await createTaskInStatus(backend, { advocate: parties.advocate, status: 'cancelled' });
+  await createTaskInStatus(backend, { advocate, status: 'cancelled' });
   for (let attemptCount = 0; attemptCount < 3; attemptCount += 1) {
     await backend.runJobs();
     backend.clock.advance(HOUR_MS);
@@ -92,11 +91,11 @@ test('a stuck refund is retried from its row', async ({ backend, parties, openDe
 
 test('a refund that the gateway refuses is paid by hand', async ({
   backend,
-  parties,
+  advocate,
+  operator,
   openDesk,
 }) => {
-  const operator = await ensureOperator(backend);
-  await createRefusedRefund(backend, { advocate: parties.advocate, operator });
+  await createRefusedRefund(backend, { advocate, operator });
   await backend.runSweep();
   const page = await openDesk('/');
 

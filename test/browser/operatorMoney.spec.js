@@ -1,4 +1,3 @@
-import { createTaskInStatus } from '../../dev/scenarios/tasks.js';
 import { downloadText } from './support/files.js';
 import { checkScreen, expect, test } from './support/fixtures.js';
 import { getExactText } from './support/locators.js';
@@ -9,8 +8,14 @@ async function startPayout(page) {
   await submitSheet(page, 'Reserve ₹200');
 }
 
-test('a payout is started, exported and marked paid', async ({ backend, parties, openDesk }) => {
-  await createTaskInStatus(backend, { ...parties, status: 'done' });
+test('a payout is started, exported and marked paid', async ({
+  backend,
+  runner,
+  createTask,
+  openDesk,
+}) => {
+  await createTask('done');
+  await backend.call(runner, 'earnings.setUpiId', { upiId: 'ravi@okbank' });
   const page = await openDesk('/payouts');
   const runnerCard = page.getByRole('group', { name: 'Ravi Kumar' });
   await expect(runnerCard).toContainText('ravi@okbank');
@@ -26,8 +31,9 @@ test('a payout is started, exported and marked paid', async ({ backend, parties,
   await expect(runnerCard).toContainText('UTR123456789');
 });
 
-test('a released payout is owed again', async ({ backend, parties, openDesk }) => {
-  await createTaskInStatus(backend, { ...parties, status: 'done' });
+test('a released payout is owed again', async ({ backend, runner, createTask, openDesk }) => {
+  await createTask('done');
+  await backend.call(runner, 'earnings.setUpiId', { upiId: 'ravi@okbank' });
   const page = await openDesk('/payouts');
   await startPayout(page);
 
@@ -38,9 +44,13 @@ test('a released payout is owed again', async ({ backend, parties, openDesk }) =
   await expect(page.getByRole('group', { name: 'Ravi Kumar' })).toContainText('₹200');
 });
 
-test('Books add up and agree with the invoice register', async ({ backend, parties, openDesk }) => {
+test('Books add up and agree with the invoice register', async ({
+  backend,
+  createTask,
+  openDesk,
+}) => {
   for (const status of ['done', 'posted', 'cancelled']) {
-    await createTaskInStatus(backend, { ...parties, status });
+    await createTask(status);
   }
   await backend.runJobs();
   const page = await openDesk('/books');

@@ -1,4 +1,4 @@
-import { createTaskInStatus, postTask } from '../../dev/scenarios/tasks.js';
+import { postTask } from '../../dev/scenarios/tasks.js';
 import { checkScreen, DESKTOP_VIEWPORT, expect, readTexts, test } from './support/fixtures.js';
 import { getExactText } from './support/locators.js';
 import { getMenuItem } from './support/operatorDesk.js';
@@ -36,14 +36,15 @@ test('Back and reload land on the expected screen beside the open drawer', async
 
 test('a crash in one screen shows a way back', async ({
   backend,
-  parties,
-  openDesk,
+  advocate,
+  operator,
+  openTask,
   browserProblems,
 }) => {
-  const task = await postTask(backend, { advocate: parties.advocate });
+  const task = await postTask(backend, { advocate });
   await backend.runJobs();
   await backend.db.doc(`payments/${task.paymentId}`).update({ 'quote.lines': null });
-  const page = await openDesk(`/tasks/${task.id}`);
+  const page = await openTask(operator, task);
   await expect(getExactText(page, 'This screen stopped working')).toBeVisible();
   await checkScreen(page, 'crash');
 
@@ -64,9 +65,14 @@ test('Escape closes the drawer on a phone', async ({ openDesk }) => {
   await expect(getMenuItem(page, 'Books')).toBeHidden();
 });
 
-test('every section of the desk fits a phone in Hindi', async ({ backend, parties, openDesk }) => {
-  const task = await createTaskInStatus(backend, { ...parties, status: 'done' });
-  await backend.call(parties.advocate, 'disputes.openDispute', {
+test('every section of the desk fits a phone in Hindi', async ({
+  backend,
+  advocate,
+  createTask,
+  openDesk,
+}) => {
+  const task = await createTask('done');
+  await backend.call(advocate, 'disputes.openDispute', {
     taskId: task.id,
     text: 'रसीद पर मुहर नहीं है।',
   });
@@ -88,13 +94,13 @@ test('every section of the desk fits a phone in Hindi', async ({ backend, partie
 });
 
 test('a task with a long title fits a phone at 200% text', async ({
-  backend,
-  parties,
-  openDesk,
+  operator,
+  createTask,
+  openTask,
 }) => {
   const caseTitle = 'Shree Balaji Infrastructure Private Limited vs. Union of India '.repeat(4);
-  const task = await createTaskInStatus(backend, { ...parties, status: 'submitted', caseTitle });
-  const page = await openDesk(`/tasks/${task.id}`);
+  const task = await createTask('submitted', { caseTitle });
+  const page = await openTask(operator, task);
   await expect(page.getByRole('group', { name: 'Money', exact: true })).toBeVisible();
 
   await doubleTextSize(page);

@@ -1,12 +1,9 @@
 import { createAdvocate, createRunner } from '../../dev/scenarios/people.js';
-import { createTaskInStatus, postTask, runTaskCommand } from '../../dev/scenarios/tasks.js';
+import { postTask, runTaskCommand } from '../../dev/scenarios/tasks.js';
+import { readUser } from '../support/storedRecords.js';
 import { checkScreen, expect, test } from './support/fixtures.js';
 import { getExactText } from './support/locators.js';
 import { openSection, submitSheet } from './support/operatorDesk.js';
-
-async function readVerificationState(backend, user) {
-  return (await backend.db.doc(`users/${user.id}`).get()).get('verificationState');
-}
 
 test('the operator zooms into an ID and approves it', async ({ backend, openDesk }) => {
   const runner = await createRunner(backend, { verification: 'pending' });
@@ -22,7 +19,7 @@ test('the operator zooms into an ID and approves it', async ({ backend, openDesk
   await submitSheet(page, 'Approve');
 
   await expect(page.getByRole('heading', { name: 'No IDs to review' })).toBeVisible();
-  expect(await readVerificationState(backend, runner)).toBe('approved');
+  expect(await readUser(backend, runner)).toMatchObject({ verificationState: 'approved' });
 });
 
 test('a duplicate enrolment ID is flagged and rejected', async ({ backend, openDesk }) => {
@@ -43,16 +40,16 @@ test('a duplicate enrolment ID is flagged and rejected', async ({ backend, openD
   await page.getByRole('button', { name: 'Reject' }).click();
   await submitSheet(page, 'Reject', { Reason: 'This enrolment ID belongs to someone else.' });
 
-  expect(await readVerificationState(backend, applicant)).toBe('rejected');
+  expect(await readUser(backend, applicant)).toMatchObject({ verificationState: 'rejected' });
 });
 
 test("a suspended runner's live task needs attention until they are restored", async ({
-  backend,
-  parties,
+  runner,
+  createTask,
   openDesk,
 }) => {
-  const task = await createTaskInStatus(backend, { ...parties, status: 'accepted' });
-  const page = await openDesk(`/people/${parties.runner.id}`);
+  const task = await createTask('accepted');
+  const page = await openDesk(`/people/${runner.id}`);
   const suspendedGroup = page.getByRole('group', { name: 'Tasks of suspended people' });
 
   await page.getByRole('button', { name: 'Suspend account' }).click();
@@ -72,15 +69,13 @@ test("a suspended runner's live task needs attention until they are restored", a
 
 test('a search finds a runner and shows how often they gave up', async ({
   backend,
-  parties,
+  runner,
+  createTask,
   openDesk,
 }) => {
-  const { id: taskId, reference } = await createTaskInStatus(backend, {
-    ...parties,
-    status: 'accepted',
-  });
-  await backend.call(parties.runner, 'tasks.reportBlocker', { taskId, reason: 'cannot_attend' });
-  await runTaskCommand(backend, parties.runner, 'tasks.abandonTask', { taskId });
+  const { id: taskId, reference } = await createTask('accepted');
+  await backend.call(runner, 'tasks.reportBlocker', { taskId, reason: 'cannot_attend' });
+  await runTaskCommand(backend, runner, 'tasks.abandonTask', { taskId });
   const page = await openDesk('/people');
   const peopleRows = page.getByRole('button', { name: '@dasti.test' });
   await expect(peopleRows).toHaveCount(3);
@@ -97,10 +92,9 @@ test('a search finds a runner and shows how often they gave up', async ({
 
 test('an account is erased once its live task is settled', async ({
   backend,
-  parties,
+  advocate,
   openDesk,
 }) => {
-  const { advocate } = parties;
   await postTask(backend, { advocate });
   await backend.call(advocate, 'account.requestDeletion', {});
   const page = await openDesk('/');

@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@dasti/domain/durations';
 import { createSampleJpeg } from '../../dev/sampleFiles.js';
-import { createTaskInStatus, postTask, readTask } from '../../dev/scenarios/tasks.js';
+import { postTask, readTask } from '../../dev/scenarios/tasks.js';
 import { uploadFile } from '../../dev/scenarios/uploads.js';
 import { checkScreen, expect, test } from './support/fixtures.js';
 import { getExactText } from './support/locators.js';
@@ -11,10 +11,9 @@ const getMoneyCard = (page) => page.getByRole('group', { name: 'Money', exact: t
 
 test('Task Oversight narrows tasks by filter, reference or id', async ({
   backend,
-  parties,
+  advocate,
   openDesk,
 }) => {
-  const { advocate } = parties;
   const rohiniTask = await postTask(backend, { advocate });
   const tisHazariTask = await postTask(backend, { advocate, court: 'TIS_HAZARI' });
   const page = await openDesk('/tasks');
@@ -39,16 +38,12 @@ test('Task Oversight narrows tasks by filter, reference or id', async ({
 });
 
 test('cancelling moves the amounts that the sheet announced', async ({
-  backend,
-  parties,
-  openDesk,
+  operator,
+  createTask,
+  openTask,
 }) => {
-  const task = await createTaskInStatus(backend, {
-    ...parties,
-    status: 'at_court',
-    courtFeePaise: 150_00,
-  });
-  const page = await openDesk(`/tasks/${task.id}`);
+  const task = await createTask('at_court', { courtFeePaise: 150_00 });
+  const page = await openTask(operator, task);
 
   await page.getByRole('button', { name: 'Cancel task' }).click();
   await page.getByRole('button', { name: 'Cancel and refund ₹539.40' }).click();
@@ -66,9 +61,9 @@ test('cancelling moves the amounts that the sheet announced', async ({
   await expect(getMoneyCard(page)).toContainText('In the next payout₹350');
 });
 
-test('confirming a task credits the runner', async ({ backend, parties, openDesk }) => {
-  const task = await createTaskInStatus(backend, { ...parties, status: 'submitted' });
-  const page = await openDesk(`/tasks/${task.id}`);
+test('confirming a task credits the runner', async ({ operator, createTask, openTask }) => {
+  const task = await createTask('submitted');
+  const page = await openTask(operator, task);
   await expect(getMoneyCard(page)).toContainText('PaymentReceived₹389.40');
   await checkScreen(page, 'operator-task');
 
@@ -81,12 +76,12 @@ test('confirming a task credits the runner', async ({ backend, parties, openDesk
 });
 
 test('a refund of a finished task can take the earning back', async ({
-  backend,
-  parties,
-  openDesk,
+  operator,
+  createTask,
+  openTask,
 }) => {
-  const task = await createTaskInStatus(backend, { ...parties, status: 'done' });
-  const page = await openDesk(`/tasks/${task.id}`);
+  const task = await createTask('done');
+  const page = await openTask(operator, task);
 
   await page.getByRole('button', { name: 'Refund', exact: true }).click();
   await page.getByRole('switch', { name: 'Runner is paid ₹200' }).click();
@@ -96,9 +91,9 @@ test('a refund of a finished task can take the earning back', async ({
   await expect(getMoneyCard(page)).toContainText(/Earning taken back.*[-−]₹200/);
 });
 
-test('a voided receipt waits in Needs Attention', async ({ backend, parties, openDesk }) => {
-  const task = await createTaskInStatus(backend, { ...parties, status: 'submitted' });
-  const page = await openDesk(`/tasks/${task.id}`);
+test('a voided receipt waits in Needs Attention', async ({ operator, createTask, openTask }) => {
+  const task = await createTask('submitted');
+  const page = await openTask(operator, task);
 
   await page.getByRole('button', { name: 'Void receipt' }).click();
   await submitSheet(page, 'Void receipt', { Reason: 'The stamp is cut off.' });
@@ -111,16 +106,13 @@ test('a voided receipt waits in Needs Attention', async ({ backend, parties, ope
 
 test('a court fee claim is settled at the approved amount', async ({
   backend,
-  parties,
+  runner,
+  createTask,
   openDesk,
 }) => {
-  const task = await createTaskInStatus(backend, {
-    ...parties,
-    status: 'done',
-    courtFeePaise: 150_00,
-  });
-  const proofUploadId = await uploadFile(backend, parties.runner, await createSampleJpeg());
-  await backend.call(parties.runner, 'earnings.claimCourtFee', {
+  const task = await createTask('done', { courtFeePaise: 150_00 });
+  const proofUploadId = await uploadFile(backend, runner, await createSampleJpeg());
+  await backend.call(runner, 'earnings.claimCourtFee', {
     taskId: task.id,
     amountPaise: 200_00,
     proofUploadId,
@@ -141,15 +133,14 @@ test('a court fee claim is settled at the approved amount', async ({
 
 test('the operator reads the thread and resolves a dispute', async ({
   backend,
-  parties,
+  advocate,
+  runner,
+  createTask,
   openDesk,
 }) => {
-  const { id: taskId, reference } = await createTaskInStatus(backend, {
-    ...parties,
-    status: 'submitted',
-  });
-  await backend.call(parties.runner, 'tasks.sendMessage', { taskId, text: 'Filed at counter 4.' });
-  await backend.call(parties.advocate, 'disputes.openDispute', {
+  const { id: taskId, reference } = await createTask('submitted');
+  await backend.call(runner, 'tasks.sendMessage', { taskId, text: 'Filed at counter 4.' });
+  await backend.call(advocate, 'disputes.openDispute', {
     taskId,
     text: 'The receipt has no diary number.',
   });

@@ -1,12 +1,11 @@
-import { createSampleJpeg } from '../../dev/sampleFiles.js';
 import { createAdvocate, createRunner, ensureOperator } from '../../dev/scenarios/people.js';
+import { findRecords, readRunnerProfile, readUser } from '../support/storedRecords.js';
+import { readStoredText } from './support/deviceStorage.js';
+import { chooseFile, createPhotoFile } from './support/files.js';
 import { checkScreen, expect, readTexts, signIn, test } from './support/fixtures.js';
+import { getButton } from './support/locators.js';
 
 const clickButton = (scope, name) => scope.getByRole('button', { name }).click();
-
-async function readDocument(backend, path) {
-  return (await backend.db.doc(path).get()).data();
-}
 
 test('a runner changes their phone, photo and courts', async ({ backend, openApp }) => {
   const runner = await createRunner(backend, { courts: ['TIS_HAZARI', 'ROHINI'] });
@@ -21,17 +20,14 @@ test('a runner changes their phone, photo and courts', async ({ backend, openApp
   await expect(page.getByText('+91 91000 00002')).toBeVisible();
 
   await clickButton(page, 'Your photo');
-  const fileChooser = page.waitForEvent('filechooser');
-  await clickButton(sheet, 'Take photo');
-  const buffer = await createSampleJpeg();
-  await (await fileChooser).setFiles({ name: 'me.jpg', mimeType: 'image/jpeg', buffer });
+  await chooseFile(page, getButton(sheet, 'Take photo'), await createPhotoFile('Portrait'));
   await clickButton(sheet, 'Save');
   await expect(page.getByText('Advocates see it beside your first name.')).toBeVisible();
 
   await clickButton(page, 'Drop Tis Hazari');
   await clickButton(sheet, 'Drop Tis Hazari');
   await expect(page.getByRole('button', { name: /^Drop/ })).toHaveCount(0);
-  expect((await readDocument(backend, `runnerProfiles/${runner.id}`)).courts).toEqual(['ROHINI']);
+  expect((await readRunnerProfile(backend, runner)).courts).toEqual(['ROHINI']);
 });
 
 test("a runner's language and alert settings reach the server", async ({ backend, openApp }) => {
@@ -44,8 +40,8 @@ test("a runner's language and alert settings reach the server", async ({ backend
     page.getByRole('switch', { name: readTexts('hi', 'account').alerts.label }),
   ).not.toBeChecked();
   await expect
-    .poll(() => readDocument(backend, `preferences/${runner.id}`))
-    .toEqual({ language: 'hi', newTaskAlerts: false });
+    .poll(() => findRecords(backend, 'preferences'))
+    .toEqual([{ id: runner.id, language: 'hi', newTaskAlerts: false }]);
   await checkScreen(page, 'profile-runner-hi');
 });
 
@@ -72,8 +68,7 @@ test('deletion is requested from its web page by signing in, and can be withdraw
   openApp,
 }) => {
   const advocate = await createAdvocate(backend);
-  const readRequestedAt = async () =>
-    (await readDocument(backend, `users/${advocate.id}`)).deletionRequestedAt;
+  const readRequestedAt = async () => (await readUser(backend, advocate)).deletionRequestedAt;
   const page = await openApp(null, { path: '/delete-account' });
   await expect(page.getByText('To ask for your account to be deleted')).toBeVisible();
   await signIn(page, backend, advocate);
@@ -104,5 +99,5 @@ test('an erased person is told so, and nothing of theirs stays on the device', a
   await clickButton(page, 'Back to sign-in');
 
   await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(advocate.id);
+  expect(await readStoredText(page)).not.toContain(advocate.id);
 });

@@ -1,6 +1,7 @@
 import { HOUR_MS, SECOND_MS } from '@dasti/domain/durations';
 import { CANCELLATION_WINDOW_MS } from '@dasti/domain/limits';
 import { readTask, runTaskCommand } from '../../dev/scenarios/tasks.js';
+import { readStoredText } from './support/deviceStorage.js';
 import { createPdfFile, createPhotoFile, downloadBytes, fillFileField } from './support/files.js';
 import { checkScreen, expect, test } from './support/fixtures.js';
 import {
@@ -179,14 +180,13 @@ test('a cancellation removes the case from the open task and from the device', a
 }) => {
   const task = await createTask('on_the_way');
   const page = await openTask(runner, task);
-  const readDeviceStorage = () => page.evaluate(() => JSON.stringify(localStorage));
-  await expect.poll(readDeviceStorage).toContain(task.caseTitle);
+  await expect.poll(() => readStoredText(page)).toContain(task.caseTitle);
 
   await runTaskCommand(backend, advocate, 'tasks.cancelTask', { taskId: task.id });
 
   await expect(page.getByRole('alert')).toContainText('This task was cancelled');
   await expect(page.locator('body')).not.toContainText(advocate.fullName);
   await expect(getButton(page, 'Claim court fee')).toBeHidden();
-  await expect.poll(readDeviceStorage).not.toContain(task.caseTitle);
+  await expect.poll(() => readStoredText(page)).not.toContain(task.caseTitle);
   await checkScreen(page, 'runner-task-cancelled');
 });

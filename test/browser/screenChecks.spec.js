@@ -1,9 +1,9 @@
 import { DEV_PROJECT_ID } from '../../dev/addresses.js';
 import { describeIndex } from '../../dev/deployment/indexes.js';
-import { seedFees } from '../../dev/scenarios/fees.js';
 import { createAdvocate } from '../../dev/scenarios/people.js';
 import { createDraft } from '../../dev/scenarios/tasks.js';
 import { fetchUsedIndexes } from '../../dev/stack/emulatorApi.js';
+import { findAccessibilityFaults } from './support/findAccessibilityFaults.js';
 import { findLayoutFaults } from './support/findLayoutFaults.js';
 import { checkScreen, expect, test } from './support/fixtures.js';
 import { watchForProblems } from './support/watchForProblems.js';
@@ -28,6 +28,12 @@ for (const [description, style, expectedFaults] of LAYOUT_CASES) {
   });
 }
 
+test('the accessibility check reports a button without a name', async ({ page }) => {
+  await page.setContent('<html lang="en"><title>Form</title><button></button></html>');
+
+  expect(await findAccessibilityFaults(page)).toEqual([expect.stringMatching(/^button-name/)]);
+});
+
 test('a console error is recorded as a problem, and a warning is not', async ({ page }) => {
   const problems = [];
   watchForProblems(page.context(), problems);
@@ -45,11 +51,13 @@ test("the index check sees the app's own queries", async ({ backend, openApp }) 
     .toContain('taskDetails: advocateId, status, filingDate');
 });
 
-test('the stand-in payment sheet shows the amount of the order', async ({ backend, openApp }) => {
-  await seedFees(backend);
-  const advocate = await createAdvocate(backend);
+test('the stand-in payment sheet shows the amount of the order', async ({
+  backend,
+  advocate,
+  openFeeReview,
+}) => {
   const draft = await createDraft(backend, { advocate });
-  const page = await openApp(advocate, { path: `/drafts/${draft.id}/review` });
+  const page = await openFeeReview(draft);
 
   await page.getByRole('button', { name: 'Pay ₹389.40' }).click();
 

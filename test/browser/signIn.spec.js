@@ -1,6 +1,4 @@
 import { SIGN_IN_CODE_TTL_MS, SIGN_IN_RESEND_DELAY_MS } from '@dasti/domain/limits';
-import { createAdvocate } from '../../dev/scenarios/people.js';
-import { seedFees } from '../../dev/scenarios/fees.js';
 import { postTask } from '../../dev/scenarios/tasks.js';
 import { checkScreen, expect, readSignInCode, readTexts, test } from './support/fixtures.js';
 
@@ -106,12 +104,11 @@ test('signing up works with the keyboard alone', async ({ backend, openApp }) =>
 
 test('a link to a task leads there by way of sign-in, and again after a restart', async ({
   backend,
+  advocate,
   openApp,
 }) => {
-  await seedFees(backend);
-  const advocate = await createAdvocate(backend);
   const task = await postTask(backend, { advocate });
-  const page = await openApp(advocate, { path: `/tasks/${task.id}` });
+  const page = await openApp(advocate, { path: `/tasks/${task.id}`, isFirstVisit: true });
   await expect(page.getByRole('button', { name: 'Cancel task' })).toBeVisible();
 
   await page.reload();

@@ -1,4 +1,5 @@
 import { createSamplePdf } from '../../dev/sampleFiles.js';
+import { findRecords } from '../support/storedRecords.js';
 import { buildFile, chooseFiles } from './support/files.js';
 import { checkScreen, expect, test } from './support/fixtures.js';
 import { getButton, getDocumentRows } from './support/locators.js';
@@ -89,7 +90,7 @@ test('lost replies of the transfer and of the attach command attach the file onc
   expect((await repeatedTransfer).status()).toBe(412);
   await expect(getButton(page, 'Review fees')).toBeEnabled();
   await page.unrouteAll({ behavior: 'wait' });
-  expect((await backend.db.collection(`tasks/${draft.id}/documents`).get()).size).toBe(1);
+  expect(await findRecords(backend, `tasks/${draft.id}/documents`)).toHaveLength(1);
 });
 
 test('an unfinished upload continues after a restart', async ({ openDocumentsStep }) => {

@@ -1,4 +1,3 @@
-import { createSampleJpeg } from '../../dev/sampleFiles.js';
 import {
   createAdvocate,
   createRunner,
@@ -7,19 +6,12 @@ import {
 } from '../../dev/scenarios/people.js';
 import { buildDraftInput } from '../../dev/scenarios/tasks.js';
 import { readUser } from '../support/storedRecords.js';
+import { readStoredText } from './support/deviceStorage.js';
+import { addPhoto } from './support/files.js';
 import { checkScreen, expect, readTexts, test } from './support/fixtures.js';
 
 const getField = (page, name) => page.getByRole('textbox', { name });
 const submitForm = (page) => page.getByRole('button', { name: 'Send for review' }).click();
-
-async function addPhoto(page, label, source = 'Choose file') {
-  const field = page.getByRole('group', { name: label });
-  const fileChooser = page.waitForEvent('filechooser');
-  await field.getByRole('button', { name: source }).click();
-  const buffer = await createSampleJpeg({ text: label });
-  await (await fileChooser).setFiles({ name: 'card.jpg', mimeType: 'image/jpeg', buffer });
-  await expect(field.getByText(/^Ready/)).toBeVisible();
-}
 
 test('acceptance 1: an unverified advocate cannot post', async ({ backend, openApp }) => {
   const user = await signUp(backend);
@@ -32,7 +24,7 @@ test('acceptance 1: an unverified advocate cannot post', async ({ backend, openA
   await getField(page, 'Full name').fill('Anita Sharma');
   await getField(page, 'Enrolment ID').fill('d-1234-2015');
   await checkScreen(page, 'verification-advocate');
-  await addPhoto(page, 'Bar Council ID card', 'Take photo');
+  await addPhoto(page, 'Bar Council ID card');
   await submitForm(page);
   await expect(page.getByRole('heading', { name: 'Verification pending' })).toBeVisible();
   await expect(page.getByText('D/1234/2015')).toBeVisible();
@@ -62,7 +54,7 @@ test("the runner's form names each problem and never stores a whole Aadhaar numb
   await expect(page.getByText('Choose at least one court.')).toBeVisible();
   await expect(page.getByText('Add a photo.')).toHaveCount(2);
   await expect(page.getByText('We need your consent')).toBeVisible();
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('1111 2222');
+  expect(await readStoredText(page)).not.toContain('1111 2222');
   await checkScreen(page, 'verification-runner-errors');
 });
 
@@ -73,7 +65,7 @@ test("the runner's form and its photos survive a restart", async ({ backend, ope
   await getField(page, 'Mobile number').fill('098765 43210');
   await page.getByRole('checkbox', { name: 'Rohini' }).click();
   await getField(page, 'Last 4 digits of Aadhaar').fill('0042');
-  await addPhoto(page, 'Aadhaar front');
+  await addPhoto(page, 'Aadhaar front', 'Choose file');
   await checkScreen(page, 'verification-runner');
 
   await page.reload();
@@ -126,7 +118,7 @@ test('an approved runner asks for another court and keeps working meanwhile', as
   await page.getByRole('button', { name: 'Ask for a new review' }).click();
   await page.getByRole('checkbox', { name: 'Tis Hazari' }).click();
   await getField(page, 'Last 4 digits of Aadhaar').fill('0042');
-  await addPhoto(page, 'Aadhaar front');
+  await addPhoto(page, 'Aadhaar front', 'Choose file');
   await addPhoto(page, 'Aadhaar back');
   await page.getByRole('checkbox', { name: /^I agree/ }).click();
   await submitForm(page);

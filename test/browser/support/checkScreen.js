@@ -1,10 +1,8 @@
 import path from 'node:path';
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { findAccessibilityFaults } from './findAccessibilityFaults.js';
 import { findLayoutFaults } from './findLayoutFaults.js';
 import { DESKTOP_VIEWPORT, PHONE_VIEWPORT } from './viewports.js';
-
-const FAILING_IMPACTS = ['serious', 'critical'];
 
 /**
  * Waits until the DOM is unchanged for a few frames, because axe misjudges contrast during a
@@ -26,17 +24,6 @@ function waitForStableLayout(page) {
     }
     observer.disconnect();
   });
-}
-
-async function findAccessibilityFaults(page) {
-  // Legacy mode omits only cross-origin frames, and saves opening a second page for each check.
-  const { violations } = await new AxeBuilder({ page })
-    .options({ resultTypes: ['violations'] })
-    .setLegacyMode()
-    .analyze();
-  return violations
-    .filter(({ impact }) => FAILING_IMPACTS.includes(impact))
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
 }
 
 async function checkLayout(page, name) {

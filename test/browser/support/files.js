@@ -31,6 +31,13 @@ export async function fillFileField(page, button, file) {
   await expect(button).toBeHidden();
 }
 
+/** Adds a photo to the form field named `label`, and waits until it is processed. */
+export async function addPhoto(page, label, buttonName = 'Take photo') {
+  const field = page.getByRole('group', { name: label });
+  await chooseFile(page, getButton(field, buttonName), await createPhotoFile(label));
+  await expect(field.getByText(/^Ready/)).toBeVisible();
+}
+
 export async function downloadBytes(page, button) {
   const download = page.waitForEvent('download');
   await button.click();

@@ -6,7 +6,6 @@ import { test as stackTest } from './stackFixtures.js';
 export { expect } from '@playwright/test';
 export { checkScreen } from './checkScreen.js';
 export { completePaymentSheet } from './paymentSheet.js';
-export { readCollection } from './readCollection.js';
 export { readSignInCode, readTexts, signIn } from './signIn.js';
 export { DESKTOP_VIEWPORT } from './viewports.js';
 
@@ -21,12 +20,6 @@ export const test = stackTest.extend({
   runner: async ({ backend, operator }, use) =>
     use(await createRunner(backend, { operator, courts: ['TIS_HAZARI', 'ROHINI'] })),
 
-  /** An advocate, and a Rohini runner who has a UPI ID. */
-  async parties({ backend, operator, advocate }, use) {
-    const runner = await createRunner(backend, { operator, upiId: 'ravi@okbank' });
-    await use({ advocate, runner });
-  },
-
   draft: async ({ backend, advocate }, use) =>
     use(await createDraft(backend, { advocate, documents: [] })),
 
@@ -39,6 +32,9 @@ export const test = stackTest.extend({
 
   openDocumentsStep: ({ advocate, draft, openApp }, use) =>
     use((options) => openApp(advocate, { path: `/drafts/${draft.id}/documents`, ...options })),
+
+  openFeeReview: ({ advocate, openApp }, use) =>
+    use((draft) => openApp(advocate, { path: `/drafts/${draft.id}/review` })),
 
   /** Signs the operator in at `path`. The fee table stays as it is. */
   openDesk: ({ backend, openApp }, use) =>

@@ -5,15 +5,19 @@ import { clearProjectData } from '../../../dev/stack/emulatorApi.js';
 import { readStack } from '../../../dev/stack/stack.js';
 import { startStandIns } from '../../../dev/stand-ins/startStandIns.js';
 import { TEST_START_AT } from '../../support/testTime.js';
+import { acquireNewPage, acquirePooledPage } from './pagePool.js';
 import { signIn } from './signIn.js';
+import { CLOCK_OFFSET_KEY, storeSession } from './storeSession.js';
 import { watchForProblems } from './watchForProblems.js';
 
-/** The app reads the server's time when it returns to the foreground. */
-async function syncServerClock(page) {
+/** The app reads the server's time when it returns to the foreground, and stores its offset. */
+async function syncServerClock(page, serverTime) {
   if (!(await page.evaluate(() => navigator.onLine))) return;
-  const healthResponse = page.waitForResponse('**/health');
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
-  await (await healthResponse).finished();
+  await page.waitForFunction(
+    ({ key, minTime }) => Date.now() + Number(localStorage.getItem(key)) >= minTime,
+    { key: CLOCK_OFFSET_KEY, minTime: serverTime },
+  );
 }
 
 export const test = baseTest.extend({
@@ -40,18 +44,32 @@ export const test = baseTest.extend({
 
   appPages: ({}, use) => use([]),
 
-  /** Opens the app in a browser context of its own, and signs in unless `user` is null. */
-  async openApp({ browser, backend, browserProblems, appPages }, use) {
-    await use(async (user, { path = '/', language = 'en', ...contextOptions } = {}) => {
-      const context = await browser.newContext({ locale: `${language}-IN`, ...contextOptions });
-      watchForProblems(context, browserProblems);
-      const page = await context.newPage();
+  /**
+   * Opens the app as `user`, or signed out when that is null. With `isFirstVisit`, the default of
+   * the acceptance checks, the browser context is new and the user types the mailed code. Options
+   * of Playwright's `newContext` also give a new context.
+   */
+  async openApp({ browser, backend, browserProblems, appPages }, use, { title }) {
+    const cleanupFunctions = [];
+    await use(async (user, options = {}) => {
+      const {
+        path = '/',
+        language = 'en',
+        isFirstVisit = title.startsWith('acceptance '),
+        ...contextOptions
+      } = options;
+      const needsNewContext = isFirstVisit || Object.keys(contextOptions).length > 0;
+      const acquirePage = needsNewContext ? acquireNewPage : acquirePooledPage;
+      const locale = `${language}-IN`;
+      const { page, release } = await acquirePage(browser, { locale, ...contextOptions });
+      cleanupFunctions.push(watchForProblems(page.context(), browserProblems), release);
       appPages.push(page);
+      if (user && !isFirstVisit) await storeSession(page, backend, { ...user, language });
       await page.goto(path);
-      if (user) await signIn(page, backend, { email: user.email, language });
+      if (user && isFirstVisit) await signIn(page, backend, { ...user, language });
       return page;
     });
-    await Promise.all(appPages.map((page) => page.context().close()));
+    for (const cleanUp of cleanupFunctions) await cleanUp();
   },
 
   /** Advances the server's clock, and with it that of every open app that is online. */
@@ -59,7 +77,7 @@ export const test = baseTest.extend({
     await use(async (durationMs) => {
       await backend.runJobs();
       backend.clock.advance(durationMs);
-      await Promise.all(appPages.filter((page) => !page.isClosed()).map(syncServerClock));
+      await Promise.all(appPages.map((page) => syncServerClock(page, backend.clock.now())));
     });
   },
 });

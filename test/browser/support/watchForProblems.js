@@ -10,21 +10,30 @@ const FAILED_REQUEST_PATTERN =
  */
 const FIRESTORE_PROBE_URL = 'www.google.com/images/cleardot.gif';
 
-/** Appends to `problems` each console error, uncaught error and request to another host. */
+/**
+ * Appends to `problems` each console error, uncaught error and request to another host. Returns a
+ * cleanup function.
+ */
 export function watchForProblems(context, problems) {
   const addProblem = (problem) => {
     if (!problem.includes(FIRESTORE_PROBE_URL)) problems.push(problem);
   };
-  context.on('request', (request) => {
-    const { protocol, hostname } = new URL(request.url());
-    if (protocol.startsWith('http') && resolveLocalhost(hostname) !== LOOPBACK_HOST) {
-      addProblem(`Request to another host: ${request.url()}`);
-    }
+  const listeners = Object.entries({
+    request(request) {
+      const { protocol, hostname } = new URL(request.url());
+      if (protocol.startsWith('http') && resolveLocalhost(hostname) !== LOOPBACK_HOST) {
+        addProblem(`Request to another host: ${request.url()}`);
+      }
+    },
+    console(message) {
+      if (message.type() === 'error' && !FAILED_REQUEST_PATTERN.test(message.text())) {
+        addProblem(`Console error: ${message.text()}`);
+      }
+    },
+    weberror: (webError) => problems.push(`Uncaught error: ${webError.error().stack}`),
   });
-  context.on('console', (message) => {
-    if (message.type() === 'error' && !FAILED_REQUEST_PATTERN.test(message.text())) {
-      addProblem(`Console error: ${message.text()}`);
-    }
-  });
-  context.on('weberror', (webError) => problems.push(`Uncaught error: ${webError.error().stack}`));
+  for (const [eventName, listener] of listeners) context.on(eventName, listener);
+  return () => {
+    for (const [eventName, listener] of listeners) context.off(eventName, listener);
+  };
 }
