@@ -75,8 +75,8 @@ export default function AssignedTaskView({ task, cachedAt, children }) {
       <CourtFeeClaimCard task={task} />
       <AdvocateCard task={task} canReportBlocker={actions.isAllowed('reportBlocker')} />
       <ReceiptCard task={task} />
-      <DocumentList task={task} />
       <CaseDetailsCard task={task} />
+      <DocumentList task={task} />
       <TaskTimeline task={task} />
       <ReportProblemButton task={task} />
     </Screen>

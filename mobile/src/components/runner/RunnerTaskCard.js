@@ -1,5 +1,6 @@
 import { formatRupees } from '@dasti/domain/money';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useStoredFile } from '../../hooks/files/useStoredFile';
 import { getReceiptStorageKey } from '../../hooks/runner/useReceiptForm';
@@ -20,10 +21,14 @@ export default function RunnerTaskCard({ task, ...cardProps }) {
           label={t(hasStoredReceipt ? 'receipt.unsent' : 'receipt.needed')}
         />
       ) : (
-        <Text variant="heading" color="success">
+        <Text variant="heading" color="success" style={styles.payout}>
           {formatRupees(task.payoutPaise)}
         </Text>
       )}
     </TaskCard>
   );
 }
+
+const styles = StyleSheet.create({
+  payout: { marginLeft: 'auto' },
+});

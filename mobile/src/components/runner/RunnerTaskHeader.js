@@ -10,8 +10,10 @@ export default function RunnerTaskHeader({ task }) {
     { label: t('amounts.payout'), value: formatRupees(task.payoutPaise) },
     { label: t('terms:feeLine.court'), value: formatRupees(task.courtFeePaise) },
   ];
+  // Tells apart a day's tasks for one service and court. A posted task has no case fields.
+  const caseLabel = task.isCaseNumberPending ? task.caseTitle : task.caseNumber;
   return (
-    <TaskHeaderCard task={task}>
+    <TaskHeaderCard task={task} caseLabel={caseLabel}>
       <HeroStats stats={stats} />
     </TaskHeaderCard>
   );

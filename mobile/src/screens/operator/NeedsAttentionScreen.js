@@ -47,7 +47,6 @@ export default function NeedsAttentionScreen() {
   const itemCount = countItems(lists);
   const isLoading = lists.some((list) => list.status === 'loading');
   const failedLists = lists.filter((list) => list.error);
-  const isAllClear = itemCount === 0 && failedLists.length === 0;
   const loadError = failedLists.length > 0 && (
     <LoadError
       hasData={itemCount > 0}
@@ -61,45 +60,56 @@ export default function NeedsAttentionScreen() {
     label: t(`attention.category.${category}`),
     value: formatCount(kinds.map((kind) => listsByKind[kind])),
   }));
-  const groups = Object.values(KINDS_BY_CATEGORY)
-    .flat()
-    .filter((kind) => listsByKind[kind].items.length > 0)
-    .map((kind) => <AttentionGroup key={kind} kind={kind} list={listsByKind[kind]} />);
-  const middleIndex = Math.ceil(groups.length / 2);
+  const renderGroup = (kind) => <AttentionGroup key={kind} kind={kind} list={listsByKind[kind]} />;
+  const hero = (
+    <HeroCard
+      label={formatDate(toIstDate(now))}
+      title={
+        itemCount === 0
+          ? t('attention.allClear')
+          : t('attention.summary', { count: itemCount, countText: formatCount(lists) })
+      }
+    >
+      <HeroStats stats={stats} />
+    </HeroCard>
+  );
 
-  if (isLoading)
+  function renderContent() {
+    if (isLoading) return <LoadingState shape="detail" />;
+    if (itemCount > 0) {
+      const { tasks, money, people } = KINDS_BY_CATEGORY;
+      // A group keeps its column, because moving would remount it and close its open sheet.
+      return (
+        <>
+          {sweepBanner}
+          {loadError}
+          <Columns
+            left={
+              <>
+                {hero}
+                {tasks.map(renderGroup)}
+              </>
+            }
+            right={[...money, ...people].map(renderGroup)}
+          />
+        </>
+      );
+    }
+    if (loadError) return loadError;
+    if (sweepStatus.isStopped) return sweepBanner;
     return (
-      <Screen>
-        <LoadingState shape="detail" />
-      </Screen>
-    );
-  if (loadError && itemCount === 0) return <Screen>{loadError}</Screen>;
-  if (sweepStatus.isStopped && itemCount === 0) return <Screen>{sweepBanner}</Screen>;
-  return (
-    <Screen cachedAt={listsByKind.unaccepted.cachedAt}>
-      <HeroCard
-        label={formatDate(toIstDate(now))}
-        title={
-          isAllClear
-            ? t('attention.allClear')
-            : t('attention.summary', { count: itemCount, countText: formatCount(lists) })
-        }
-      >
-        <HeroStats stats={stats} />
-      </HeroCard>
-      {sweepBanner}
-      {loadError}
-      {itemCount > 0 && (
-        <Columns left={groups.slice(0, middleIndex)} right={groups.slice(middleIndex)} />
-      )}
-      {isAllClear && (
+      <>
+        {hero}
+        {sweepBanner}
         <EmptyState
           icon="checkmark-done"
           tone="success"
           title={t('attention.emptyTitle')}
           message={t('attention.emptyMessage')}
         />
-      )}
-    </Screen>
-  );
+      </>
+    );
+  }
+
+  return <Screen cachedAt={listsByKind.unaccepted.cachedAt}>{renderContent()}</Screen>;
 }

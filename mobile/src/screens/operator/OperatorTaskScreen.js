@@ -7,6 +7,7 @@ import PartiesCard from '../../components/operator/tasks/PartiesCard';
 import ResolveDisputeButton from '../../components/operator/tasks/ResolveDisputeButton';
 import TaskActionsCard from '../../components/operator/tasks/TaskActionsCard';
 import TaskMoneyCard from '../../components/operator/tasks/TaskMoneyCard';
+import TaskWarnings from '../../components/operator/tasks/TaskWarnings';
 import BlockerCard from '../../components/task/BlockerCard';
 import CaseDetailsCard from '../../components/task/CaseDetailsCard';
 import DisputesCard from '../../components/task/DisputesCard';
@@ -23,6 +24,7 @@ function renderTask(task) {
   const decisionColumn = (
     <>
       <TaskHeaderCard task={task} />
+      <TaskWarnings task={task} />
       <BlockerCard task={task} />
       <DisputesCard
         task={task}
@@ -37,13 +39,13 @@ function renderTask(task) {
       <TaskActionsCard task={task} />
       <ReceiptCard task={task} />
       <PartiesCard task={task} />
-      <TaskMoneyCard task={task} />
     </>
   );
   const recordColumn = (
     <>
       <CaseDetailsCard task={task} />
       <DocumentList task={task} />
+      <TaskMoneyCard task={task} />
       {task.status !== 'draft' && <TaskTimeline task={task} />}
       <AuditCard subject={{ taskId: task.id }} />
     </>

@@ -10,6 +10,7 @@ import PayoutAccountCard from '../../components/earnings/PayoutAccountCard';
 import RunnerPayoutCard from '../../components/earnings/RunnerPayoutCard';
 import StatementCard from '../../components/earnings/StatementCard';
 import { isAwaitingConfirmation } from '../../components/runner/agenda';
+import ListHeading from '../../components/runner/ListHeading';
 import DataList from '../../components/ui/DataList';
 import Screen from '../../components/ui/Screen';
 import SegmentedTabs from '../../components/ui/SegmentedTabs';
@@ -75,7 +76,10 @@ export default function EarningsScreen({ navigation, route }) {
           <EarningsChartCard {...monthProps} />
         </>
       ) : (
-        <StatementCard {...monthProps} />
+        <>
+          <StatementCard {...monthProps} />
+          {rows.length > 0 && <ListHeading title={t('payouts.heading')} />}
+        </>
       )}
     </>
   );

@@ -31,7 +31,7 @@ function TakeOverButton({ refund: { id: refundId, amountPaise } }) {
   );
 }
 
-function RecordTransferButton({ refund: { id: refundId, amountPaise } }) {
+function RecordTransferButton({ refund: { id: refundId, reference, amountPaise } }) {
   const { t } = useTranslation('operator');
   return (
     <SheetButton
@@ -42,6 +42,7 @@ function RecordTransferButton({ refund: { id: refundId, amountPaise } }) {
           commandName="payments.recordManualRefund"
           input={{ refundId }}
           title={t('manualRefund.record')}
+          message={t('manualRefund.recordMessage', { reference })}
           hint={t('manualRefund.bankReferenceHint')}
           confirmTitle={t('manualRefund.confirm', { amountPaise })}
           onClose={closeSheet}

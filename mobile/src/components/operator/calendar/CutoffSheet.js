@@ -25,7 +25,7 @@ export default function CutoffSheet({ calendar, onClose }) {
     <FormSheet
       form={form}
       title={t('calendar.cutoff')}
-      message={t('calendar.cutoffMessage')}
+      message={t('calendar.cutoffMessage', { court: t(`terms:court.${calendar.court}`) })}
       confirmTitle={t('save')}
       onClose={onClose}
     >

@@ -24,7 +24,7 @@ export default function DaySheet({ calendar, allCalendars, date, onClose }) {
   const { control, handleSubmit, formState } = useSchemaForm(noteSchema, {
     defaultValues: { note: '' },
   });
-  const court = t(`terms:court.${calendar.court}`);
+  const court = appliesToAllCourts ? t('calendar.everyCourt') : t(`terms:court.${calendar.court}`);
 
   // Each save is idempotent, so a retry after a partial failure is safe.
   async function saveDay({ note }) {

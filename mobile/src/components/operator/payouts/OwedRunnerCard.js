@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../ui/Button';
@@ -12,10 +13,15 @@ function getBlockerKey({ upiId, payablePaise }) {
 
 export default function OwedRunnerCard({ runner, onStart }) {
   const { t } = useTranslation('operator');
+  const navigation = useNavigation();
   const blockerKey = getBlockerKey(runner);
   return (
     <Card role="group" aria-label={runner.runnerName}>
-      <Payee payee={runner} amountPaise={runner.payablePaise} />
+      <Payee
+        payee={runner}
+        amountPaise={runner.payablePaise}
+        onPress={() => navigation.navigate('Person', { userId: runner.runnerId })}
+      />
       {runner.isSuspended && <Chip tone="danger" icon="ban" label={t('accountState.suspended')} />}
       {runner.heldPaise !== 0 && (
         <Chip

@@ -12,7 +12,7 @@ import Text from '../../ui/Text';
 const RECENT_UPI_CHANGE_MS = 7 * DAY_MS;
 
 /** `payee` is a payout or a row of `payouts.listOwed`. */
-export default function Payee({ payee, amountPaise }) {
+export default function Payee({ payee, amountPaise, onPress }) {
   const { t } = useTranslation('operator');
   const now = useServerNow();
   const { runnerName, lineCount, upiId, upiIdChangedAt } = payee;
@@ -24,6 +24,7 @@ export default function Payee({ payee, amountPaise }) {
         description={t('payouts.lineCount', { count: lineCount })}
         value={formatRupees(amountPaise)}
         emphasized
+        onPress={onPress}
       />
       {upiId && (
         <Stack gap="none">

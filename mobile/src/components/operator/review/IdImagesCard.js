@@ -4,6 +4,7 @@ import { getRunnerProfilePath } from '../../../api/queries/paths';
 import { useLiveDocument } from '../../../hooks/server/useLiveDocument';
 import RemoteImage from '../../files/RemoteImage';
 import Card from '../../ui/Card';
+import Stack from '../../ui/Stack';
 import Text from '../../ui/Text';
 
 const IMAGE_NAMES = { bar_council: ['idCard'], aadhaar: ['front', 'back'] };
@@ -23,7 +24,10 @@ export default function IdImagesCard({ verification }) {
   return (
     <Card title={t('review.images')}>
       {images.map(({ name, file }) => (
-        <RemoteImage key={name} file={file} label={t(`review.image.${name}`)} />
+        <Stack key={name} gap="xs">
+          <Text variant="captionStrong">{t(`review.image.${name}`)}</Text>
+          <RemoteImage file={file} label={t(`review.image.${name}`)} />
+        </Stack>
       ))}
       <Text variant="caption" color="textSecondary">
         {t('review.imagesHint')}

@@ -39,6 +39,7 @@ export default function ReviewActions({ verification, onDecided }) {
         </ButtonRow>
       ) : (
         <Banner
+          tone={verification.state === 'approved' ? 'success' : 'warning'}
           title={t(`verificationState.${verification.state}`)}
           message={verification.reason}
         />

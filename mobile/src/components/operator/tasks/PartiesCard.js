@@ -5,19 +5,13 @@ import Card from '../../ui/Card';
 import DataState from '../../ui/DataState';
 import Divider from '../../ui/Divider';
 import Text from '../../ui/Text';
-import CallRow from '../people/CallRow';
 import PersonRow from '../people/PersonRow';
 
 function Party({ userId }) {
   const query = usePerson(userId);
   return (
     <DataState query={query} skeletonShape="inline" compact>
-      {(person) => (
-        <>
-          <PersonRow person={person} />
-          {Boolean(person.phone) && <CallRow phone={person.phone} />}
-        </>
-      )}
+      {(person) => <PersonRow person={person} />}
     </DataState>
   );
 }

@@ -46,6 +46,7 @@ export default function SettleCourtFeeSheet({ task, claim, onClose }) {
       />
       {payment && amount.success && (
         <SettlementPreview
+          task={task}
           plan={planSettlement({
             action: 'settleCourtFee',
             task,

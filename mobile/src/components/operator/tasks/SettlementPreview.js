@@ -6,9 +6,10 @@ import { colors, spacing } from '../../../constants/theme';
 import Card from '../../ui/Card';
 import InfoRow from '../../ui/InfoRow';
 
-export default function SettlementPreview({ plan }) {
+export default function SettlementPreview({ task, plan }) {
   const { t } = useTranslation('operator');
-  const { advocatePaise, runnerPaise, marginPaise } = plan;
+  const { advocatePaise, runnerPaise, marginPaise, gstPaise } = plan;
+  const isEarningUnchanged = task.status === 'done' && runnerPaise === 0;
   return (
     <Card
       title={t('settlement.preview')}
@@ -20,12 +21,15 @@ export default function SettlementPreview({ plan }) {
       <InfoRow label={t('settlement.advocateGets')} value={formatRupees(advocatePaise)} />
       <InfoRow
         label={t(runnerPaise < 0 ? 'settlement.runnerLoses' : 'settlement.runnerGets')}
-        value={formatRupees(Math.abs(runnerPaise))}
+        value={isEarningUnchanged ? t('settlement.unchanged') : formatRupees(Math.abs(runnerPaise))}
       />
       <InfoRow
         label={t(marginPaise < 0 ? 'settlement.platformBears' : 'settlement.platformKeeps')}
         value={formatRupees(Math.abs(marginPaise))}
       />
+      {gstPaise < 0 && (
+        <InfoRow label={t('settlement.gstReversed')} value={formatRupees(-gstPaise)} />
+      )}
     </Card>
   );
 }

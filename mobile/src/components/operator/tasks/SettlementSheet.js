@@ -59,7 +59,7 @@ export default function SettlementSheet({ task, action, input, children, ...shee
       {hasChoices && task.courtFeePaise > 0 && renderChoice('refundCourtFee', task.courtFeePaise)}
       {action && (
         <DataState query={paymentQuery} skeletonCount={1} compact>
-          {() => <SettlementPreview plan={plan} />}
+          {() => <SettlementPreview task={task} plan={plan} />}
         </DataState>
       )}
     </ReasonSheet>

@@ -2,10 +2,12 @@ import { OPERATOR_TASK_ACTIONS } from '@dasti/domain/settlement';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePerson } from '../../../hooks/operator/usePerson';
 import { useTaskActions } from '../../../hooks/task/useTaskActions';
 import Button from '../../ui/Button';
 import ButtonRow from '../../ui/ButtonRow';
 import Card from '../../ui/Card';
+import CallRow from '../people/CallRow';
 import ReasonSheet from '../ReasonSheet';
 import SettlementSheet from './SettlementSheet';
 
@@ -20,6 +22,7 @@ const BUTTON_VARIANTS = {
 export default function TaskActionsCard({ task }) {
   const { t } = useTranslation('operator');
   const { isAllowed } = useTaskActions(task);
+  const runnerPhone = usePerson(task.runnerId).data?.phone;
   const [openAction, setOpenAction] = useState(null);
   const closeSheet = () => setOpenAction(null);
   const actions = Object.keys(BUTTON_VARIANTS).filter((action) => isAllowed(TASK_ACTIONS[action]));
@@ -28,6 +31,7 @@ export default function TaskActionsCard({ task }) {
     <>
       {actions.length > 0 && (
         <Card title={t('actions.title')}>
+          {Boolean(runnerPhone) && <CallRow phone={runnerPhone} />}
           <ButtonRow>
             {actions.map((action) => (
               <Button
