@@ -13,7 +13,9 @@ export default function App({ connection, PaymentSheet, settings }) {
   const [isStarted, setIsStarted] = useState(false);
   const [environment] = useState({ connection, PaymentSheet, settings });
 
-  useEffect(() => startApp(environment, () => setIsStarted(true)), [environment]);
+  useEffect(() => {
+    startApp(environment).then(() => setIsStarted(true));
+  }, [environment]);
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.root}>

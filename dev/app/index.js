@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 import { DEV_FIREBASE_OPTIONS, getPorts, getUrls } from '../addresses';
 import { DEV_SETTINGS } from '../settings';
 import { stackAddress } from './stackAddress';
+import StandInPaymentSheet from './StandInPaymentSheet';
 
 const urls = getUrls(stackAddress);
 const ports = getPorts(stackAddress.basePort);
@@ -17,9 +18,8 @@ const connection = createConnection({
     sdk.connectFirestoreEmulator(db, stackAddress.host, ports.firestore),
 });
 
-/** Required on first use, so that this entry point starts with the same modules as production's. */
+/** Defers the sheet's evaluation, so that this entry point starts with the same modules as production's. */
 function LazyPaymentSheet(props) {
-  const { default: StandInPaymentSheet } = require('./StandInPaymentSheet');
   return <StandInPaymentSheet {...props} />;
 }
 

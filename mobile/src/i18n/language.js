@@ -1,6 +1,6 @@
 import { DEFAULT_LANGUAGE, LANGUAGES } from '@dasti/domain/languages';
-import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
+import { getPreferredLanguages } from '../device/preferredLanguages';
 import { deviceStorage, logStorageError } from '../store/deviceStorage';
 import { i18n } from './i18n';
 
@@ -15,7 +15,7 @@ function applyLanguage(language) {
 /** Applies the user's saved choice, or else the device's first supported language. */
 export async function restoreLanguage() {
   const savedLanguage = await deviceStorage.getItem(STORAGE_KEY);
-  const candidates = [savedLanguage, ...getLocales().map((locale) => locale.languageCode)];
+  const candidates = [savedLanguage, ...getPreferredLanguages()];
   await applyLanguage(candidates.find((code) => LANGUAGES.includes(code)) ?? DEFAULT_LANGUAGE);
 }
 

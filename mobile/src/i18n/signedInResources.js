@@ -1,6 +1,6 @@
 /** The translations that load with the signed-in screens. */
 export const SIGNED_IN_RESOURCES = {
-  en: {
+  en: () => ({
     account: require('../locales/en/account.json'),
     advocate: require('../locales/en/advocate.json'),
     billing: require('../locales/en/billing.json'),
@@ -20,8 +20,8 @@ export const SIGNED_IN_RESOURCES = {
       ...require('../locales/en/errors/paperwork.json'),
       ...require('../locales/en/errors/task.json'),
     },
-  },
-  hi: {
+  }),
+  hi: () => ({
     account: require('../locales/hi/account.json'),
     advocate: require('../locales/hi/advocate.json'),
     billing: require('../locales/hi/billing.json'),
@@ -41,5 +41,5 @@ export const SIGNED_IN_RESOURCES = {
       ...require('../locales/hi/errors/paperwork.json'),
       ...require('../locales/hi/errors/task.json'),
     },
-  },
+  }),
 };

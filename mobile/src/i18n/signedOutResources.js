@@ -1,6 +1,6 @@
 /** The translations that the sign-in screen needs. They load at start. */
 export const SIGNED_OUT_RESOURCES = {
-  en: {
+  en: () => ({
     ui: require('../locales/en/ui.json'),
     fields: require('../locales/en/fields.json'),
     signIn: require('../locales/en/signIn.json'),
@@ -10,8 +10,8 @@ export const SIGNED_OUT_RESOURCES = {
       ...require('../locales/en/errors/account.json'),
       ...require('../locales/en/errors/connection.json'),
     },
-  },
-  hi: {
+  }),
+  hi: () => ({
     ui: require('../locales/hi/ui.json'),
     fields: require('../locales/hi/fields.json'),
     signIn: require('../locales/hi/signIn.json'),
@@ -21,5 +21,5 @@ export const SIGNED_OUT_RESOURCES = {
       ...require('../locales/hi/errors/account.json'),
       ...require('../locales/hi/errors/connection.json'),
     },
-  },
+  }),
 };

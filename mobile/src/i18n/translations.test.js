@@ -36,6 +36,7 @@ function flattenTexts(node, prefix) {
 
 /** Returns a map from 'namespace:key' to its text. */
 function getTexts(language) {
+  i18n.changeLanguage(language);
   const namespaces = Object.entries(i18n.getDataByLanguage(language));
   return new Map(namespaces.flatMap(([namespace, node]) => flattenTexts(node, `${namespace}:`)));
 }

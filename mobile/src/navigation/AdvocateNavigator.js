@@ -2,8 +2,10 @@ import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import NewTaskProvider, { NewTaskContext } from '../components/advocate/NewTaskProvider';
-import { useInboxBadge } from '../hooks/inbox/useUnreadNotices';
+import { useAdvocateTasks } from '../hooks/advocate/useAdvocateTasks';
+import { useInboxBadge, useUnreadNotices } from '../hooks/inbox/useUnreadNotices';
 import { ADVOCATE_DETAIL_ROUTES, ADVOCATE_TABS } from './advocateRoutes';
+import CacheGate from './CacheGate';
 import RoleStack from './RoleStack';
 import RoleTabs from './RoleTabs';
 
@@ -35,5 +37,10 @@ const ROUTES = [
 ];
 
 export default function AdvocateNavigator() {
-  return <RoleStack routes={ROUTES} />;
+  const lists = [useUnreadNotices(), useAdvocateTasks('drafts'), useAdvocateTasks('active')];
+  return (
+    <CacheGate lists={lists}>
+      <RoleStack routes={ROUTES} />
+    </CacheGate>
+  );
 }

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAssignedTasks } from '../hooks/runner/useAssignedTasks';
-import { useInboxBadge } from '../hooks/inbox/useUnreadNotices';
+import { useFeed } from '../hooks/runner/useFeed';
+import { useInboxBadge, useUnreadNotices } from '../hooks/inbox/useUnreadNotices';
+import CacheGate from './CacheGate';
 import RoleStack from './RoleStack';
 import RoleTabs from './RoleTabs';
 import { RUNNER_DETAIL_ROUTES, RUNNER_TABS } from './runnerRoutes';
@@ -9,8 +11,6 @@ import { RUNNER_DETAIL_ROUTES, RUNNER_TABS } from './runnerRoutes';
 function RunnerTabs() {
   const { t } = useTranslation('runner');
   const inboxBadge = useInboxBadge();
-  // Keeps the device's copy of the day's work current, whichever tab is open.
-  useAssignedTasks();
   return <RoleTabs routes={RUNNER_TABS} eyebrow={t('role')} badges={{ Inbox: inboxBadge }} />;
 }
 
@@ -20,5 +20,11 @@ const ROUTES = [
 ];
 
 export default function RunnerNavigator() {
-  return <RoleStack routes={ROUTES} />;
+  // This also keeps the device's copy of the day's work current, whichever tab is open.
+  const lists = [useUnreadNotices(), useAssignedTasks(), useFeed()];
+  return (
+    <CacheGate lists={lists}>
+      <RoleStack routes={ROUTES} />
+    </CacheGate>
+  );
 }

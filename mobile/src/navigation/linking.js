@@ -1,3 +1,4 @@
+import { getStateFromPath } from '@react-navigation/native';
 import { clearInitialURL, createURL, getLinkingURL } from 'expo-linking';
 
 /** `initialRouteName` puts the home screen under a linked screen, so Back stays in the app. */
@@ -7,6 +8,10 @@ function buildNavigatorConfig(routes) {
     route.routes ? buildNavigatorConfig(route.routes) : { path: route.path },
   ]);
   return { initialRouteName: routes[0].name, screens: Object.fromEntries(entries) };
+}
+
+function buildHomeState([{ name, routes }]) {
+  return { routes: [routes ? { name, state: buildHomeState(routes) } : { name, path: '' }] };
 }
 
 /**
@@ -24,5 +29,8 @@ export function createLinking(routes) {
     prefixes: [createURL('/')],
     getInitialURL: consumeLinkingUrl,
     config: buildNavigatorConfig(routes),
+    // The first match compiles and sorts every route's pattern, which a start at Home can skip.
+    getStateFromPath: (path, options) =>
+      path === '/' ? buildHomeState(routes) : getStateFromPath(path, options),
   };
 }

@@ -1,6 +1,5 @@
 import { restoreLanguage } from '../i18n/language';
 import { setEnvironment } from '../store/environment';
-import { watchNetwork } from '../store/network';
 import { restoreServerClock } from '../store/serverClock';
 import { restoreSession, useSessionStore } from '../store/session';
 import { restoreCodeRequest } from '../store/signIn';
@@ -12,15 +11,14 @@ function preloadRootModule() {
 }
 
 /**
- * Restores the device's saved state, with no network request on the way, and then calls
- * `onStarted`. Unreadable state leaves the defaults in place. Returns a cleanup function.
+ * Restores the device's saved state, with no network request on the way. Unreadable state leaves
+ * the defaults in place.
  */
-export function startApp(environment, onStarted) {
+export async function startApp(environment) {
   setEnvironment(environment);
-  Promise.allSettled([
+  await Promise.allSettled([
     restoreLanguage(),
     restoreServerClock().then(restoreCodeRequest),
     restoreSession().then(preloadRootModule),
-  ]).then(onStarted);
-  return watchNetwork(environment.connection.healthUrl);
+  ]);
 }

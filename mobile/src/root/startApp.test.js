@@ -10,6 +10,9 @@ function mockDeferredModule(name) {
 jest.mock('firebase/app', () => mockDeferredModule('firebase'));
 jest.mock('@react-navigation/native', () => mockDeferredModule('React Navigation'));
 jest.mock('@tanstack/react-query', () => mockDeferredModule('React Query'));
+jest.mock('date-fns/format', () => mockDeferredModule('date-fns'));
+jest.mock('react-native-uuid', () => mockDeferredModule('react-native-uuid'));
+jest.mock('../components/ui/SheetPanel', () => mockDeferredModule('SheetPanel'));
 jest.mock('zod/mini', () => mockDeferredModule('zod'));
 jest.mock('react-hook-form', () => mockDeferredModule('React Hook Form'));
 jest.mock('../i18n/signedInResources', () => mockDeferredModule('signedInResources'));

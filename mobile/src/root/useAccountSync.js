@@ -1,6 +1,5 @@
 import { SECOND_MS } from '@dasti/domain/durations';
-import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { ensureRoleClaim, watchAuthUserId } from '../api/auth';
 import { getRunnerProfilePath, getUserPath } from '../api/queries/paths';
 import { useIsOnline } from '../hooks/server/useIsOnline';
@@ -34,22 +33,28 @@ function useWipeOnAccessLoss() {
   }, [accountState]);
 }
 
+/** Retries without a limit, because the server sets the claim just after it writes the role. */
+function waitForRoleClaim(role) {
+  return queryClient.query({
+    queryKey: ['roleClaim', role],
+    queryFn: () => ensureRoleClaim(role),
+    retry: true,
+    retryDelay: (failureCount) => Math.min(250 * 2 ** failureCount, 30 * SECOND_MS),
+  });
+}
+
 /** The rules read the role from the ID token, so a new role is unusable until the token has it. */
 function useIsRoleUsable(user) {
   const sessionRole = useSessionStore((session) => session.user?.role ?? null);
-  const isNewRole = user?.state === 'active' && user.role !== sessionRole;
-  const claimQuery = useQuery(
-    {
-      queryKey: ['roleClaim', user?.id, user?.role],
-      queryFn: () => ensureRoleClaim(user.role),
-      enabled: isNewRole,
-      // The server sets the claim just after it writes the role.
-      retry: true,
-      retryDelay: (failureCount) => Math.min(250 * 2 ** failureCount, 30 * SECOND_MS),
-    },
-    queryClient,
-  );
-  return !isNewRole || claimQuery.isSuccess;
+  const newRole = user?.state === 'active' && user.role !== sessionRole ? user.role : null;
+  const [claimedRole, setClaimedRole] = useState(null);
+
+  useEffect(() => {
+    // It rejects only when signing out cancels it.
+    if (newRole) waitForRoleClaim(newRole).then(setClaimedRole, () => {});
+  }, [newRole]);
+
+  return !newRole || newRole === claimedRole;
 }
 
 /** Keeps the session's copy of the account current. Returns `{ error, retry }` of that read. */

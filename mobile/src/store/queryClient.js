@@ -1,6 +1,8 @@
 import { SECOND_MS } from '@dasti/domain/durations';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, focusManager, onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
 import { isRetryableError } from '../api/AppError';
+import { useNetworkStore } from './network';
 
 const MAX_RETRY_COUNT = 2;
 
@@ -12,3 +14,11 @@ export const queryClient = new QueryClient({
     },
   },
 });
+
+// Queries resume when the network returns or the app comes to the foreground.
+onlineManager.setEventListener((setOnline) => {
+  setOnline(useNetworkStore.getState().isOnline);
+  return useNetworkStore.subscribe(({ isOnline }) => setOnline(isOnline));
+});
+AppState.addEventListener('change', (appState) => focusManager.setFocused(appState === 'active'));
+queryClient.mount();

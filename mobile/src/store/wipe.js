@@ -1,3 +1,4 @@
+import { deleteAccountFiles } from '../device/accountFiles';
 import { clearAccountStorage } from './accountStorage';
 import { resetLiveSources } from './liveSources';
 import { removeCachedListItem } from './offlineCache';
@@ -19,8 +20,7 @@ async function wipeFiles(taskId) {
   try {
     await Promise.all([...wipeHandlers].map((handler) => handler({ taskId })));
   } finally {
-    // Required here, so that the file system module is not evaluated at start.
-    await require('../device/accountFiles').deleteAccountFiles(taskId ?? '');
+    await deleteAccountFiles(taskId ?? '');
   }
 }
 

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { discardDocumentUploads } from '../../hooks/files/useDocumentUploads';
 import { useCommand } from '../../hooks/server/useCommand';
 import { useLocalDrafts } from '../../hooks/advocate/useLocalDrafts';
 import ConfirmSheet from '../ui/ConfirmSheet';
@@ -15,8 +16,7 @@ export default function DiscardDraftSheet({ draft, onClose }) {
     if (isOnServer && !(await discardDraft.run({ taskId: draft.id }))) return;
     deleteLocalDraft(draft.id);
     onClose();
-    // Required here so that Home does not evaluate the picker and upload modules at start.
-    await require('../../hooks/files/useDocumentUploads').discardDocumentUploads(draft.id);
+    await discardDocumentUploads(draft.id);
   }
 
   return (

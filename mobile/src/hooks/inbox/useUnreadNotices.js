@@ -14,11 +14,11 @@ const UNREAD_PAGE_SIZE = 10;
 /** The newest page of unread notices. */
 export function useUnreadNotices() {
   const { user } = useSession();
-  const { items, isLive, hasMore } = useLiveList(buildUnreadNoticesQuery(user.id), {
+  const { items, ...list } = useLiveList(buildUnreadNoticesQuery(user.id), {
     pageSize: UNREAD_PAGE_SIZE,
     persist: true,
   });
-  return { notices: items, isLive, hasMore, unreadCount: items.length };
+  return { ...list, notices: items, unreadCount: items.length };
 }
 
 /** The unread notices whose `field` is `value`. They are queried only when the newest page is full. */

@@ -1,6 +1,4 @@
-import { onlineManager } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
-import { useConnectionRecovery } from '../../root/useConnectionRecovery';
 import { useNetworkStore } from '../../store/network';
 import { resetMemory, setUpTestApp } from '../../testing/setUpTestApp';
 import { useCommandQuery } from './useCommandQuery';
@@ -8,18 +6,15 @@ import { useCommandQuery } from './useCommandQuery';
 const SUMMARY = { earnedPaise: 200_00 };
 
 function renderSummary() {
-  return renderHook(() => {
-    useConnectionRecovery();
-    return useCommandQuery('earnings.getSummary', { month: '2027-01' }, { persist: true });
-  });
+  return renderHook(() =>
+    useCommandQuery('earnings.getSummary', { month: '2027-01' }, { persist: true }),
+  );
 }
 
 beforeEach(() => {
   const { callFunction } = setUpTestApp().firebaseClient;
   callFunction.mockResolvedValue({ ...SUMMARY, serverTime: Date.now() });
 });
-
-afterEach(() => onlineManager.setOnline(true));
 
 test('shows the saved result after a restart without a network', async () => {
   const firstRun = renderSummary();

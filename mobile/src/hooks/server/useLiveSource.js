@@ -50,6 +50,7 @@ export function useLiveSource({ key, persist, watch, keepAlive }) {
   return {
     ...state,
     ...(isUnavailable && { status: 'error', error: OFFLINE_ERROR }),
+    isReadingCache: Boolean(key) && !isCacheChecked && state.status === 'loading',
     isRefreshing: state.isRefreshing && isOnline,
     loadMore,
     refresh,

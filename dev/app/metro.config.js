@@ -1,0 +1,1 @@
+module.exports = require('@dasti/mobile/createMetroConfig')(__dirname);
