@@ -12,24 +12,12 @@ import {
 } from '../files/documentStore.js';
 import { copyFile } from '../files/fileStore.js';
 import { assertTaskAction, readTaskForAction, reloadTask } from '../tasks/taskStore.js';
-import { assertDraftContent } from './assertDraftContent.js';
-import { createDraft, toDraftResult } from './createDraft.js';
+import { ensureDraft, toDraftResult } from './ensureDraft.js';
 
 function buildCopiedContent(source, filingDate) {
   const isHearingUpcoming = source.nextHearingDate !== null && source.nextHearingDate >= filingDate;
   const nextHearingDate = isHearingUpcoming ? source.nextHearingDate : null;
   return pickDraftContent({ ...source, filingDate, nextHearingDate });
-}
-
-/** The draft exists before its files do, so deleting the draft also removes an interrupted copy. */
-function ensureDraft(context, taskId, content) {
-  return runTransaction(context, async (unit) => {
-    await assertDraftContent(unit, content);
-    const draft = await unit.get(`taskDetails/${taskId}`);
-    if (!draft) return createDraft(unit, { taskId, user: context.user, content });
-    assertTaskAction(unit, draft, 'editDraft');
-    return draft;
-  });
 }
 
 async function copyDocumentFiles(context, source, draft) {
@@ -67,7 +55,11 @@ export const copyTask = {
   }),
   async run(context, { sourceTaskId, taskId, filingDate, withDocuments }) {
     const source = await readTaskForAction(context, sourceTaskId, 'copyToDraft');
-    const draft = await ensureDraft(context, taskId, buildCopiedContent(source, filingDate));
+    const content = buildCopiedContent(source, filingDate);
+    // The draft exists before its files do, so deleting the draft also removes an interrupted copy.
+    const draft = await runTransaction(context, (unit) =>
+      ensureDraft(unit, { taskId, user: context.user, content }),
+    );
     const needsCopies = withDocuments && (await readDocuments(context, taskId)).length === 0;
     const copies = needsCopies ? await copyDocumentFiles(context, source, draft) : [];
 

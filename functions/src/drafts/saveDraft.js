@@ -5,12 +5,9 @@ import * as z from 'zod/mini';
 import { idSchema } from '../core/schemas.js';
 import { commitCommand } from '../core/unitOfWork.js';
 import { changeTask } from '../tasks/changeTask.js';
-import { assertTaskAction } from '../tasks/taskStore.js';
-import { assertDraftContent } from './assertDraftContent.js';
-import { createDraft, toDraftResult } from './createDraft.js';
+import { ensureDraft, toDraftResult } from './ensureDraft.js';
 
-async function editDraft(unit, task, content) {
-  assertTaskAction(unit, task, 'editDraft');
+async function applyContent(unit, task, content) {
   if (isDeepStrictEqual(pickDraftContent(task), content)) return task;
   const searchTokens = buildTaskSearchTokens({ ...task, ...content });
   return changeTask(unit, task, { action: 'editDraft', changes: { ...content, searchTokens } });
@@ -24,11 +21,7 @@ export const saveDraft = {
     commitCommand(context, async (unit) => {
       const { taskId } = input;
       const content = pickDraftContent(input);
-      await assertDraftContent(unit, content);
-      const task = await unit.get(`taskDetails/${taskId}`);
-      const draft = task
-        ? await editDraft(unit, task, content)
-        : await createDraft(unit, { taskId, user: context.user, content });
-      return toDraftResult(draft);
+      const draft = await ensureDraft(unit, { taskId, user: context.user, content });
+      return toDraftResult(await applyContent(unit, draft, content));
     }),
 };

@@ -5,6 +5,7 @@ import { generateReference } from '@dasti/domain/reference';
 import { buildTaskSearchTokens } from '@dasti/domain/search';
 import { countRecords } from '../core/records.js';
 import { assertTaskAction, createTask } from '../tasks/taskStore.js';
+import { assertDraftContent } from './assertDraftContent.js';
 
 /** Every field exists from the start, because Firestore queries skip a document that lacks one. */
 const INITIAL_FIELDS = {
@@ -50,11 +51,16 @@ async function findUnusedReference(db) {
   }
 }
 
-/**
- * Creates the caller's draft `taskId` and returns it. Its two queries run outside the transaction,
- * where they would lock index ranges that every other task change writes to.
- */
-export async function createDraft(unit, { taskId, user, content }) {
+function countDrafts(db, advocateId) {
+  return countRecords(
+    db
+      .collection('taskDetails')
+      .where('advocateId', '==', advocateId)
+      .where('status', '==', 'draft'),
+  );
+}
+
+function createDraft(unit, { taskId, user, content }, { draftCount, reference }) {
   const fields = {
     ...INITIAL_FIELDS,
     ...content,
@@ -62,15 +68,6 @@ export async function createDraft(unit, { taskId, user, content }) {
     advocateName: user.fullName,
   };
   assertTaskAction(unit, fields, 'editDraft');
-
-  const draftsQuery = unit.db
-    .collection('taskDetails')
-    .where('advocateId', '==', user.id)
-    .where('status', '==', 'draft');
-  const [draftCount, reference] = await Promise.all([
-    countRecords(draftsQuery),
-    findUnusedReference(unit.db),
-  ]);
   if (draftCount >= MAX_DRAFT_COUNT) {
     throw new DomainError('too_many_drafts', { maxCount: MAX_DRAFT_COUNT });
   }
@@ -79,6 +76,24 @@ export async function createDraft(unit, { taskId, user, content }) {
   const draft = { ...fields, reference, searchTokens, createdAt: unit.now, updatedAt: unit.now };
   createTask(unit, taskId, draft);
   return { ...draft, id: taskId };
+}
+
+/**
+ * Resolves to the caller's editable draft `taskId`, which it creates from `content` if it is missing.
+ * Most drafts are new, so the two queries that a new one needs do not wait for the read. They run
+ * outside the transaction, where they would lock index ranges that every task change writes to.
+ */
+export async function ensureDraft(unit, request) {
+  const { taskId, user, content } = request;
+  await assertDraftContent(unit, content);
+  const [draft, draftCount, reference] = await Promise.all([
+    unit.get(`taskDetails/${taskId}`),
+    countDrafts(unit.db, user.id),
+    findUnusedReference(unit.db),
+  ]);
+  if (!draft) return createDraft(unit, request, { draftCount, reference });
+  assertTaskAction(unit, draft, 'editDraft');
+  return draft;
 }
 
 export function toDraftResult({ id, reference, version }) {
