@@ -24,6 +24,8 @@ test('acceptance 1: an unverified advocate cannot post', async ({ backend, openA
   await getField(page, 'Full name').fill('Anita Sharma');
   await getField(page, 'Enrolment ID').fill('d-1234-2015');
   await checkScreen(page, 'verification-advocate');
+  await submitForm(page);
+  await expect(page.getByText('Add a photo.')).toBeInViewport();
   await addPhoto(page, 'Bar Council ID card');
   await submitForm(page);
   await expect(page.getByRole('heading', { name: 'Verification pending' })).toBeVisible();

@@ -45,7 +45,7 @@ export default function CodeStep({ codeRequest: { email, resendAt }, onUseBackup
   function handleSubmit() {
     const parsed = parseSignInCode(typedCode);
     if (parsed.issue) setIssue(parsed.issue);
-    else verification.run(parsed.value);
+    else if (verification.error?.code !== 'code_incorrect') verification.run(parsed.value);
   }
 
   async function handleResend() {

@@ -1,17 +1,19 @@
 import { COURT_CODES } from '@dasti/domain/courts';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import Banner from '../ui/Banner';
 import Card from '../ui/Card';
 import CheckboxRow from '../ui/CheckboxRow';
 import ChoicePills from '../ui/ChoicePills';
+import FormControl from '../ui/FormControl';
 import FormTextField from '../ui/FormTextField';
 import FormImageField from './FormImageField';
 
 export default function RunnerVerificationFields({ control, imageFieldProps }) {
   const { t } = useTranslation('account');
-  const courts = useController({ control, name: 'courts' });
-  const consent = useController({ control, name: 'consent' });
+  const courtOptions = COURT_CODES.map((code) => ({
+    value: code,
+    label: t(`terms:court.${code}`),
+  }));
 
   return (
     <>
@@ -28,15 +30,19 @@ export default function RunnerVerificationFields({ control, imageFieldProps }) {
           label={t('labels.phone')}
           hint={t('hints.phone')}
         />
-        <ChoicePills
-          multiple
-          label={t('labels.courts')}
-          hint={t('hints.courts')}
-          options={COURT_CODES.map((code) => ({ value: code, label: t(`terms:court.${code}`) }))}
-          value={courts.field.value}
-          error={courts.fieldState.error && t('verification.courtRequired')}
-          onChange={courts.field.onChange}
-        />
+        <FormControl control={control} name="courts">
+          {({ value, onChange, isInvalid }) => (
+            <ChoicePills
+              multiple
+              label={t('labels.courts')}
+              hint={t('hints.courts')}
+              options={courtOptions}
+              value={value}
+              error={isInvalid && t('verification.courtRequired')}
+              onChange={onChange}
+            />
+          )}
+        </FormControl>
       </Card>
       <Card>
         <Banner
@@ -67,12 +73,16 @@ export default function RunnerVerificationFields({ control, imageFieldProps }) {
         />
       </Card>
       <Card>
-        <CheckboxRow
-          label={t('verification.consent')}
-          value={consent.field.value}
-          error={consent.fieldState.error && t('verification.consentRequired')}
-          onChange={consent.field.onChange}
-        />
+        <FormControl control={control} name="consent">
+          {({ value, onChange, isInvalid }) => (
+            <CheckboxRow
+              label={t('verification.consent')}
+              value={value}
+              error={isInvalid && t('verification.consentRequired')}
+              onChange={onChange}
+            />
+          )}
+        </FormControl>
       </Card>
     </>
   );

@@ -19,6 +19,7 @@ export default function VerificationBanner() {
 
   const action = ACTION_KEYS[state] && {
     title: t(ACTION_KEYS[state]),
+    variant: 'primary',
     onPress: () => navigation.navigate('Verification'),
   };
   return (

@@ -7,8 +7,8 @@ import { describeVerification } from './verificationStates';
 export default function VerificationCard({ user }) {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
-  const { tone, icon, titleKey } = describeVerification(user);
-  const idName = t(user.role === 'runner' ? 'labels.aadhaar' : 'labels.enrolmentId');
+  const { tone, icon, titleKey, messageKey } = describeVerification(user);
+  const enrolmentText = user.enrolmentId && `${t('labels.enrolmentId')} ${user.enrolmentId}`;
 
   return (
     <Card title={t('verification.title')}>
@@ -16,7 +16,7 @@ export default function VerificationCard({ user }) {
         icon={icon}
         tone={tone}
         label={t(titleKey)}
-        description={user.enrolmentId ? `${idName} ${user.enrolmentId}` : idName}
+        description={enrolmentText || t(messageKey)}
         onPress={() => navigation.navigate('Verification')}
       />
     </Card>

@@ -74,6 +74,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: 'transparent',
+    // Without a gap, the keyboard's focus ring is invisible against a navy button.
+    outlineOffset: 2,
   },
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
 });

@@ -1,7 +1,7 @@
 import { formatDate } from '@dasti/domain/dateFormat';
 import { createContext, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { COMPACT_FONT_SCALE_LIMIT, colors, radii, tones } from '../../constants/theme';
 import Text from './Text';
@@ -26,26 +26,31 @@ export default function CalendarDay({ date: { dateString, day } }) {
       accessibilityState={{ selected: isSelected }}
       disabled={isDisabled}
       onPress={() => onChange(dateString)}
-      style={[
-        styles.day,
-        isMarked && styles.marked,
-        isSelected && styles.selected,
-        isDisabled && styles.disabled,
-      ]}
+      style={styles.target}
     >
-      <Text
-        variant={isDisabled ? 'body' : 'strong'}
-        color={isSelected ? 'onDark' : unselectedColor}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+      <View
+        style={[
+          styles.day,
+          isMarked && styles.marked,
+          isSelected && styles.selected,
+          isDisabled && styles.disabled,
+        ]}
       >
-        {String(day)}
-      </Text>
+        <Text
+          variant={isDisabled ? 'body' : 'strong'}
+          color={isSelected ? 'onDark' : unselectedColor}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        >
+          {String(day)}
+        </Text>
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  day: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.tile },
+  target: { padding: 2 },
+  day: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.tile },
   marked: {
     backgroundColor: tones.danger.backgroundColor,
     borderWidth: 1,

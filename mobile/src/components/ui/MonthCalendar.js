@@ -55,9 +55,7 @@ export default function MonthCalendar({ initialDate, ...dayProps }) {
           />
         </Suspense>
       </CalendarContext>
-      {dayProps.markedLabel && (
-        <Chip tone="danger" icon="square-outline" label={dayProps.markedLabel} />
-      )}
+      {dayProps.markedLabel && <Chip tone="danger" label={dayProps.markedLabel} />}
     </Stack>
   );
 }

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, spacing } from '../../constants/theme';
+import { colors, radii, spacing } from '../../constants/theme';
 import Card from '../ui/Card';
 import Divider from '../ui/Divider';
 import Icon from '../ui/Icon';
@@ -40,6 +40,6 @@ export default function OptionCard({ isSelected, disabled = false, children, ...
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
   selected: { borderColor: colors.action, boxShadow: `0 0 0 1px ${colors.action}` },
-  row: { padding: spacing.lg },
+  row: { padding: spacing.lg, borderRadius: radii.card, outlineOffset: 4 },
   subOptions: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

@@ -64,13 +64,16 @@ test('goes on to the code field when a code was already sent', async () => {
   expect(screen.getByLabelText('6-digit code')).toBeVisible();
 });
 
-test('a space after a wrong code spends no second attempt', async () => {
+test.each([
+  ['a space', () => typeText('6-digit code', '012345 ')],
+  ['Sign in', () => pressButton('Sign in')],
+])('%s after a wrong code spends no second attempt', async (_description, repeatCode) => {
   await requestCode();
   firebaseClient.callFunction.mockRejectedValue(
     new AppError('code_incorrect', { details: { attemptsLeft: 4 } }),
   );
   await typeText('6-digit code', '012345');
-  await typeText('6-digit code', '012345 ');
+  await repeatCode();
   expect(countVerifications()).toBe(1);
 });
 
