@@ -30,7 +30,7 @@ export default function UpiIdSheet({ currentUpiId, onClose }) {
         name="upiId"
         label={t('upi.label')}
         hint={t('upi.example')}
-        onSubmitEditing={form.submit}
+        onSubmitEditing={form.submitValues}
       />
     </FormSheet>
   );

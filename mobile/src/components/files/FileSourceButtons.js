@@ -31,7 +31,7 @@ export default function FileSourceButtons({ picker, pickOptions, disabledReason 
             key={source}
             aria-label={t(`source.${source}`)}
             disabled={isDisabled}
-            onPress={() => picker.pick(source, pickOptions)}
+            onPress={() => picker.openPicker(source, pickOptions)}
             style={[styles.button, isDisabled && styles.disabled]}
           >
             <Icon name={icon} size={24} color={color} />

@@ -38,7 +38,7 @@ export default function BlockerSheet({ task, visible, onClose }) {
     reportBlocker.run({ taskId, ...values, slipUploadId });
 
   const finishReport = useEffectEvent(() => {
-    form.discard();
+    form.discardInput();
     reportBlocker.reset();
     onClose();
   });
@@ -55,7 +55,7 @@ export default function BlockerSheet({ task, visible, onClose }) {
       confirmTitle={t('blocker.send')}
       command={reportBlocker}
       disabledReason={form.isUploading ? t('waitForUpload') : null}
-      onConfirm={() => form.submit(sendReport)}
+      onConfirm={() => form.submitValues(sendReport)}
     >
       <ChoicePills
         label={t('blocker.reason')}

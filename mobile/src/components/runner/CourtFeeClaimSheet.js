@@ -25,7 +25,7 @@ export default function CourtFeeClaimSheet({ task, isClaimed, visible, onClose }
     claimCourtFee.run({ taskId: task.id, amountPaise, proofUploadId });
 
   const finishClaim = useEffectEvent(() => {
-    form.discard();
+    form.discardInput();
     claimCourtFee.reset();
     onClose();
   });
@@ -42,7 +42,7 @@ export default function CourtFeeClaimSheet({ task, isClaimed, visible, onClose }
       confirmTitle={t('claim.send')}
       command={claimCourtFee}
       disabledReason={form.isUploading ? t('waitForUpload') : null}
-      onConfirm={() => form.submit(sendClaim)}
+      onConfirm={() => form.submitValues(sendClaim)}
     >
       <FormTextField
         control={form.control}

@@ -17,7 +17,7 @@ export default function SubmitReceiptButton({ task, form, action, onInvalid }) {
         icon="receipt"
         loading={command.isPending}
         disabledReason={command.disabledReason ?? (form.isUploading ? t('waitForUpload') : null)}
-        onPress={() => form.submit(sendReceipt, onInvalid)}
+        onPress={() => form.submitValues(sendReceipt, onInvalid)}
       />
     </>
   );

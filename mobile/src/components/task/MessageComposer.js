@@ -13,7 +13,7 @@ import { useFieldErrorText } from '../../hooks/text/useFieldErrorText';
 export default function MessageComposer({ taskId }) {
   const { t } = useTranslation('task');
   const getFieldErrorText = useFieldErrorText();
-  const { text, setText, issue, send, command } = useMessageDraft(taskId);
+  const { text, setText, issue, sendMessage, command } = useMessageDraft(taskId);
   const isEmpty = issue?.message === 'required';
 
   return (
@@ -34,7 +34,7 @@ export default function MessageComposer({ taskId }) {
           title={t('messages.send')}
           loading={command.isPending}
           disabled={Boolean(issue || command.disabledReason)}
-          onPress={send}
+          onPress={sendMessage}
         />
       </Row>
       {Boolean(command.disabledReason) && (

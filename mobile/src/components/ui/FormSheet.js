@@ -7,7 +7,7 @@ export default function FormSheet({ form, ...sheetProps }) {
       visible
       command={form.command}
       hasUnsavedInput={form.isDirty}
-      onConfirm={form.submit}
+      onConfirm={form.submitValues}
       {...sheetProps}
     />
   );

@@ -5,7 +5,7 @@ import { useCommand } from '../server/useCommand';
 import { useFilingDateCheck } from './useFilingDateCheck';
 import { useSchemaForm } from '../forms/useSchemaForm';
 
-/** The form of wizard step 3. Each change is stored on the device; `submit` saves to the server. */
+/** The form of wizard step 3. Each change is stored on the device; `submitValues` saves to the server. */
 export function useCaseForm(draft, { onSaved }) {
   const form = useSchemaForm(draftFormSchema, { defaultValues: draft.values });
   const saveDraft = useCommand('drafts.saveDraft');
@@ -42,5 +42,5 @@ export function useCaseForm(draft, { onSaved }) {
     onSaved();
   }
 
-  return { form, dateCheck, saveDraft, submit: form.handleSubmit(saveValues) };
+  return { form, dateCheck, saveDraft, submitValues: form.handleSubmit(saveValues) };
 }

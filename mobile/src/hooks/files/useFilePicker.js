@@ -4,7 +4,7 @@ import { pickFiles, recoverPickedPhotos } from '../../device/pickers';
 import { loadOpenPicker, saveOpenPicker } from '../../store/openPicker';
 
 /**
- * `pick(source, options)` opens a picker and calls `onPick(files, options)`. When the app was
+ * `openPicker(source, options)` opens a picker and calls `onPick(files, options)`. When the app was
  * destroyed meanwhile, `onPick` is called once the field `groupKey` is mounted again.
  */
 export function useFilePicker({ groupKey, onPick }) {
@@ -24,7 +24,7 @@ export function useFilePicker({ groupKey, onPick }) {
     recoverOpenPicker().catch(setError);
   }, [groupKey]);
 
-  async function pick(source, options) {
+  async function openPicker(source, options) {
     if (isOpenRef.current) return;
     isOpenRef.current = true;
     setError(null);
@@ -39,5 +39,5 @@ export function useFilePicker({ groupKey, onPick }) {
     await saveOpenPicker(null);
   }
 
-  return { pick, error };
+  return { openPicker, error };
 }

@@ -15,10 +15,10 @@ export function useCommandForm({ commandName, schema, defaultValues, input, onSu
     command.reset();
   }
 
-  const submit = handleSubmit(async (values) => {
+  const submitValues = handleSubmit(async (values) => {
     const result = await command.run({ ...input, ...values }, { onError: moveErrorToField });
     if (result) onSuccess(result);
   });
 
-  return { control, command, submit, isDirty: formState.isDirty };
+  return { control, command, submitValues, isDirty: formState.isDirty };
 }

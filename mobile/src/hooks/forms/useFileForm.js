@@ -6,24 +6,23 @@ import { useStoredForm } from './useStoredForm';
 
 /**
  * A form with one FileField of the same `storageKey`. The values and the file stay on the device
- * until `discard`. `submit` calls either `onValid(values, uploadId)` or the optional `onInvalid`.
+ * until `discardInput`. `submitValues` calls either `onValid(values, uploadId)` or the optional `onInvalid`.
  */
 export function useFileForm(schema, { storageKey, defaultValues, isFileRequired }) {
-  const {
-    control,
-    handleSubmit,
-    discard: discardValues,
-  } = useStoredForm(schema, { storageKey: `form/${storageKey}`, defaultValues });
+  const { control, handleSubmit, discardValues } = useStoredForm(schema, {
+    storageKey: `form/${storageKey}`,
+    defaultValues,
+  });
   const { hasFile, uploadId } = useStoredFile(storageKey);
   const [wasSubmittedEmpty, setWasSubmittedEmpty] = useState(false);
   const isFileMissing = isFileRequired && !hasFile;
 
-  const discard = useCallback(() => {
+  const discardInput = useCallback(() => {
     discardValues();
     discardUploadGroup(storageKey);
   }, [discardValues, storageKey]);
 
-  function submit(onValid, onInvalid) {
+  function submitValues(onValid, onInvalid) {
     setWasSubmittedEmpty(isFileMissing);
     const handleValidValues = (values) =>
       isFileMissing ? onInvalid?.() : onValid(values, uploadId);
@@ -36,7 +35,7 @@ export function useFileForm(schema, { storageKey, defaultValues, isFileRequired 
     hasFile,
     isUploading: hasFile && uploadId === null,
     hasFileError: wasSubmittedEmpty && isFileMissing,
-    discard,
-    submit,
+    discardInput,
+    submitValues,
   };
 }

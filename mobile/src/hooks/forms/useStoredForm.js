@@ -5,7 +5,7 @@ import { logStorageError } from '../../store/deviceStorage';
 import { useSchemaForm } from './useSchemaForm';
 
 /**
- * `useSchemaForm` whose values survive a restart until `discard` is called. `defaultValues` must
+ * `useSchemaForm` whose values survive a restart until `discardValues` is called. `defaultValues` must
  * keep its identity between renders.
  */
 export function useStoredForm(schema, { storageKey, defaultValues }) {
@@ -25,10 +25,10 @@ export function useStoredForm(schema, { storageKey, defaultValues }) {
     [subscribe, storageKey],
   );
 
-  const discard = useCallback(() => {
+  const discardValues = useCallback(() => {
     reset(defaultValues);
     accountStorage.removeItem(storageKey).catch(logStorageError);
   }, [reset, defaultValues, storageKey]);
 
-  return { control, handleSubmit, discard };
+  return { control, handleSubmit, discardValues };
 }

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 
+import { OFFLINE_ERROR } from '../../api/AppError';
 import { callCommand } from '../../api/commands';
 import { queryClient } from '../../store/queryClient';
 
@@ -20,11 +21,12 @@ export function useOwedRunners() {
     queryClient,
   );
   const runners = query.data?.pages.flatMap((page) => page.runners) ?? [];
+  const isUnavailable = query.isPending && query.isPaused;
 
   return {
     items: runners.map((runner) => ({ id: runner.runnerId, ...runner })),
-    status: LIST_STATUSES[query.status],
-    error: query.error,
+    status: isUnavailable ? 'error' : LIST_STATUSES[query.status],
+    error: isUnavailable ? OFFLINE_ERROR : query.error,
     hasMore: query.hasNextPage,
     loadMore: () => query.fetchNextPage({ cancelRefetch: false }),
     refresh: () => query.refetch(),

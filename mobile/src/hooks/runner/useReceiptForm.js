@@ -24,10 +24,10 @@ export function useReceiptForm(task) {
   });
 
   // Follows the task and not the command's reply, which can be lost.
-  const { discard } = form;
+  const { discardInput } = form;
   useEffect(() => {
-    if (task.receiptId) discard();
-  }, [task.receiptId, discard]);
+    if (task.receiptId) discardInput();
+  }, [task.receiptId, discardInput]);
 
   return form;
 }

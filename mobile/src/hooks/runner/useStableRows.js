@@ -27,14 +27,14 @@ export function useStableRows(items) {
 
   useEffect(() => () => clearTimeout(timerRef.current), []);
 
-  function unfreeze() {
+  function unfreezeRows() {
     setFrozen(null);
   }
 
   function freezeRows() {
     setFrozen((current) => current ?? { items, rows: items });
     clearTimeout(timerRef.current);
-    if (!isTouchingRef.current) timerRef.current = setTimeout(unfreeze, INTERACTION_TIMEOUT_MS);
+    if (!isTouchingRef.current) timerRef.current = setTimeout(unfreezeRows, INTERACTION_TIMEOUT_MS);
   }
 
   function startTouch() {
@@ -49,7 +49,7 @@ export function useStableRows(items) {
 
   return {
     rows: frozen?.rows ?? items,
-    unfreeze,
+    unfreezeRows,
     listProps: {
       onTouchStart: startTouch,
       onTouchEnd: endTouch,

@@ -21,7 +21,7 @@ export function useMessageDraft(taskId) {
   const command = useCommand('tasks.sendMessage');
   const text = draft?.text ?? '';
 
-  async function send() {
+  async function sendMessage() {
     const result = await command.run({ taskId, ...draft });
     if (result) setDraft((currentDraft) => removeSentText(currentDraft, text));
   }
@@ -30,7 +30,7 @@ export function useMessageDraft(taskId) {
     text,
     setText: (nextText) => setDraft(createDraft(nextText)),
     issue: messageField.safeParse(text).error?.issues[0] ?? null,
-    send,
+    sendMessage,
     command,
   };
 }

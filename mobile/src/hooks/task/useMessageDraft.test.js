@@ -15,11 +15,11 @@ test('a resend after a lost reply and a restart has the same requestId', async (
   const firstRun = await startApp();
   firstRun.callFunction.mockRejectedValue(new AppError('unreachable'));
   await act(() => firstRun.result.current.setText('Which room?'));
-  await act(() => firstRun.result.current.send());
+  await act(() => firstRun.result.current.sendMessage());
   firstRun.unmount();
 
   const secondRun = await startApp();
-  await act(() => secondRun.result.current.send());
+  await act(() => secondRun.result.current.sendMessage());
 
   const [, firstRequest] = firstRun.callFunction.mock.lastCall;
   expect(firstRequest).toMatchObject({ text: 'Which room?', requestId: expect.any(String) });
@@ -31,7 +31,10 @@ test('text typed while a message is in flight stays in the box', async () => {
   await act(() => result.current.setText('Which room?'));
 
   await act(() =>
-    Promise.all([result.current.send(), result.current.setText('Which room? And the judge')]),
+    Promise.all([
+      result.current.sendMessage(),
+      result.current.setText('Which room? And the judge'),
+    ]),
   );
 
   expect(result.current.text).toBe('And the judge');

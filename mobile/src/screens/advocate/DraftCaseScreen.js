@@ -19,13 +19,13 @@ export default function DraftCaseScreen({ navigation }) {
 
 function CaseStep({ draft, navigation }) {
   const { t } = useTranslation('wizard');
-  const { form, dateCheck, saveDraft, submit } = useCaseForm(draft, {
+  const { form, dateCheck, saveDraft, submitValues } = useCaseForm(draft, {
     onSaved: () => navigation.navigate('DraftDocuments', { taskId: draft.id }),
   });
   const next = {
     loading: saveDraft.isPending || dateCheck.isLoading,
     disabledReason: dateCheck.disabledReason ?? (draft.isSaved ? null : saveDraft.disabledReason),
-    onPress: submit,
+    onPress: submitValues,
   };
   const hasFieldError = saveDraft.error?.code === 'court_fee_too_high';
 

@@ -29,7 +29,7 @@ export default function FeedScreen({ navigation }) {
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const filter = getValidFilter(chosenFilter, { courts, today });
   const feed = useFeed(filter);
-  const { rows, listProps, unfreeze } = useStableRows(feed.items);
+  const { rows, listProps, unfreezeRows } = useStableRows(feed.items);
 
   const openTask = useCallback(
     ({ id }) => navigation.navigate('TaskDetail', { taskId: id }),
@@ -37,7 +37,7 @@ export default function FeedScreen({ navigation }) {
   );
 
   function changeFilter(nextFilter) {
-    unfreeze();
+    unfreezeRows();
     setChosenFilter(nextFilter);
   }
 
