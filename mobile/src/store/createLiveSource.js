@@ -2,6 +2,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore } from 'zustand';
 import { getConnection } from './environment';
 import {
+  isAppendBeyondCache,
   readCacheEntry,
   removeCacheEntry,
   waitForCacheReads,
@@ -49,16 +50,18 @@ export function createLiveSource(watch) {
   }
 
   function handleData({ data, hasMore = false, hasPendingWrites }) {
-    store.setState((state) => ({
+    const previousData = store.getState().data;
+    const nextData = replaceEqualDeep(previousData, data);
+    store.setState({
       status: 'ready',
-      data: replaceEqualDeep(state.data, data),
+      data: nextData,
       error: null,
       hasMore,
       cachedAt: getServerNow(),
       isLive: true,
       isRefreshing: false,
-    }));
-    if (!hasPendingWrites) saveCopy();
+    });
+    if (!hasPendingWrites && !isAppendBeyondCache(previousData, nextData)) saveCopy();
   }
 
   /** Only a denial discards data. After any other failure the last good data stays. */

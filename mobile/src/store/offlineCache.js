@@ -45,6 +45,15 @@ function truncateEntry(entry) {
   return truncateEntry({ ...entry, data, hasMore: true });
 }
 
+/** True when `data` only appends rows to `previousData`, beyond those that an entry keeps. */
+export function isAppendBeyondCache(previousData, data) {
+  return (
+    previousData?.length > MAX_ROW_COUNT &&
+    data.length > previousData.length &&
+    data.slice(0, MAX_ROW_COUNT).every((row, index) => row === previousData[index])
+  );
+}
+
 /** Resolves to `{ data, cachedAt, hasMore? }`, or to null when nothing is cached under `key`. */
 export function readCacheEntry(key) {
   const read = accountStorage.getItem(getStorageKey(key));

@@ -5,6 +5,7 @@ import {
   MAX_ENTRY_COUNT,
   MAX_ENTRY_LENGTH,
   MAX_TOTAL_LENGTH,
+  isAppendBeyondCache,
   readCacheEntry,
   writeCacheEntry,
 } from './offlineCache';
@@ -62,4 +63,17 @@ test('nothing is written for a suspended account', async () => {
   setUpTestApp({ user: { state: 'suspended' } });
   await writeCacheEntry('tasks/a', { data: 1 });
   expect(await readStoredText()).toBe('');
+});
+
+describe('isAppendBeyondCache', () => {
+  const rows = Array.from({ length: 240 }, (_, index) => ({ id: `task-${index}` }));
+
+  test.each([
+    [true, 'a page after the kept rows', rows.slice(0, 220), rows],
+    [false, 'a page among the kept rows', rows.slice(0, 180), rows.slice(0, 200)],
+    [false, 'a new first row', rows.slice(1), rows],
+    [false, 'the first snapshot', null, rows],
+  ])('is %s for %s', (expected, _description, previousData, data) => {
+    expect(isAppendBeyondCache(previousData, data)).toBe(expected);
+  });
 });

@@ -1,20 +1,15 @@
-import { Fragment, useState } from 'react';
+import { Fragment, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import VerificationBanner from '../../components/account/VerificationBanner';
 import DraftsCard from '../../components/advocate/DraftsCard';
+import HomeHeader from '../../components/advocate/HomeHeader';
 import NoActiveTasks from '../../components/advocate/NoActiveTasks';
-import TodayCard from '../../components/advocate/TodayCard';
 import TaskCard from '../../components/task/TaskCard';
 import DataList from '../../components/ui/DataList';
 import Screen from '../../components/ui/Screen';
-import SearchField from '../../components/ui/SearchField';
-import SegmentedTabs from '../../components/ui/SegmentedTabs';
 import { useAdvocateTaskSearch } from '../../hooks/advocate/useAdvocateTaskSearch';
 import { useAdvocateTasks } from '../../hooks/advocate/useAdvocateTasks';
 import { useUnreadThreadTaskIds } from '../../hooks/inbox/useUnreadNotices';
-
-const GROUP_NAMES = ['active', 'completed', 'cancelled'];
 
 export default function HomeScreen({ navigation }) {
   const { t } = useTranslation('advocate');
@@ -28,40 +23,28 @@ export default function HomeScreen({ navigation }) {
   // A held-up task waits for the advocate, so it comes before the drafts and the other tasks.
   const blockedTasks = isActiveGroup ? groupList.items.filter((task) => task.blockedAt) : [];
 
-  function renderTask(task) {
-    return (
+  const renderTask = useCallback(
+    ({ item: task }) => (
       <TaskCard
         task={task}
         hasUnreadMessage={unreadThreadTaskIds.has(task.id)}
         onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
       />
-    );
-  }
+    ),
+    [navigation, unreadThreadTaskIds],
+  );
 
   const header = (
     <>
-      <VerificationBanner />
-      {/* The matches need its space above the keyboard. */}
-      {!isSearching && <TodayCard />}
-      <SearchField
-        label={t('search.label')}
-        placeholder={t('search.placeholder')}
-        value={searchText}
-        onChangeText={setSearchText}
+      <HomeHeader
+        searchText={searchText}
+        isSearching={isSearching}
+        groupName={groupName}
+        onChangeSearchText={setSearchText}
+        onChangeGroup={setGroupName}
       />
-      {!isSearching && (
-        <SegmentedTabs
-          label={t('home.groups')}
-          options={GROUP_NAMES.map((value) => ({
-            value,
-            label: t(`home.group.${value}.label`),
-          }))}
-          value={groupName}
-          onChange={setGroupName}
-        />
-      )}
       {blockedTasks.map((task) => (
-        <Fragment key={task.id}>{renderTask(task)}</Fragment>
+        <Fragment key={task.id}>{renderTask({ item: task })}</Fragment>
       ))}
       {isActiveGroup && <DraftsCard />}
     </>
@@ -87,12 +70,7 @@ export default function HomeScreen({ navigation }) {
 
   return (
     <Screen scroll={false} cachedAt={groupList.cachedAt}>
-      <DataList
-        header={header}
-        skeletonShape="cards"
-        renderItem={({ item }) => renderTask(item)}
-        {...getListProps()}
-      />
+      <DataList header={header} skeletonShape="cards" renderItem={renderTask} {...getListProps()} />
     </Screen>
   );
 }
