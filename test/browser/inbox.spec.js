@@ -7,6 +7,11 @@ function getNotice(page, title, { reference }) {
   return getButton(page, new RegExp(`^${title}.*${reference}`));
 }
 
+async function waitForInbox(page) {
+  await expect(page.getByRole('heading', { name: 'Inbox', level: 1 })).toBeVisible();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+}
+
 function findMails(backend, user, subject) {
   return backend.mailer.messages.filter(
     (mail) => mail.to === user.email && mail.subject.includes(subject),
@@ -62,6 +67,7 @@ test('advocate and operator are warned once about tasks that may miss the day', 
   const pages = await Promise.all(
     [advocate, operator].map((user) => openApp(user, { path: '/inbox' })),
   );
+  await Promise.all(pages.map(waitForInbox));
 
   await advanceClock(4 * HOUR_MS);
   await runSweepAndJobs(backend);
@@ -85,6 +91,7 @@ test('the advocate is reminded before automatic confirmation and when the copy i
 }) => {
   const task = await createTask('submitted', { receipt: { copyReadyDate: '2027-01-15' } });
   const page = await openApp(advocate, { path: '/inbox' });
+  await waitForInbox(page);
 
   await advanceClock(DAY_MS);
   await runSweepAndJobs(backend);

@@ -65,6 +65,8 @@ export const test = baseTest.extend({
       cleanupFunctions.push(watchForProblems(page.context(), browserProblems), release);
       appPages.push(page);
       if (user && !isFirstVisit) await storeSession(page, backend, { ...user, language });
+      // The emulator can withhold a job's write from a listener that is starting.
+      await backend.runJobs();
       await page.goto(path);
       if (user && isFirstVisit) await signIn(page, backend, { ...user, language });
       return page;
