@@ -9,7 +9,8 @@ import { getServiceCategory } from '@dasti/domain/services';
 import * as z from 'zod/mini';
 import { idSchema } from '../core/schemas.js';
 import { commitOptimistically } from '../core/unitOfWork.js';
-import { copyCheckedUpload, deleteUpload } from '../files/claimUpload.js';
+import { copyCheckedUpload } from '../files/claimUpload.js';
+import { getIncomingKey } from '../files/fileStore.js';
 import { deleteBlockerSlip, NO_BLOCKER_FIELDS } from './blockerStore.js';
 import { changeTask } from './changeTask.js';
 import { taskVersionShape, toTaskResult } from './taskCommand.js';
@@ -66,6 +67,8 @@ function commitReceipt(context, input, { snapshot, action, file }) {
       uploadedAt: unit.now,
       voidedAt: null,
     });
+    const fileKeys = [getIncomingKey(unit.actor.id, uploadId)];
+    unit.enqueueJob('files.deleteFiles', { taskId, fileKeys });
     deleteBlockerSlip(unit, task);
     return toTaskResult(nextTask);
   });
@@ -88,10 +91,6 @@ export const submitReceipt = {
 
     const fileKey = `tasks/${taskId}/receipts/${uploadId}`;
     const file = await copyCheckedUpload(context, { uploadId, fileKey });
-    const [result] = await Promise.all([
-      commitReceipt(context, input, { snapshot, action, file }),
-      deleteUpload(context, uploadId),
-    ]);
-    return result;
+    return commitReceipt(context, input, { snapshot, action, file });
   },
 };

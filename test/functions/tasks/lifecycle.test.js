@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { submitReceipt } from '../../../dev/scenarios/tasks.js';
 import { collectOutcomes } from '../../support/collectOutcomes.js';
 import { setUpFixture } from '../../support/setUpFixture.js';
+import { listFileKeys } from '../../support/storedRecords.js';
 
 const fixture = await setUpFixture();
 
@@ -104,6 +105,13 @@ test('two receipts sent at once leave one', async () => {
   const task = await fixture.createTask('at_court');
   await collectOutcomes([submitTaskReceipt(task), submitTaskReceipt(task)]);
   expect(await fixture.findRecords(`tasks/${task.id}/receipts`)).toHaveLength(1);
+});
+
+test("a submitted receipt's upload is deleted", async () => {
+  const { backend, runner } = fixture;
+  const { receiptId } = await fixture.createTask('submitted');
+  await backend.runJobs();
+  expect(await listFileKeys(backend, `incoming/${runner.id}/${receiptId}`)).toEqual([]);
 });
 
 test('a copy-ready date in the past is refused', async () => {
