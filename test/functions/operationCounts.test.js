@@ -90,9 +90,9 @@ async function runFiling() {
   await runJobs();
 }
 
-test('a filing with 3 documents costs the server 63 reads and 56 writes', async () => {
+test('a filing with 3 documents costs the server 62 reads and 56 writes', async () => {
   await runFiling();
-  expect(getOperationCounts()).toEqual({ readCount: 63, writeCount: 56 });
+  expect(getOperationCounts()).toEqual({ readCount: 62, writeCount: 56 });
 });
 
 describe('an idle sweep costs only its 10 empty queries', () => {

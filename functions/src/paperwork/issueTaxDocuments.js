@@ -38,21 +38,20 @@ async function readSale({ db }, { taskId, paymentId }) {
     readRecord(db.doc(`payments/${paymentId}`)),
     readRecord(db.doc(`tasks/${taskId}`)),
   ]);
-  return toSale(payment, task);
+  const advocate = await readRecord(db.doc(`users/${payment.advocateId}`));
+  return toSale({ payment, task, advocate });
 }
 
 /**
  * Runs as a job after the payment's commit, so it can neither slow nor fail the payment. Without
- * `sale`, it reads the payment and the task.
+ * `sale`, it reads the records as they are now.
  */
 export async function issueInvoice(context, { taskId, paymentId, sale }) {
-  const { db, settings } = context;
-  const { advocateId, reference, quote, paidAt, court, service } =
+  const { advocateId, reference, quote, paidAt, court, service, recipient } =
     sale ?? (await readSale(context, { taskId, paymentId }));
-  const { billing, fullName } = await readRecord(db.doc(`users/${advocateId}`));
-  const { supplier } = settings;
+  const { supplier } = context.settings;
   // With no address on record, the place of supply is the supplier's location.
-  const placeOfSupply = billing?.stateCode ?? supplier.stateCode;
+  const placeOfSupply = recipient.stateCode ?? supplier.stateCode;
 
   return issueOnce(context, paymentId, {
     kind: 'invoice',
@@ -65,7 +64,7 @@ export async function issueInvoice(context, { taskId, paymentId, sale }) {
     court,
     service,
     supplier,
-    recipient: billing ?? { name: fullName, address: null, stateCode: null, gstin: null },
+    recipient,
     placeOfSupply,
     gstRate: quote.gstRate,
     originalInvoice: null,

@@ -18,12 +18,11 @@ async function isDraftUnchanged(unit, task, payment) {
 }
 
 /** Returns why the charge has no task to pay for, or null when it pays for `task`. */
-async function findSurplusCause(unit, { payment, task, chargedPaise }) {
+async function findSurplusCause(unit, { payment, task, advocate, chargedPaise }) {
   if (chargedPaise !== payment.quote.totalPaise) return 'amount_mismatch';
   if (task?.advocateId !== payment.advocateId) return 'draft_discarded';
   if (task.status !== 'draft') return 'duplicate_payment';
   if (!(await isDraftUnchanged(unit, task, payment))) return 'draft_changed';
-  const advocate = await unit.get(`users/${payment.advocateId}`);
   if (advocate.state !== 'active') return 'account_inactive';
   return checkTaskAction('post', { task, actor: unit.actor, now: unit.now });
 }
@@ -43,25 +42,28 @@ function refundSurplus(unit, { payment, task, chargedPaise, surplusCause }) {
   return { surplusCause, amountPaise: chargedPaise, refundedPaise: chargedPaise };
 }
 
-async function postTask(unit, { payment, task }) {
+async function postTask(unit, { payment, task, advocate }) {
   const { id: paymentId, advocateId, payoutPaise, quote } = payment;
   const { totalPaise, gstPaise } = quote;
   const heldPaise = totalPaise - gstPaise;
   await changeTask(unit, task, { action: 'post', changes: { paymentId, payoutPaise } });
   unit.create(`feeQuotes/${task.id}`, { ...toTaskLink(task), advocateId, paymentId, ...quote });
   recordLedgerEntry(unit, { kind: 'payment', task, takenPaise: totalPaise, heldPaise, gstPaise });
-  const sale = toSale({ ...payment, paidAt: unit.now }, task);
+  const sale = toSale({ payment: { ...payment, paidAt: unit.now }, task, advocate });
   unit.enqueueJob('paperwork.issueInvoice', { taskId: task.id, paymentId, sale });
   return { heldPaise };
 }
 
 /** Posts the task that a charge pays for, or refunds the charge. Returns the payment's changes. */
 export async function recordCharge(unit, payment, chargedPaise) {
-  const task = await unit.get(`taskDetails/${payment.taskId}`);
-  const surplusCause = await findSurplusCause(unit, { payment, task, chargedPaise });
+  const [task, advocate] = await Promise.all([
+    unit.get(`taskDetails/${payment.taskId}`),
+    unit.get(`users/${payment.advocateId}`),
+  ]);
+  const surplusCause = await findSurplusCause(unit, { payment, task, advocate, chargedPaise });
   const changes = surplusCause
     ? refundSurplus(unit, { payment, task, chargedPaise, surplusCause })
-    : await postTask(unit, { payment, task });
+    : await postTask(unit, { payment, task, advocate });
   return {
     ...changes,
     state: 'paid',

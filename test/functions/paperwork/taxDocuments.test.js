@@ -76,6 +76,14 @@ test('an issued invoice ignores later billing details', async () => {
   expect(await downloadBytes(await getInvoiceLink(advocate, task))).toEqual(firstBytes);
 });
 
+test('a delayed invoice has the billing details of the time of payment', async () => {
+  const advocate = await createAdvocate(fixture.backend);
+  const task = await fixture.createTask('posted', { advocate });
+  await fixture.backend.call(advocate, 'account.updateBilling', NOIDA_BILLING);
+  await fixture.backend.runJobs();
+  expect((await fixture.readRecord(`taxDocuments/${task.paymentId}`)).recipient.gstin).toBeNull();
+});
+
 test('a refund gets a credit note against its invoice', async () => {
   const task = await createInvoicedTask('cancelled');
   const { serial } = await fixture.readRecord(`taxDocuments/${task.paymentId}`);
