@@ -13,7 +13,7 @@ export default {
       entry: ['dev/renderBrandAssets.js', 'dev/stand-ins/devPage/main.js'],
     },
     // Its Expo plugins are those of the mobile workspace, and are checked there.
-    'dev/app': { entry: ['*.web.js', 'app.config.js'], expo: false },
+    'dev/app': { entry: ['*.web.js', '*.config.js'], expo: false },
     // The Functions emulator requires both in the entry's own package.json.
     'dev/functions': { ignoreDependencies: ['firebase-admin', 'firebase-functions'] },
     // The font packages are resolved by computed names.

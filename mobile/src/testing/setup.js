@@ -19,4 +19,10 @@ Error.stackTraceLimit = 10;
 // The default of 1 s expires when other suites share the CPU, or a screen's code is loaded lazily.
 configure({ asyncUtilTimeout: 30_000 });
 
+// @react-navigation/stack causes this warning when it is imported.
+const { warn: writeWarning } = console;
+jest.spyOn(console, 'warn').mockImplementation((message, ...details) => {
+  if (!/^InteractionManager has been deprecated/.test(message)) writeWarning(message, ...details);
+});
+
 beforeEach(() => AsyncStorage.clear());
