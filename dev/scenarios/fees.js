@@ -11,7 +11,8 @@ const SAMPLE_FEES = [
 
 export async function seedFees(backend) {
   const operator = await ensureOperator(backend);
-  for (const fee of SAMPLE_FEES) {
-    await backend.call(operator, 'fees.setServiceFee', { ...fee, active: true });
-  }
+  // Without a requestId, a command stores no operation record, and so fires no trigger.
+  const setServiceFee = (fee) =>
+    backend.call(operator, 'fees.setServiceFee', { ...fee, active: true, requestId: null });
+  await Promise.all(SAMPLE_FEES.map(setServiceFee));
 }

@@ -4,15 +4,18 @@ import { callStandIn } from './devPage/callStandIn.js';
 
 /** The gateway, Notifier and bucket of a function process, which `startStandIns` serves by HTTP. */
 export function createRemoteStandIns(stack) {
-  const call = (methodPath, ...args) => callStandIn(getUrls(stack).devPage, methodPath, ...args);
+  const callMethod = (methodPath, ...args) =>
+    callStandIn(getUrls(stack).devPage, methodPath, ...args);
   return {
     gateway: {
-      createOrder: (request) => call('gateway/createOrder', request),
-      getPayment: (request) => call('gateway/getPayment', request),
-      refund: (request) => call('gateway/refund', request),
-      parseWebhook: (webhook) => call('gateway/parseWebhook', webhook),
+      createOrder: (request) => callMethod('gateway/createOrder', request),
+      getPayment: (request) => callMethod('gateway/getPayment', request),
+      refund: (request) => callMethod('gateway/refund', request),
+      parseWebhook: (webhook) => callMethod('gateway/parseWebhook', webhook),
     },
-    notifier: { notify: (userId, kind, taskId) => call('notifier/notify', userId, kind, taskId) },
+    notifier: {
+      notify: (userId, kind, taskId) => callMethod('notifier/notify', userId, kind, taskId),
+    },
     async getBucket() {
       const { createStandInBucket } = await import('./bucket/createStandInBucket.js');
       return createStandInBucket(readBucketAccess(stack));
