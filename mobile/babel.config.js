@@ -1,10 +1,11 @@
-/** What neither sign-in nor the first list needs. These imports are evaluated on first use. */
+/** Imports that a screen's first render seldom needs. Each is evaluated on its first use. */
 const LAZY_IMPORT_PATTERNS = [
   /^(@tanstack|@react-native-community|date-fns|react-native-uuid|unicode-segmenter)(\/|$)/,
   /\/(Advocate|Runner|Operator)Navigator$/,
   /\/(SignIn|Startup|Erased|Unlock)Screen$/,
-  /\/(\w+Sheet|SheetPanel|AppModal|\w*CodeStep|LegalDocument|SignOutButton|LoadError|DraftRow)$/,
-  /\/(accountFiles|dateFormat\.js|queryClient)$/,
+  /\/(\w+Sheet|SheetPanel|AppModal|\w*CodeStep|LegalDocument|SignOutButton)$/,
+  /\/(AssignedTaskView|DraftRow|LoadError)$/,
+  /\/(accountFiles|dateFormat\.js|fetchFile|normalizePhoto|openFile|queryClient)$/,
 ];
 
 function isLazyImport(specifier) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useStoredFile } from '../../hooks/files/useStoredFile';
-import { getReceiptStorageKey } from '../../hooks/runner/useReceiptForm';
+import { getReceiptStorageKey } from '../../hooks/runner/getReceiptStorageKey';
 import TaskCard from '../task/TaskCard';
 import Chip from '../ui/Chip';
 import Text from '../ui/Text';

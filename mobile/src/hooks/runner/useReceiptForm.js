@@ -5,16 +5,13 @@ import { useEffect } from 'react';
 import * as z from 'zod/mini';
 
 import { useFileForm } from '../forms/useFileForm';
+import { getReceiptStorageKey } from './getReceiptStorageKey';
 
 const receiptSchema = z.object({
   filingNumber: makeOptional(filingNumber),
   copyReadyDate: makeOptional(calendarDate),
 });
 const DEFAULT_VALUES = { filingNumber: '', copyReadyDate: null };
-
-export function getReceiptStorageKey(taskId) {
-  return `receipt/${taskId}`;
-}
 
 export function useReceiptForm(task) {
   const form = useFileForm(receiptSchema, {

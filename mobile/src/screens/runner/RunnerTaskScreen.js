@@ -8,7 +8,12 @@ import Screen from '../../components/ui/Screen';
 import { useRunnerTask } from '../../hooks/runner/useRunnerTask';
 import { useMarkTaskNoticesRead } from '../../hooks/task/useMarkTaskNoticesRead';
 
-const TASK_VIEWS = { open: OpenTaskView, assigned: AssignedTaskView, cancelled: CancelledTaskView };
+/** A runner who is racing to accept a task does not wait for AssignedTaskView's lazy import. */
+function TaskView({ view, ...props }) {
+  if (view === 'open') return <OpenTaskView {...props} />;
+  if (view === 'cancelled') return <CancelledTaskView {...props} />;
+  return <AssignedTaskView {...props} />;
+}
 
 export default function RunnerTaskScreen({ route }) {
   const { taskId } = route.params;
@@ -24,9 +29,8 @@ export default function RunnerTaskScreen({ route }) {
     );
   }
 
-  const TaskView = TASK_VIEWS[view];
   return (
-    <TaskView key={query.data.id} task={query.data} cachedAt={query.cachedAt}>
+    <TaskView key={query.data.id} view={view} task={query.data} cachedAt={query.cachedAt}>
       {query.status === 'error' && <LoadError error={query.error} onRetry={query.retry} hasData />}
     </TaskView>
   );

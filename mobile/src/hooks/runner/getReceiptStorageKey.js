@@ -1,0 +1,3 @@
+export function getReceiptStorageKey(taskId) {
+  return `receipt/${taskId}`;
+}
