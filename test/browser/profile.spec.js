@@ -56,6 +56,8 @@ test('an advocate adds billing details', async ({ backend, openApp }) => {
   await checkScreen(page, 'billing-details');
 
   await clickButton(page, 'State: Delhi');
+  await expect(page.getByRole('dialog', { name: 'State' })).toBeVisible();
+  await checkScreen(page, 'billing-state');
   await page.getByRole('radio', { name: 'Uttar Pradesh' }).click();
   await clickButton(page, 'Save');
   await expect(page.getByRole('dialog')).toHaveCount(0);

@@ -1,7 +1,10 @@
-import { useContext, useEffect, useState } from 'react';
+import { createContext, useContext, useEffect, useState } from 'react';
 import { Modal } from 'react-native';
 
 import { IsAppLockedContext, IsScreenFocusedContext } from './modalContexts';
+
+/** Tells the enclosing modal whether a nested one covers it. */
+const SetIsCoveredContext = createContext(() => {});
 
 /**
  * iOS ignores a Modal that is presented while a sibling is still being dismissed. Dismissal here
@@ -16,6 +19,8 @@ export default function AppModal({ visible = true, ...props }) {
 
 function DeferredModal({ onClose, label, children }) {
   const [isPresented, setIsPresented] = useState(false);
+  const [isCovered, setIsCovered] = useState(false);
+  const setIsParentCovered = useContext(SetIsCoveredContext);
   const isAppLocked = useContext(IsAppLockedContext);
 
   useEffect(() => {
@@ -25,10 +30,17 @@ function DeferredModal({ onClose, label, children }) {
     return () => cancelAnimationFrame(frameId);
   }, [isAppLocked]);
 
+  useEffect(() => {
+    setIsParentCovered(true);
+    return () => setIsParentCovered(false);
+  }, [setIsParentCovered]);
+
   return (
     <Modal
       visible={isPresented}
       aria-label={label}
+      // react-native-web leaves aria-modal on a covered modal, which would trap a screen reader.
+      aria-hidden={isCovered}
       animationType="none"
       transparent
       statusBarTranslucent
@@ -36,7 +48,7 @@ function DeferredModal({ onClose, label, children }) {
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
-      {children}
+      <SetIsCoveredContext value={setIsCovered}>{children}</SetIsCoveredContext>
     </Modal>
   );
 }

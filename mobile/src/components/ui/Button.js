@@ -32,12 +32,11 @@ export default function Button({
   disabled = false,
   disabledReason,
   compact = false,
-  style,
 }) {
   const isDisabled = disabled || Boolean(disabledReason);
   const { color, ...surface } = getAppearance(variant, isDisabled);
   return (
-    <Stack gap="xs" style={[styles.container, style]}>
+    <Stack gap="xs" style={styles.container}>
       <Touchable
         aria-label={label}
         aria-busy={loading}
@@ -75,7 +74,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: 'transparent',
     // Without a gap, the keyboard's focus ring is invisible against a navy button.
-    outlineOffset: 2,
+    outlineOffset: 4,
   },
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
 });

@@ -5,11 +5,11 @@ import Icon from './Icon';
 import Row from './Row';
 import Text from './Text';
 
-export default function Chip({ label, tone = 'neutral', icon, style }) {
+export default function Chip({ label, tone = 'neutral', icon }) {
   const { color, backgroundColor } = tones[tone];
   // The outer row keeps the chip at its content width inside a column.
   return (
-    <Row style={[styles.container, style]}>
+    <Row style={styles.container}>
       <Row gap="xs" style={[styles.chip, { backgroundColor }]}>
         {icon && <Icon name={icon} size={14} color={color} />}
         <Text variant="captionStrong" color={color}>

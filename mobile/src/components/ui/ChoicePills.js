@@ -18,7 +18,6 @@ export default function ChoicePills({
   value,
   onChange,
   multiple = false,
-  disabled = false,
   isLabelHidden = false,
   ...fieldProps
 }) {
@@ -35,9 +34,8 @@ export default function ChoicePills({
               role={multiple ? 'checkbox' : 'radio'}
               aria-label={option.label}
               aria-checked={isSelected}
-              disabled={disabled}
               onPress={() => onChange(multiple ? toggleValue(value, option.value) : option.value)}
-              style={[styles.pill, isSelected && styles.selected, disabled && styles.disabled]}
+              style={[styles.pill, isSelected && styles.selected]}
             >
               {icon && <Icon name={icon} size={16} color={color} />}
               <Text variant="strong" color={color} style={styles.label}>
@@ -66,6 +64,5 @@ const styles = StyleSheet.create({
     borderColor: tones.brand.borderColor,
   },
   selected: { backgroundColor: colors.action, borderColor: colors.action },
-  disabled: { opacity: 0.5 },
   label: { fontSize: 14 },
 });

@@ -11,7 +11,6 @@ export default function DateField({
   label,
   value,
   onChange,
-  initialDate,
   error,
   hint,
   optional,
@@ -33,7 +32,7 @@ export default function DateField({
       {(selectDate) => (
         <MonthCalendar
           value={value}
-          initialDate={value || initialDate || toIstDate(getServerNow())}
+          initialDate={value || toIstDate(getServerNow())}
           onChange={selectDate}
           {...calendarProps}
         />

@@ -21,7 +21,6 @@ export default function TextField({
   icon,
   trailing,
   multiline = false,
-  onFocus,
   onBlur,
   style,
   inputStyle,
@@ -37,10 +36,9 @@ export default function TextField({
     if (hasFocusedError) scrollToField(fieldRef.current);
   }, [hasFocusedError, scrollToField]);
 
-  function handleFocus(event) {
+  function handleFocus() {
     setIsFocused(true);
     setFieldFocus(fieldRef.current, true);
-    onFocus?.(event);
   }
 
   function handleBlur(event) {
