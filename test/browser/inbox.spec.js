@@ -104,4 +104,9 @@ test('the advocate is reminded before automatic confirmation and when the copy i
   await advanceClock(3 * DAY_MS);
   await runSweepAndJobs(backend);
   await expect(getNotice(page, 'Certified copy due', task)).toContainText('15 Jan 2027');
+
+  // Opening the task marks all of its notices read. The approval's notice stays unread.
+  await getNotice(page, 'Certified copy due', task).click();
+  await getButton(page, 'Back').click();
+  await expect(page.getByRole('tab', { name: 'Inbox, 1 new' })).toBeVisible();
 });
