@@ -1,21 +1,16 @@
 import { formatRupees } from '@dasti/domain/money';
-import { useFocusEffect } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useCommandQuery } from '../../hooks/server/useCommandQuery';
 import Card from '../ui/Card';
 import DataState from '../ui/DataState';
 import HeroCard from '../ui/HeroCard';
 import DownloadRow from './DownloadRow';
 
-export default function MonthTotals({ month }) {
+export default function MonthTotals({ month, totalsQuery, isErrorHidden }) {
   const { t } = useTranslation('billing');
-  const totalsQuery = useCommandQuery('paperwork.getAdvocateMonth', { month }, { persist: true });
-  // The tab stays mounted while tasks are paid for and cancelled on other screens.
-  useFocusEffect(totalsQuery.retry);
 
   return (
-    <DataState query={totalsQuery} skeletonShape="hero" compact>
+    <DataState query={totalsQuery} skeletonShape="hero" compact isErrorHidden={isErrorHidden}>
       {({ paidPaise, refundedPaise, netPaise }) => (
         <>
           <HeroCard

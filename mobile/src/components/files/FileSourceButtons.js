@@ -16,7 +16,7 @@ const SOURCE_ICONS = {
   files: 'document-attach-outline',
 };
 
-/** `picker` is a `useFilePicker` result, and `pickOptions` are passed to its `pick`. */
+/** `picker` is a `useFilePicker` result, and `pickOptions` are passed to its `openPicker`. */
 export default function FileSourceButtons({ picker, pickOptions, disabledReason }) {
   const { t } = useTranslation('files');
   const getErrorText = useErrorText();

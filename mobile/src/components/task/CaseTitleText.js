@@ -1,5 +1,4 @@
-import { getTaskDetailsPath } from '../../api/queries/paths';
-import { useLiveDocument } from '../../hooks/server/useLiveDocument';
+import { useTask } from '../../hooks/task/useTask';
 import Text from '../ui/Text';
 
 /**
@@ -7,7 +6,7 @@ import Text from '../ui/Text';
  * text, so it is read from the task. Renders nothing if the task is deleted or unreadable.
  */
 export default function CaseTitleText({ taskId }) {
-  const { data: task } = useLiveDocument(getTaskDetailsPath(taskId));
+  const { data: task } = useTask(taskId);
   if (!task) return null;
 
   return (

@@ -1,4 +1,5 @@
 import { toIstMonth } from '@dasti/domain/istDates';
+import { useFocusEffect } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +10,7 @@ import DataList from '../../components/ui/DataList';
 import MonthSwitcher from '../../components/ui/MonthSwitcher';
 import Screen from '../../components/ui/Screen';
 import SegmentedTabs from '../../components/ui/SegmentedTabs';
+import { useCommandQuery } from '../../hooks/server/useCommandQuery';
 import { useDeadlineNow } from '../../hooks/time/useDeadlineNow';
 import { useLiveList } from '../../hooks/server/useLiveList';
 import { useSession } from '../../hooks/account/useSession';
@@ -25,11 +27,23 @@ export default function BillingScreen() {
   const list = useLiveList(buildBillingMonthQuery(user.id, collectionName, month), {
     persist: true,
   });
+  const totalsQuery = useCommandQuery('paperwork.getAdvocateMonth', { month }, { persist: true });
+  // The tab stays mounted while tasks are paid for and cancelled on other screens.
+  useFocusEffect(totalsQuery.retry);
+
+  function refreshMonth() {
+    list.refresh();
+    totalsQuery.retry();
+  }
 
   const header = (
     <>
       <MonthSwitcher month={month} maxMonth={currentMonth} onChange={setChosenMonth} />
-      <MonthTotals month={month} />
+      <MonthTotals
+        month={month}
+        totalsQuery={totalsQuery}
+        isErrorHidden={list.status === 'error'}
+      />
       <SegmentedTabs
         label={t('title')}
         options={COLLECTION_NAMES.map((value) => ({ value, label: t(`list.${value}.label`) }))}
@@ -42,7 +56,7 @@ export default function BillingScreen() {
   return (
     <Screen scroll={false} cachedAt={list.cachedAt}>
       <DataList
-        list={list}
+        list={{ ...list, refresh: refreshMonth }}
         header={header}
         renderItem={({ item }) => (
           <BillingRecordCard collectionName={collectionName} record={item} />
