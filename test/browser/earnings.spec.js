@@ -20,7 +20,7 @@ test('an amount awaits confirmation, then becomes a pending line that is kept of
   const page = await openApp(runner, EARNINGS_PAGE);
   const line = getTaskCard(page, task);
   await expect(line).toContainText(/₹350.*Awaiting confirmation.*Confirms itself on 13 Jan 2027/);
-  await expect(getButton(page, 'Jan: ₹0')).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Pending: ₹0' })).toBeVisible();
 
   await advanceClock(AUTO_CONFIRM_DELAY_MS);
   await backend.runSweep();

@@ -3,7 +3,7 @@ import { createAdvocate } from '../../dev/scenarios/people.js';
 import { createRefusedRefund } from '../../dev/scenarios/refunds.js';
 import { createDraft, createTaskInStatus, startPayment } from '../../dev/scenarios/tasks.js';
 import { checkScreen, expect, test } from './support/fixtures.js';
-import { getExactText } from './support/locators.js';
+import { getButton, getExactText } from './support/locators.js';
 import { submitSheet } from './support/operatorDesk.js';
 
 test('Needs Attention lists each waiting item with its age', async ({
@@ -105,6 +105,27 @@ test('a refund that the gateway refuses is paid by hand', async ({
   await checkScreen(page, 'operator-manual-refund');
   await page.getByRole('button', { name: 'Record transfer' }).click();
   await submitSheet(page, 'Mark ₹389.40 refunded', { 'Bank reference': 'UTR42' });
+
+  await expect(page.getByRole('heading', { name: 'Nothing is waiting' })).toBeVisible();
+});
+
+test('a refund paid by hand is voided and handed back to the gateway', async ({
+  backend,
+  advocate,
+  operator,
+  openDesk,
+}) => {
+  const { id: refundId, taskId } = await createRefusedRefund(backend, { advocate, operator });
+  await backend.call(operator, 'payments.takeOverRefund', { refundId });
+  await backend.call(operator, 'payments.recordManualRefund', { refundId, bankReference: 'UTR42' });
+  const page = await openDesk(`/tasks/${taskId}`);
+
+  await getButton(page, 'Void transfer').click();
+  await submitSheet(page, 'Mark ₹389.40 as still owed', { Reason: 'The bank returned it.' });
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Hand back to the gateway').click();
+  await submitSheet(page, 'Resume retries', { Reason: 'The card works again.' });
+  await backend.runSweep();
 
   await expect(page.getByRole('heading', { name: 'Nothing is waiting' })).toBeVisible();
 });

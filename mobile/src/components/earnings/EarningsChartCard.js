@@ -32,7 +32,7 @@ export default function EarningsChartCard({ month, currentMonth, onChangeMonth }
     <Card>
       <MonthSwitcher month={month} maxMonth={currentMonth} onChange={onChangeMonth} />
       {summary.status === 'loading' && <Skeleton shape="inline" height={CHART_HEIGHT} />}
-      {bars && (
+      {bars?.some(({ value }) => value !== 0) && (
         <BarChart label={t('chart')} bars={bars} selectedKey={month} onSelect={onChangeMonth} />
       )}
     </Card>

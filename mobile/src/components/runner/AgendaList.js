@@ -64,7 +64,7 @@ export default function AgendaList({ list, onOpenTask, onFindTasks }) {
   return (
     <DataList
       list={list}
-      skeletonShape="detail"
+      skeletonShape="cards"
       items={rows}
       getItemType={({ type }) => type}
       renderItem={renderRow}

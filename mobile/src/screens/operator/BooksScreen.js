@@ -30,12 +30,16 @@ export default function BooksScreen() {
     taxDocuments.refresh();
   }
 
+  // When both fail, the list's error stands for both, and its retry reloads both.
+  const showsSummary = Boolean(books.data) || !taxDocuments.error;
   const header = (
     <>
       <MonthSwitcher month={month} maxMonth={currentMonth} onChange={setMonth} />
-      <DataState query={books} skeletonShape="detail" compact>
-        {(data) => <MonthSummary books={data} />}
-      </DataState>
+      {showsSummary && (
+        <DataState query={books} skeletonShape="detail" compact>
+          {(data) => <MonthSummary books={data} />}
+        </DataState>
+      )}
       <Row justify="space-between" wrap>
         <Text variant="heading" role="heading" aria-level={2}>
           {t('books.register')}

@@ -18,8 +18,10 @@ export default function TaskOversightScreen({ navigation }) {
   const [searchText, setSearchText] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
   const search = parseTaskSearch(useDebouncedValue(searchText));
+  const isNarrowed = Boolean(search) || Object.values(filters).some(Boolean);
   const tasks = useLiveList(search?.query ?? buildFilteredTasksQuery(filters), {
-    keepAlive: !search,
+    persist: !isNarrowed,
+    keepAlive: !isNarrowed,
   });
   const openTask = (task) => navigation.navigate('TaskDetail', { taskId: task.id });
 

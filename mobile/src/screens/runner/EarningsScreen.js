@@ -36,7 +36,8 @@ export default function EarningsScreen({ navigation, route }) {
   const { summary, earnings, adjustments, payouts } = useEarnings(month);
   const awaitingTasks = useAssignedTasks().items.filter(isAwaitingConfirmation);
 
-  const list = tab === 'lines' ? earnings : payouts;
+  const { status, error } = adjustments.error ? adjustments : earnings;
+  const list = tab === 'lines' ? { ...earnings, status, error } : payouts;
   const rows =
     tab === 'lines'
       ? [
@@ -57,8 +58,11 @@ export default function EarningsScreen({ navigation, route }) {
   function refreshMonth() {
     summary.retry();
     list.refresh();
+    adjustments.refresh();
   }
 
+  // When both fail, the list's error stands for both, and its retry reloads both.
+  const showsSummary = Boolean(summary.data) || !list.error;
   const monthProps = { month, currentMonth, onChangeMonth: setChosenMonth };
   const tabOptions = TABS.map((value) => ({ value, label: t(`tabs.${value}`) }));
   const header = (
@@ -72,7 +76,7 @@ export default function EarningsScreen({ navigation, route }) {
       )}
       {tab === 'lines' ? (
         <>
-          <EarningsHero query={summary} />
+          {showsSummary && <EarningsHero query={summary} />}
           <EarningsChartCard {...monthProps} />
         </>
       ) : (

@@ -7,26 +7,26 @@ import Divider from '../../ui/Divider';
 import Text from '../../ui/Text';
 import PersonRow from '../people/PersonRow';
 
-function Party({ userId }) {
-  const query = usePerson(userId);
-  return (
-    <DataState query={query} skeletonShape="inline" compact>
-      {(person) => <PersonRow person={person} />}
-    </DataState>
-  );
-}
-
 export default function PartiesCard({ task }) {
   const { t } = useTranslation('operator');
+  const advocateQuery = usePerson(task.advocateId);
+  const runnerQuery = usePerson(task.runnerId);
+  const runnerRow = task.runnerId ? (
+    <DataState query={runnerQuery} skeletonShape="inline" compact>
+      {(runner) => <PersonRow person={runner} />}
+    </DataState>
+  ) : (
+    <Text color="textSecondary">{t('oversight.noRunner')}</Text>
+  );
   return (
-    <Card title={t('sections.people')}>
-      <Party userId={task.advocateId} />
-      <Divider />
-      {task.runnerId ? (
-        <Party userId={task.runnerId} />
-      ) : (
-        <Text color="textSecondary">{t('oversight.noRunner')}</Text>
+    <DataState query={advocateQuery} skeletonCount={1} compact>
+      {(advocate) => (
+        <Card title={t('sections.people')}>
+          <PersonRow person={advocate} />
+          <Divider />
+          {runnerRow}
+        </Card>
       )}
-    </Card>
+    </DataState>
   );
 }
