@@ -15,6 +15,7 @@ import DataState from '../ui/DataState';
 import Screen from '../ui/Screen';
 import Text from '../ui/Text';
 import CancellationCard from './CancellationCard';
+import CourtClosedBanner from './CourtClosedBanner';
 import PaidFeesCard from './PaidFeesCard';
 import PostAgainButton from './PostAgainButton';
 import RunnerCard from './RunnerCard';
@@ -27,6 +28,7 @@ export default function PaidTask({ query }) {
   const canPostAgain = useTaskActions(task).isAllowed('copyToDraft');
   const hasEnded = task.endedAt !== null;
   const isSubmitted = task.status === 'submitted';
+  const isBlocked = Boolean(task.blocker) && !hasEnded;
 
   const scrollRef = useRef(null);
   // A report is listed near the top of the screen, far from the button that sends it.
@@ -51,9 +53,10 @@ export default function PaidTask({ query }) {
           </TaskHeaderCard>
         )}
       </DataState>
+      <CourtClosedBanner task={task} />
       <BlockerCard task={task} />
       {/* A blocker is usually resolved with a corrected document, so the list moves up beside it. */}
-      {task.blocker && <DocumentList task={task} />}
+      {isBlocked && <DocumentList task={task} />}
       <DisputesCard task={task} />
       <RefundsCard taskId={task.id} />
       <ReceiptCard task={task} />
@@ -63,7 +66,7 @@ export default function PaidTask({ query }) {
       <RunnerCard task={task} />
       <TaskTimeline task={task} />
       <CaseDetailsCard task={task} />
-      {!task.blocker && <DocumentList task={task} />}
+      {!isBlocked && <DocumentList task={task} />}
       <PaidFeesCard taskId={task.id} />
       <PaperworkCard task={task} />
       {canPostAgain && !hasEnded && <PostAgainButton task={task} variant="secondary" />}

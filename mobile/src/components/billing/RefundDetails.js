@@ -8,7 +8,7 @@ import Text from '../ui/Text';
 
 export default function RefundDetails({ refund }) {
   const { t } = useTranslation('billing');
-  const { state, cause, reference, amountPaise, refundRef, createdAt } = refund;
+  const { state, cause, reference, amountPaise, refundRef, createdAt, stuckAt } = refund;
   const isComplete = state === 'succeeded';
   return (
     <Stack gap="sm">
@@ -23,6 +23,11 @@ export default function RefundDetails({ refund }) {
       <Text variant="caption" color="textSecondary">
         {t('refund.causeAndTime', { cause: t(`refund.cause.${cause}`), createdAt })}
       </Text>
+      {Boolean(stuckAt) && (
+        <Text variant="caption" color="warning">
+          {t('refund.delayed')}
+        </Text>
+      )}
       <Detail label={t('refund.reference')} value={refundRef} />
     </Stack>
   );

@@ -1,6 +1,7 @@
 import { formatRupees } from '@dasti/domain/money';
 import { StyleSheet } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/layout/useIsLargeText';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
 
@@ -10,8 +11,9 @@ export default function AmountRow({
   isTotal = false,
   alwaysShowPaise = false,
 }) {
+  const isLargeText = useIsLargeText();
   return (
-    <Row role="listitem" accessible justify="space-between">
+    <Row role="listitem" accessible wrap={isLargeText} style={styles.row}>
       <Text variant={isTotal ? 'heading' : 'body'} color={isTotal ? 'text' : 'textSecondary'}>
         {label}
       </Text>
@@ -23,5 +25,6 @@ export default function AmountRow({
 }
 
 const styles = StyleSheet.create({
-  amount: { flexShrink: 0, fontVariant: ['tabular-nums'] },
+  row: { rowGap: 0 },
+  amount: { flexShrink: 0, marginLeft: 'auto', fontVariant: ['tabular-nums'] },
 });

@@ -11,10 +11,13 @@ export default function FilingDateField({ courtDays, value, onChange }) {
   const getErrorText = useErrorText();
   const { today, getClosure, findOpenDate } = courtDays;
   const openDate = findOpenDate(today);
-  const hint =
-    openDate === today
-      ? t('filing.openToday')
-      : t('filing.nextOpenDay', { weekday: formatWeekday(openDate), date: openDate });
+
+  function getHint() {
+    if (openDate !== today)
+      return t('filing.nextOpenDay', { weekday: formatWeekday(openDate), date: openDate });
+    // Under a closed date, this hint would appear to contradict the closure warning.
+    return value !== null && getClosure(value) ? undefined : t('filing.openToday');
+  }
 
   return (
     <DateField
@@ -24,7 +27,7 @@ export default function FilingDateField({ courtDays, value, onChange }) {
       minDate={today}
       isDateMarked={getClosure}
       markedLabel={t('filing.closed')}
-      hint={hint}
+      hint={getHint()}
       error={value !== null && value < today ? getErrorText('filing_date_passed') : null}
     />
   );
