@@ -21,6 +21,11 @@ function getQuotedCourtFee(payment) {
   return sumCourtFee(payment.quote.lines);
 }
 
+/** The operator's default `refundCourtFee`. A submitted task's receipt shows that the fee is spent. */
+export function shouldRefundCourtFee({ status, receiptId }) {
+  return status !== 'submitted' || !receiptId;
+}
+
 /** The cumulative shares of a payment that the advocate and the runner have received. */
 function getAllocation(payment) {
   return {

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@dasti/domain/durations';
 import { beforeAll, describe, expect, test, vi } from 'vitest';
-import { signUp } from '../../dev/scenarios/people.js';
-import { readTask } from '../../dev/scenarios/tasks.js';
+import { createAdvocate, signUp } from '../../dev/scenarios/people.js';
+import { createTaskInStatus, readTask, runTaskCommand } from '../../dev/scenarios/tasks.js';
 import { readRecords } from '../../functions/src/core/records.js';
 import { setUpFixture } from '../support/setUpFixture.js';
 import { listFileKeys } from '../support/storedRecords.js';
@@ -11,7 +11,7 @@ import { findMarkedPaths, readAllDocuments, readAllFiles } from './support/store
 
 const RETAINED_PATH_PATTERN = /^taxDocuments\/|^tasks\/[^/]+\/receipts\//;
 
-const { backend, operator } = await setUpFixture();
+const { backend, operator, runner } = await setUpFixture();
 
 async function readStoredData() {
   return { documents: await readAllDocuments(backend), files: await readAllFiles(backend) };
@@ -155,4 +155,19 @@ test('the sweep deletes an upload that completed after the erasure', async () =>
   await backend.runSweep();
 
   expect(await listFileKeys(backend, `incoming/${user.id}/`)).toEqual([]);
+});
+
+test("the reason for voiding a receipt is masked by the advocate's erasure", async () => {
+  const advocate = await createAdvocate(backend, { fullName: 'Farah Khan' });
+  const { id } = await createTaskInStatus(backend, { advocate, runner, status: 'submitted' });
+  const input = { taskId: id, reason: 'Farah Khan says it is the wrong case.' };
+  await runTaskCommand(backend, operator, 'oversight.voidReceipt', input);
+  await runTaskCommand(backend, operator, 'oversight.cancelTask', input);
+  await backend.runJobs();
+
+  await eraseAccount(backend, { operator, user: advocate });
+
+  expect((await readTask(backend, id)).receiptVoidReason).toBe(
+    '*** *** says it is the wrong case.',
+  );
 });

@@ -27,6 +27,7 @@ const INITIAL_FIELDS = {
   blocker: null,
   blockedAt: null,
   receiptId: null,
+  receiptVoidReason: null,
   filingNumber: null,
   copyReadyDate: null,
   copyReminderDueAt: null,

@@ -11,7 +11,7 @@ import { createDownloadLink, getBucketFile } from './fileStore.js';
 
 async function authorizeDownload(unit, input) {
   const { actor, now } = unit;
-  const { kind, taskId = null, documentId = null } = input;
+  const { kind } = input;
   const { task, ownerId, loadFile } = await FILE_LOCATORS[kind](unit, input);
   const errorCode = checkFileAccess(kind, { task, ownerId, actor, now });
   if (errorCode) throw new DomainError(errorCode);
@@ -22,11 +22,12 @@ async function authorizeDownload(unit, input) {
   if (kind === 'document' && actor.role === 'runner' && !task.documentsOpenedAt) {
     updateTaskDetails(unit, task, { documentsOpenedAt: now });
   }
-  if (actor.role === 'operator' && kind !== 'portrait') {
-    const details = { kind, documentId };
-    recordAuditEntry(unit, { action: 'openFile', taskId, userId: ownerId, details });
-  }
-  return file;
+  return { file, ownerId };
+}
+
+function recordFileOpening(context, { kind, taskId = null, documentId = null }, ownerId) {
+  const entry = { action: 'openFile', taskId, userId: ownerId, details: { kind, documentId } };
+  return runTransaction(context, (unit) => recordAuditEntry(unit, entry));
 }
 
 async function readMime(context, fileKey) {
@@ -46,9 +47,16 @@ export const getFileLink = {
     imageIndex: z.nullish(nonNegativeIntSchema),
   }),
   async run(context, input) {
-    const file = await runTransaction(context, (unit) => authorizeDownload(unit, input));
+    const { file, ownerId } = await runTransaction(context, (unit) =>
+      authorizeDownload(unit, input),
+    );
     const mime = file.mime ?? (await readMime(context, file.fileKey));
     const name = ensureFileExtension(file.name, mime);
-    return createDownloadLink(context, { fileKey: file.fileKey, name, mime });
+    const link = await createDownloadLink(context, { fileKey: file.fileKey, name, mime });
+    // Logged last: no link leaves without an entry, and a request that failed earlier leaves none.
+    if (context.actor.role === 'operator' && input.kind !== 'portrait') {
+      await recordFileOpening(context, input, ownerId);
+    }
+    return link;
   },
 };

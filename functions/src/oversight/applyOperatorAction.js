@@ -1,5 +1,9 @@
 import { DomainError } from '@dasti/domain/errors';
-import { OPERATOR_TASK_ACTIONS, planSettlement } from '@dasti/domain/settlement';
+import {
+  OPERATOR_TASK_ACTIONS,
+  planSettlement,
+  shouldRefundCourtFee,
+} from '@dasti/domain/settlement';
 import * as z from 'zod/mini';
 import { applySettlement } from '../payments/settleEndedTask.js';
 import { changeTask } from '../tasks/changeTask.js';
@@ -10,7 +14,12 @@ export const choicesShape = {
 };
 
 /** Confirms, cancels or refunds `task`, and returns what the advocate and the runner get by it. */
-export async function applyOperatorAction(unit, task, { action, version, ...choices }) {
+export async function applyOperatorAction(
+  unit,
+  task,
+  { action, version, payRunner, refundCourtFee },
+) {
+  const choices = { payRunner, refundCourtFee: refundCourtFee ?? shouldRefundCourtFee(task) };
   await changeTask(unit, task, {
     action: OPERATOR_TASK_ACTIONS[action],
     version,

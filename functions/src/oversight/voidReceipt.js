@@ -13,7 +13,12 @@ export const voidReceipt = {
     commitCommand(context, async (unit) => {
       const task = await loadTask(unit, taskId);
       const { receiptId } = task;
-      const changes = { receiptId: null, autoConfirmAt: null, confirmReminderDueAt: null };
+      const changes = {
+        receiptId: null,
+        receiptVoidReason: reason,
+        autoConfirmAt: null,
+        confirmReminderDueAt: null,
+      };
       const nextTask = await changeTask(unit, task, { action: 'voidReceipt', version, changes });
       unit.update(`tasks/${taskId}/receipts/${receiptId}`, { voidedAt: unit.now });
       recordAuditEntry(unit, { action: 'voidReceipt', taskId, reason, details: { receiptId } });

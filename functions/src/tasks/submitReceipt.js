@@ -38,6 +38,7 @@ function buildSubmissionFields(task, now, { uploadId, filingNumber, copyReadyDat
   const autoConfirmAt = now + AUTO_CONFIRM_DELAY_MS;
   return {
     receiptId: uploadId,
+    receiptVoidReason: null,
     filingNumber,
     copyReadyDate,
     copyReminderDueAt: copyReadyDate && getIstInstant(copyReadyDate, COPY_REMINDER_TIME),

@@ -17,6 +17,7 @@ const pdf = await createSamplePdf({ text: 'Written statement' });
 const jpeg = await createSampleJpeg();
 
 const getLink = (user, input) => backend.call(user, 'files.getFileLink', input);
+const rejectRequest = () => Promise.reject(new Error('Storage is unavailable.'));
 const createBackendAt = (now) => createBackend({ ...backend, clock: { now: () => now } });
 
 async function createTask(status, { name, receipt } = {}) {
@@ -111,6 +112,23 @@ test("each of the operator's openings is logged, and none of the advocate's", as
     details: { kind: 'document', documentId: documentInput.documentId },
   };
   expect(entries).toMatchObject([expectedEntry, expectedEntry]);
+});
+
+test("an operator's request that returns no link is not logged", async () => {
+  const { verificationId } = await readRecord(backend.db.doc(`users/${advocate.id}`));
+  const bucket = { file: () => ({ getMetadata: rejectRequest, getSignedUrl: rejectRequest }) };
+  const input = { kind: 'idImage', verificationId, imageIndex: 0 };
+
+  await expect(
+    createBackend({ ...backend, getBucket: () => bucket }).call(
+      operator,
+      'files.getFileLink',
+      input,
+    ),
+  ).rejects.toThrow('Storage is unavailable.');
+
+  const query = backend.db.collection('auditLog').where('details.kind', '==', 'idImage');
+  expect(await readRecords(query)).toEqual([]);
 });
 
 test('the advocate downloads the receipt', async () => {

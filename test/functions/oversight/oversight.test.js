@@ -22,6 +22,12 @@ describe('voidReceipt', () => {
     expect(await fixture.readTask(task)).toMatchObject({ status: 'submitted', receiptId: null });
   });
 
+  test('stores the reason on the task', async () => {
+    const task = await createTask('submitted');
+    await fixture.runOversight('voidReceipt', task, { reason: 'The stamp is cut off.' });
+    expect((await fixture.readTask(task)).receiptVoidReason).toBe('The stamp is cut off.');
+  });
+
   test("leaves one valid receipt after the runner's replacement", async () => {
     const { backend, runner } = fixture;
     const task = await createTask('submitted');
@@ -65,6 +71,26 @@ describe('cancelTask', () => {
         details: { advocatePaise: 439_40, runnerPaise: 0 },
       },
     ]);
+  });
+
+  test('repays the court fee to the runner by default when the task has a receipt', async () => {
+    const task = await createTask('submitted');
+    await fixture.runOversight('cancelTask', task);
+    expect(await listAmounts('refunds', task)).toEqual([389_40]);
+    expect(await listAmounts('adjustments', task)).toEqual([50_00]);
+  });
+
+  test('refunds the court fee by default when the receipt is void', async () => {
+    const task = await createTask('submitted');
+    await fixture.runOversight('voidReceipt', task);
+    await fixture.runOversight('cancelTask', task);
+    expect(await listAmounts('refunds', task)).toEqual([439_40]);
+  });
+
+  test('refunds the court fee despite a receipt when refundCourtFee is true', async () => {
+    const task = await createTask('submitted');
+    await fixture.runOversight('cancelTask', task, { refundCourtFee: true });
+    expect(await listAmounts('refunds', task)).toEqual([439_40]);
   });
 
   test('pays the runner by an adjustment, without an earning', async () => {

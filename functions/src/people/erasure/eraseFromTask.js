@@ -70,7 +70,7 @@ function buildErasedBlocker({ user, maskText }, { blocker, runnerId }) {
  * checkpoint by which a resumed erasure skips the task.
  */
 export async function eraseFromTask(erasure, task) {
-  const { db, user } = erasure;
+  const { db, user, maskText } = erasure;
   const { nameField, fileDirectories, buildChanges } = ERASURE_BY_ROLE[user.role];
   if (task[nameField] === ERASED_TEXT) return;
 
@@ -87,6 +87,7 @@ export async function eraseFromTask(erasure, task) {
   batch.update(db.doc(`taskDetails/${task.id}`), {
     ...buildChanges(task),
     blocker: buildErasedBlocker(erasure, task),
+    receiptVoidReason: maskText(task.receiptVoidReason ?? null),
     [nameField]: ERASED_TEXT,
   });
   await batch.commit();

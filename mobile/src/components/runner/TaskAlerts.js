@@ -44,7 +44,11 @@ export default function TaskAlerts({ task, actions }) {
         <Banner
           tone="warning"
           title={t('alerts.voidedTitle')}
-          message={t('alerts.voidedMessage')}
+          message={
+            task.receiptVoidReason
+              ? t('alerts.voidedReason', { reason: task.receiptVoidReason })
+              : t('alerts.voidedMessage')
+          }
         />
       )}
     </>

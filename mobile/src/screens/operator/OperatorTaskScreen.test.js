@@ -16,9 +16,10 @@ const [DISPUTED_TASK] = queryRecords({
   where: [['openDisputeCount', '>', 0]],
 });
 
-async function renderDisputedTask() {
+async function renderDisputedTask(taskChanges = {}) {
   setUpTestApp({ user: { role: 'operator' } });
-  setEnvironment({ connection: createDataSetConnection({}) });
+  const task = { ...DISPUTED_TASK, ...taskChanges };
+  setEnvironment({ connection: createDataSetConnection({ [`taskDetails/${task.id}`]: task }) });
   render(
     <NavigationContainer>
       <OperatorTaskScreen route={{ params: { taskId: DISPUTED_TASK.id } }} />
@@ -50,4 +51,14 @@ test('a dismissed dispute sheet does not keep its chosen outcome', async () => {
   await pressControl('button', 'Resolve dispute');
 
   expect(await screen.findByRole('radio', { name: 'Move no money' })).toBeChecked();
+});
+
+test('cancelling a task with a receipt leaves the court fee to the runner by default', async () => {
+  await renderDisputedTask({ courtFeePaise: 150_00 });
+
+  await pressControl('button', 'Cancel task');
+
+  expect(
+    await screen.findByRole('switch', { name: /Refund the ₹150 court fee/ }),
+  ).not.toBeChecked();
 });

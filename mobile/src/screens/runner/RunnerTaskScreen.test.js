@@ -72,6 +72,21 @@ test('declining a travel step sends no request', async () => {
   expect(connection.firebaseClient.callFunction).not.toHaveBeenCalled();
 });
 
+test.each([
+  ['The stamp is cut off.', /^Reason: The stamp is cut off\./],
+  [undefined, /^Dasti found it to be wrong\./],
+])(
+  'a voided receipt with receiptVoidReason %p shows %p',
+  async (receiptVoidReason, expectedText) => {
+    const connection = await renderTaskScreen();
+    const task = { ...ASSIGNED_TASK, status: 'submitted', receiptId: null, receiptVoidReason };
+
+    await act(async () => connection.emitData('taskDetails', [task]));
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
 test('losing read access to an open task shows "Already taken"', async () => {
   const connection = await renderTaskScreen();
   await act(async () => connection.emitData('tasks/task-1', POSTED_TASK));

@@ -1,4 +1,4 @@
-import { planSettlement } from '@dasti/domain/settlement';
+import { planSettlement, shouldRefundCourtFee } from '@dasti/domain/settlement';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,10 +17,14 @@ export default function SettlementSheet({ task, action, input, children, ...shee
   const paymentQuery = useTaskPayment(task);
   const payment = paymentQuery.data;
   const [choicesByAction, setChoicesByAction] = useState({
-    cancel: { payRunner: false, refundCourtFee: true },
-    refund: { payRunner: true, refundCourtFee: true },
+    cancel: { payRunner: false },
+    refund: { payRunner: true },
   });
-  const choices = choicesByAction[action];
+  // The default is not state, so it follows a receipt that arrives while the sheet is open.
+  const choices = choicesByAction[action] && {
+    refundCourtFee: shouldRefundCourtFee(task),
+    ...choicesByAction[action],
+  };
   const plan = action && payment && planSettlement({ action, task, payment, ...choices });
   const hasChoices = Boolean(choices && task.runnerId);
 
@@ -31,7 +35,10 @@ export default function SettlementSheet({ task, action, input, children, ...shee
         description={t(`settlement.choiceHint.${action}.${name}`)}
         value={choices[name]}
         onChange={(value) =>
-          setChoicesByAction({ ...choicesByAction, [action]: { ...choices, [name]: value } })
+          setChoicesByAction({
+            ...choicesByAction,
+            [action]: { ...choicesByAction[action], [name]: value },
+          })
         }
       />
     );

@@ -61,6 +61,7 @@ export default function TaskActionsCard({ task }) {
           input={{ taskId: task.id, version: task.version }}
           title={t('actions.name.voidReceipt')}
           message={t('actions.message.voidReceipt')}
+          hint={t('actions.voidReasonHint')}
           confirmTitle={t('actions.name.voidReceipt')}
           destructive
           onClose={closeSheet}
