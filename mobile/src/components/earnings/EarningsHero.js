@@ -10,13 +10,13 @@ import Skeleton from '../ui/Skeleton';
 const HERO_HEIGHT = 166;
 
 /** `query` is the useEarningsSummary result. */
-export default function EarningsHero({ query }) {
+export default function EarningsHero({ query, isErrorHidden }) {
   const { t } = useTranslation('earnings');
   const { formatMonth } = useFormatters();
   if (query.status === 'loading') return <Skeleton shape="hero" height={HERO_HEIGHT} />;
 
   return (
-    <DataState query={query} compact>
+    <DataState query={query} compact isErrorHidden={isErrorHidden}>
       {({ month, earnedPaise, pendingPaise, paidPaise }) => (
         <HeroCard
           label={t('earnedIn', { month: formatMonth(month) })}

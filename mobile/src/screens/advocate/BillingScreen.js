@@ -39,11 +39,7 @@ export default function BillingScreen() {
   const header = (
     <>
       <MonthSwitcher month={month} maxMonth={currentMonth} onChange={setChosenMonth} />
-      <MonthTotals
-        month={month}
-        totalsQuery={totalsQuery}
-        isErrorHidden={list.status === 'error'}
-      />
+      <MonthTotals month={month} totalsQuery={totalsQuery} isErrorHidden={Boolean(list.error)} />
       <SegmentedTabs
         label={t('title')}
         options={COLLECTION_NAMES.map((value) => ({ value, label: t(`list.${value}.label`) }))}

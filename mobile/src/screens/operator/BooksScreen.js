@@ -30,16 +30,17 @@ export default function BooksScreen() {
     taxDocuments.refresh();
   }
 
-  // When both fail, the list's error stands for both, and its retry reloads both.
-  const showsSummary = Boolean(books.data) || !taxDocuments.error;
   const header = (
     <>
       <MonthSwitcher month={month} maxMonth={currentMonth} onChange={setMonth} />
-      {showsSummary && (
-        <DataState query={books} skeletonShape="detail" compact>
-          {(data) => <MonthSummary books={data} />}
-        </DataState>
-      )}
+      <DataState
+        query={books}
+        skeletonShape="detail"
+        compact
+        isErrorHidden={Boolean(taxDocuments.error)}
+      >
+        {(data) => <MonthSummary books={data} />}
+      </DataState>
       <Row justify="space-between" wrap>
         <Text variant="heading" role="heading" aria-level={2}>
           {t('books.register')}

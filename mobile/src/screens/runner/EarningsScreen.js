@@ -61,8 +61,6 @@ export default function EarningsScreen({ navigation, route }) {
     adjustments.refresh();
   }
 
-  // When both fail, the list's error stands for both, and its retry reloads both.
-  const showsSummary = Boolean(summary.data) || !list.error;
   const monthProps = { month, currentMonth, onChangeMonth: setChosenMonth };
   const tabOptions = TABS.map((value) => ({ value, label: t(`tabs.${value}`) }));
   const header = (
@@ -76,7 +74,7 @@ export default function EarningsScreen({ navigation, route }) {
       )}
       {tab === 'lines' ? (
         <>
-          {showsSummary && <EarningsHero query={summary} />}
+          <EarningsHero query={summary} isErrorHidden={Boolean(list.error)} />
           <EarningsChartCard {...monthProps} />
         </>
       ) : (
