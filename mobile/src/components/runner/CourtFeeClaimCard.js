@@ -49,6 +49,7 @@ export default function CourtFeeClaimCard({ task }) {
           title={t('claim.action')}
           variant="secondary"
           icon="cash-outline"
+          compact
           onPress={claimSheet.open}
         />
       )}

@@ -1,4 +1,5 @@
 import { formatRupees } from '@dasti/domain/money';
+import { IN_PROGRESS_STATUSES } from '@dasti/domain/taskStatuses';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -12,19 +13,24 @@ export default function RunnerTaskCard({ task, ...cardProps }) {
   const { t } = useTranslation('runner');
   const hasStoredReceipt = useStoredFile(getReceiptStorageKey(task.id)).hasFile;
   const needsReceipt = !task.receiptId && (hasStoredReceipt || task.status === 'submitted');
+
+  function renderTrailing() {
+    if (needsReceipt) {
+      const label = t(hasStoredReceipt ? 'receipt.unsent' : 'receipt.needed');
+      return <Chip tone="warning" icon="receipt" label={label} />;
+    }
+    if (task.isCourtClosed && IN_PROGRESS_STATUSES.includes(task.status))
+      return <Chip tone="warning" icon="calendar" label={t('myTasks.courtClosed')} />;
+    return (
+      <Text variant="heading" color="success" style={styles.payout}>
+        {formatRupees(task.payoutPaise)}
+      </Text>
+    );
+  }
+
   return (
     <TaskCard task={task} {...cardProps}>
-      {needsReceipt ? (
-        <Chip
-          tone="warning"
-          icon="receipt"
-          label={t(hasStoredReceipt ? 'receipt.unsent' : 'receipt.needed')}
-        />
-      ) : (
-        <Text variant="heading" color="success" style={styles.payout}>
-          {formatRupees(task.payoutPaise)}
-        </Text>
-      )}
+      {renderTrailing()}
     </TaskCard>
   );
 }

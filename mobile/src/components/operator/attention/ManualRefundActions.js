@@ -78,10 +78,11 @@ function TransferInstructions({ refund }) {
   const { t } = useTranslation('operator');
   const { user } = useSession();
   const advocate = usePerson(refund.advocateId).data;
+  const operatorName = usePerson(refund.takenOverBy).data?.fullName ?? t('role.operator');
   const message =
     refund.takenOverBy === user.id
       ? t('manualRefund.takenOver', { amountPaise: refund.amountPaise })
-      : t('manualRefund.takenOverByOther');
+      : t('manualRefund.takenOverByOther', { name: operatorName });
   return (
     <>
       {advocate && <Detail label={advocate.fullName} value={advocate.email} />}

@@ -21,6 +21,11 @@ function getEarningState({ state, isHeld, payoutId }) {
   return isHeld ? 'held' : 'pending';
 }
 
+function getRefundState({ state, stuckAt, takenOverBy }) {
+  if (!stuckAt) return state;
+  return takenOverBy ? 'takenOver' : 'stuck';
+}
+
 export default function TaskMoneyCard({ task }) {
   const { t } = useTranslation('operator');
   const { formatInstant } = useFormatters();
@@ -57,7 +62,7 @@ export default function TaskMoneyCard({ task }) {
       icon: 'return-down-back-outline',
       tone: record.state === 'pending' ? 'warning' : 'info',
       label: t('money.refund'),
-      stateText: t(`money.refundState.${record.stuckAt ? 'stuck' : record.state}`),
+      stateText: t(`money.refundState.${getRefundState(record)}`),
       externalReference: record.refundRef,
       action: <VoidManualRefundButton refund={record} />,
     })),

@@ -9,6 +9,8 @@ test.each([
   [{ status: 'posted', filingDate: TODAY }, ['unaccepted']],
   [{ status: 'at_court', filingDate: TODAY }, []],
   [{ status: 'at_court', filingDate: TODAY, partySuspendedAt: 1 }, ['suspended']],
+  [{ status: 'at_court', filingDate: TODAY, isCourtClosed: true }, ['courtClosed']],
+  [{ status: 'cancelled', filingDate: TODAY, isCourtClosed: true }, []],
   [{ status: 'on_the_way', filingDate: YESTERDAY }, ['overdue']],
   [{ status: 'submitted', filingDate: YESTERDAY, receiptId: null }, ['voidedReceipts']],
   [{ status: 'submitted', filingDate: YESTERDAY, receiptId: 'receipt-1' }, []],
