@@ -17,6 +17,9 @@ const UNANCHORED = { disabled: true };
 /** FlashList's default. It applies after the first frame, which renders only the visible rows. */
 const DRAW_DISTANCE = 250;
 
+/** In list heights. It applies once the user scrolls past the first page, so opening reads one. */
+const PREFETCH_THRESHOLD = 3;
+
 function getItemKey(item) {
   return item.id;
 }
@@ -36,6 +39,7 @@ export default function DataList({
 }) {
   const { t } = useTranslation('ui');
   const [drawDistance, setDrawDistance] = useState(0);
+  const [endThreshold, setEndThreshold] = useState(0.5);
   const { status, error, hasMore, loadMore, refresh, isRefreshing } = list;
   const hasFailed = status === 'error' || status === 'denied';
   const emptyState =
@@ -44,6 +48,11 @@ export default function DataList({
     ) : (
       empty && <EmptyState {...empty} />
     );
+
+  function loadNextPage() {
+    setEndThreshold(PREFETCH_THRESHOLD);
+    loadMore();
+  }
 
   const listHeader = (
     <Stack gap="lg" style={(header || hasFailed) && styles.header}>
@@ -87,7 +96,8 @@ export default function DataList({
         ListFooterComponent={status === 'ready' ? listFooter : null}
         drawDistance={drawDistance}
         onLoad={() => setDrawDistance(DRAW_DISTANCE)}
-        onEndReached={hasMore ? loadMore : undefined}
+        onEndReached={hasMore ? loadNextPage : undefined}
+        onEndReachedThreshold={endThreshold}
         onRefresh={refresh}
         refreshing={Boolean(isRefreshing)}
         maintainVisibleContentPosition={UNANCHORED}
