@@ -4,7 +4,7 @@ const LAZY_IMPORT_PATTERNS = [
   /\/(Advocate|Runner|Operator)Navigator$/,
   /\/(SignIn|Startup|Erased|Unlock)Screen$/,
   /\/(\w+Sheet|SheetPanel|AppModal|\w*CodeStep|LegalDocument|SignOutButton)$/,
-  /\/(AssignedTaskView|DraftRow|LoadError)$/,
+  /\/(AssignedTaskView|CancelledTaskView|PaidTask|DraftRow|LoadError)$/,
   /\/(accountFiles|dateFormat\.js|fetchFile|normalizePhoto|openFile|queryClient)$/,
 ];
 

@@ -7,6 +7,7 @@ import CaseDetailsCard from '../../components/task/CaseDetailsCard';
 import TaskHeaderCard from '../../components/task/TaskHeaderCard';
 import Button from '../../components/ui/Button';
 import DataState from '../../components/ui/DataState';
+import DeferredScreen from '../../components/ui/DeferredScreen';
 import Screen from '../../components/ui/Screen';
 import { useMarkTaskNoticesRead } from '../../hooks/task/useMarkTaskNoticesRead';
 import { useTask } from '../../hooks/task/useTask';
@@ -17,7 +18,9 @@ export default function TaskDetailScreen({ route, navigation }) {
   const query = useTask(taskId);
   useMarkTaskNoticesRead(taskId);
   const task = query.data;
-  if (task && task.status !== 'draft') return <PaidTask query={query} />;
+  if (task && task.status !== 'draft') {
+    return <DeferredScreen renderScreen={() => <PaidTask query={query} />} />;
+  }
 
   // The notice of a refunded surplus payment links here, also when its draft was discarded.
   const footer = task && (

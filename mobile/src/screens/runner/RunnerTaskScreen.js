@@ -3,6 +3,7 @@ import CancelledTaskView from '../../components/runner/CancelledTaskView';
 import OpenTaskView from '../../components/runner/OpenTaskView';
 import TakenTaskView from '../../components/runner/TakenTaskView';
 import DataState from '../../components/ui/DataState';
+import DeferredScreen from '../../components/ui/DeferredScreen';
 import LoadError from '../../components/ui/LoadError';
 import Screen from '../../components/ui/Screen';
 import { useRunnerTask } from '../../hooks/runner/useRunnerTask';
@@ -12,7 +13,7 @@ import { useMarkTaskNoticesRead } from '../../hooks/task/useMarkTaskNoticesRead'
 function TaskView({ view, ...props }) {
   if (view === 'open') return <OpenTaskView {...props} />;
   if (view === 'cancelled') return <CancelledTaskView {...props} />;
-  return <AssignedTaskView {...props} />;
+  return <DeferredScreen renderScreen={() => <AssignedTaskView {...props} />} />;
 }
 
 export default function RunnerTaskScreen({ route }) {
