@@ -22,14 +22,15 @@ function toRecord(snapshot) {
   return snapshot.exists() ? { id: snapshot.id, ...snapshot.data() } : null;
 }
 
-/** Offline, Firestore emits empty snapshots from its memory cache. Those are never reported. */
-function watchSnapshots(reference, readSnapshot, { onData, onError }) {
+/** Offline, Firestore emits empty snapshots from its memory cache. Those only call `onStale`. */
+function watchSnapshots(reference, readSnapshot, { onData, onStale, onError }) {
   return sdk.onSnapshot(
     reference,
     { includeMetadataChanges: true },
     (snapshot) => {
       const { fromCache, hasPendingWrites } = snapshot.metadata;
-      if (!fromCache) onData({ ...readSnapshot(snapshot), hasPendingWrites });
+      if (fromCache) onStale?.();
+      else onData({ ...readSnapshot(snapshot), hasPendingWrites });
     },
     (cause) => onError(toAppError(cause)),
   );

@@ -7,10 +7,11 @@ export function shareQueryResults(client) {
   const queryChangeHandlers = new Set();
 
   function watchQuery(descriptor, range, { onData, onError }) {
-    const query = { path: descriptor.path, result: null };
+    const query = { path: descriptor.path, result: null, isStale: false };
 
     function setResult(result) {
       query.result = result;
+      query.isStale = false;
       queryChangeHandlers.forEach((handleQueryChange) => handleQueryChange(query));
     }
 
@@ -20,6 +21,9 @@ export function shareQueryResults(client) {
         onData(result);
         // `onData` may have stopped this query.
         if (openQueries.has(query)) setResult(result);
+      },
+      onStale() {
+        query.isStale = true;
       },
       onError(error) {
         onError(error);
@@ -69,7 +73,8 @@ export function shareQueryResults(client) {
     }
 
     queryChangeHandlers.add(handleQueryChange);
-    const holdingQuery = [...openQueries].find(findRecord);
+    // `onData` means that the server has just confirmed the data, so a stale row is not reported.
+    const holdingQuery = [...openQueries].find((query) => !query.isStale && findRecord(query));
     if (holdingQuery) followQuery(holdingQuery);
     else ensureListener();
 

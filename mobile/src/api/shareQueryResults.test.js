@@ -13,7 +13,7 @@ function watchTaskList(records) {
   const listener = connection.getListeners('tasks').at(-1);
   const emitRecords = (data) => listener.onData({ data });
   emitRecords(records);
-  return { stop, emitRecords, emitError: listener.onError };
+  return { stop, emitRecords, markStale: listener.onStale, emitError: listener.onError };
 }
 
 function watchTask(path = 'tasks/a') {
@@ -45,6 +45,26 @@ test('a listed document receives the changes of its row', () => {
   const { receivedRecords } = watchTask();
   list.emitRecords([CHANGED_TASK]);
   expect(receivedRecords).toEqual([TASK, CHANGED_TASK]);
+});
+
+test('the row of a stale list is not reported as confirmed', () => {
+  watchTaskList([TASK]).markStale();
+  expect(watchTask().receivedRecords).toEqual([]);
+});
+
+test("a document of a stale list receives the list's next server result", () => {
+  const list = watchTaskList([TASK]);
+  list.markStale();
+  const { receivedRecords } = watchTask();
+  list.emitRecords([CHANGED_TASK]);
+  expect(receivedRecords).toEqual([CHANGED_TASK]);
+});
+
+test('a list is shared again after its next server result', () => {
+  const list = watchTaskList([TASK]);
+  list.markStale();
+  list.emitRecords([TASK]);
+  expect(watchTask().receivedRecords).toEqual([TASK]);
 });
 
 test('a row of another collection with the same id is not used', () => {
