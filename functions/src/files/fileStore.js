@@ -70,7 +70,10 @@ export async function readFile(context, fileKey) {
   return bytes;
 }
 
-/** Resolves to an unchecked object's `{ bytes, generation }`. Stops at the size limit of an upload. */
+/**
+ * Resolves to an unchecked object's `{ bytes, generation }`. Bytes past the size limit are read and
+ * dropped, because ending a download early makes the SDK close every other request's socket.
+ */
 export async function readUpload(context, fileKey) {
   const stream = (await getBucketFile(context, fileKey)).createReadStream(DOWNLOAD_OPTIONS);
   let generation;
@@ -79,8 +82,7 @@ export async function readUpload(context, fileKey) {
   let sizeBytes = 0;
   for await (const chunk of stream) {
     sizeBytes += chunk.length;
-    if (sizeBytes > MAX_FILE_BYTES) break;
-    chunks.push(chunk);
+    if (sizeBytes <= MAX_FILE_BYTES) chunks.push(chunk);
   }
   assertFileSize(sizeBytes);
   if (!generation) throw new Error('The download response has no x-goog-generation header.');

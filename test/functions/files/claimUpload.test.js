@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { buffer } from 'node:stream/consumers';
 import { createHash } from 'node:crypto';
 import sharp from 'sharp';
 import { MAX_FILE_BYTES } from '@dasti/domain/limits';
@@ -5,7 +7,12 @@ import { describe, expect, test } from 'vitest';
 import { createSampleJpeg, createSamplePdf } from '../../../dev/sampleFiles.js';
 import { uploadFile } from '../../../dev/scenarios/uploads.js';
 import { claimUpload } from '../../../functions/src/files/claimUpload.js';
-import { getIncomingKey, readFile, saveFile } from '../../../functions/src/files/fileStore.js';
+import {
+  getBucketFile,
+  getIncomingKey,
+  readFile,
+  saveFile,
+} from '../../../functions/src/files/fileStore.js';
 import { setUpFixture } from '../../support/setUpFixture.js';
 import { listFileKeys } from '../../support/storedRecords.js';
 
@@ -136,4 +143,20 @@ test.each([
   await expect(claimUpload(context, { uploadId, fileKey: uploadId })).rejects.toMatchObject({
     code,
   });
+});
+
+test('refusing an oversized upload does not interrupt another download', async () => {
+  const bytes = Buffer.alloc(2 * MAX_FILE_BYTES);
+  const fileKey = getIncomingKey(advocate.id, 'oversized');
+  await saveFile(backend, { fileKey, bytes });
+  const otherDownload = (await getBucketFile(backend, fileKey)).createReadStream({
+    validation: false,
+  });
+  await once(otherDownload, 'readable');
+
+  await expect(
+    claimUpload(context, { uploadId: 'oversized', fileKey: 'oversized' }),
+  ).rejects.toMatchObject({ code: 'file_too_large' });
+
+  expect((await buffer(otherDownload)).length).toBe(bytes.length);
 });
