@@ -19,3 +19,8 @@ export const UNSUBMITTED_STATUSES = ['posted', ...IN_PROGRESS_STATUSES];
 
 /** The task is paid for and has not ended. */
 export const ACTIVE_STATUSES = ['posted', ...ASSIGNED_STATUSES];
+
+/** The court is closed on the filing date of a task that is not yet filed. */
+export function isHeldByCourtClosure({ isCourtClosed, status }) {
+  return Boolean(isCourtClosed) && UNSUBMITTED_STATUSES.includes(status);
+}

@@ -1,11 +1,11 @@
-import { UNSUBMITTED_STATUSES } from '@dasti/domain/taskStatuses';
+import { isHeldByCourtClosure } from '@dasti/domain/taskStatuses';
 import { useTranslation } from 'react-i18next';
 
 import Banner from '../ui/Banner';
 
 export default function CourtClosedBanner({ task }) {
   const { t } = useTranslation('advocate');
-  if (!task.isCourtClosed || !UNSUBMITTED_STATUSES.includes(task.status)) return null;
+  if (!isHeldByCourtClosure(task)) return null;
 
   const court = t(`terms:court.${task.court}`);
   return (

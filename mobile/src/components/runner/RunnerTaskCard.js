@@ -1,5 +1,5 @@
 import { formatRupees } from '@dasti/domain/money';
-import { IN_PROGRESS_STATUSES } from '@dasti/domain/taskStatuses';
+import { isHeldByCourtClosure } from '@dasti/domain/taskStatuses';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -19,7 +19,7 @@ export default function RunnerTaskCard({ task, ...cardProps }) {
       const label = t(hasStoredReceipt ? 'receipt.unsent' : 'receipt.needed');
       return <Chip tone="warning" icon="receipt" label={label} />;
     }
-    if (task.isCourtClosed && IN_PROGRESS_STATUSES.includes(task.status))
+    if (isHeldByCourtClosure(task))
       return <Chip tone="warning" icon="calendar" label={t('myTasks.courtClosed')} />;
     return (
       <Text variant="heading" color="success" style={styles.payout}>

@@ -1,6 +1,10 @@
 import { toIstDate } from '@dasti/domain/istDates';
 import { isCancellationWindowOpen } from '@dasti/domain/taskGuards';
-import { ASSIGNED_STATUSES, IN_PROGRESS_STATUSES } from '@dasti/domain/taskStatuses';
+import {
+  ASSIGNED_STATUSES,
+  IN_PROGRESS_STATUSES,
+  isHeldByCourtClosure,
+} from '@dasti/domain/taskStatuses';
 import { useTranslation } from 'react-i18next';
 
 import Countdown from '../task/Countdown';
@@ -32,7 +36,7 @@ export default function TaskAlerts({ task, actions }) {
       {isInProgress && task.filingDate < toIstDate(now) && (
         <Banner tone="warning" title={t('alerts.overdueTitle')} message={t('alerts.askAdvocate')} />
       )}
-      {isInProgress && task.isCourtClosed && (
+      {isHeldByCourtClosure(task) && (
         <Banner
           tone="warning"
           icon="calendar"

@@ -1,6 +1,6 @@
 import { getWarningDueAt } from '@dasti/domain/deadlineWarnings';
 import { toIstDate } from '@dasti/domain/istDates';
-import { IN_PROGRESS_STATUSES, UNSUBMITTED_STATUSES } from '@dasti/domain/taskStatuses';
+import { IN_PROGRESS_STATUSES, isHeldByCourtClosure } from '@dasti/domain/taskStatuses';
 
 /** Returns the kinds of problem that `task` has and that no card of its screen explains. */
 export function listTaskWarnings(task, now) {
@@ -12,7 +12,7 @@ export function listTaskWarnings(task, now) {
     isEnRoute && filingDate === today && getWarningDueAt(task) <= now && 'notAtCourt',
     IN_PROGRESS_STATUSES.includes(status) && filingDate < today && 'overdue',
     status === 'submitted' && !task.receiptId && 'voidedReceipts',
-    UNSUBMITTED_STATUSES.includes(status) && task.isCourtClosed && 'courtClosed',
+    isHeldByCourtClosure(task) && 'courtClosed',
     Boolean(task.partySuspendedAt) && 'suspended',
   ].filter(Boolean);
 }
