@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import CountBadge from '../components/ui/CountBadge';
+import { formatPagedCount } from '../components/ui/formatPagedCount';
 import Icon from '../components/ui/Icon';
 import Text from '../components/ui/Text';
 import Touchable from '../components/ui/Touchable';
@@ -10,7 +11,7 @@ import { COMPACT_FONT_SCALE_LIMIT, colors, radii, spacing } from '../constants/t
 export default function TabBarItem({ label, icon, badge, isSelected, onPress }) {
   const { t } = useTranslation('ui');
   const color = isSelected ? 'onDark' : 'onDarkMuted';
-  const badgeCount = badge?.hasMore ? `${badge.count}+` : badge?.count;
+  const badgeCount = badge && formatPagedCount(badge);
   return (
     <Touchable
       role="tab"

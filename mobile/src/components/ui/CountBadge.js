@@ -1,13 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 
 import { COMPACT_FONT_SCALE_LIMIT, colors, radii } from '../../constants/theme';
+import { formatPagedCount } from './formatPagedCount';
 import Text from './Text';
 
 const MAX_DISPLAYED_COUNT = 99;
 
 export default function CountBadge({ count, hasMore = false, style }) {
   if (!count) return null;
-  const suffix = hasMore || count > MAX_DISPLAYED_COUNT ? '+' : '';
+  const countText = formatPagedCount({
+    count: Math.min(count, MAX_DISPLAYED_COUNT),
+    hasMore: hasMore || count > MAX_DISPLAYED_COUNT,
+  });
   return (
     <View style={[styles.badge, style]}>
       <Text
@@ -16,7 +20,7 @@ export default function CountBadge({ count, hasMore = false, style }) {
         numberOfLines={1}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
       >
-        {`${Math.min(count, MAX_DISPLAYED_COUNT)}${suffix}`}
+        {countText}
       </Text>
     </View>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import AttentionGroup from '../../components/operator/attention/AttentionGroup';
 import SweepBanner from '../../components/operator/attention/SweepBanner';
 import Columns from '../../components/operator/Columns';
+import { formatPagedCount } from '../../components/ui/formatPagedCount';
 import HeroStats from '../../components/ui/HeroStats';
 import EmptyState from '../../components/ui/EmptyState';
 import HeroCard from '../../components/ui/HeroCard';
@@ -34,7 +35,10 @@ function countItems(lists) {
 }
 
 function formatCount(lists) {
-  return `${countItems(lists)}${lists.some((list) => list.hasMore) ? '+' : ''}`;
+  return formatPagedCount({
+    count: countItems(lists),
+    hasMore: lists.some((list) => list.hasMore),
+  });
 }
 
 export default function NeedsAttentionScreen() {

@@ -6,6 +6,7 @@ import NoticeCard from '../../components/inbox/NoticeCard';
 import { getNoticeTarget } from '../../components/inbox/noticeTargets';
 import Button from '../../components/ui/Button';
 import DataList from '../../components/ui/DataList';
+import { formatPagedCount } from '../../components/ui/formatPagedCount';
 import Row from '../../components/ui/Row';
 import Screen from '../../components/ui/Screen';
 import Text from '../../components/ui/Text';
@@ -22,7 +23,7 @@ export default function InboxScreen({ navigation }) {
   const list = useLiveList(buildNoticesQuery(user.id), { persist: true });
   const { notices: unreadNotices, unreadCount, hasMore } = useUnreadNotices();
   const markAllRead = useMarkAllNoticesRead(unreadNotices);
-  const countText = `${unreadCount}${hasMore ? '+' : ''}`;
+  const countText = formatPagedCount({ count: unreadCount, hasMore });
 
   function openNotice(notice) {
     if (notice.readAt === null) markNoticesRead([notice]);
