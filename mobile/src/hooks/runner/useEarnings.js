@@ -6,9 +6,11 @@ import {
   buildMonthEarningsQuery,
   buildRunnerPayoutsQuery,
 } from '../../api/queries/earnings';
+import { isAwaitingConfirmation } from '../../components/runner/agenda';
 import { useCommandQuery } from '../server/useCommandQuery';
 import { useLiveList } from '../server/useLiveList';
 import { useSession } from '../account/useSession';
+import { useAssignedTasks } from './useAssignedTasks';
 
 const PERSISTED = { persist: true };
 
@@ -24,11 +26,22 @@ function getRevision(lists) {
   );
 }
 
+/** Tasks and earnings have separate listeners and cached copies, so a task can be in both lists. */
+function useAwaitingTasks(earnings) {
+  const earnedTaskIds = new Set(earnings.map(({ taskId }) => taskId));
+  return useAssignedTasks().items.filter(
+    (task) => isAwaitingConfirmation(task) && !earnedTaskIds.has(task.id),
+  );
+}
+
 export function useEarningsSummary(month) {
   return useCommandQuery('earnings.getSummary', { month }, PERSISTED);
 }
 
-/** A month's totals and lines, and all payouts. The totals reload when a line changes. */
+/**
+ * A month's totals and lines, the tasks that await confirmation, and all payouts. The totals reload
+ * when a line changes.
+ */
 export function useEarnings(month) {
   const { user } = useSession();
   const summary = useEarningsSummary(month);
@@ -38,6 +51,7 @@ export function useEarnings(month) {
     pageSize: MAX_PAGE_SIZE,
   });
   const payouts = useLiveList(buildRunnerPayoutsQuery(user.id), PERSISTED);
+  const awaitingTasks = useAwaitingTasks(earnings.items);
 
   const revision = getRevision([earnings, adjustments, payouts]);
   const previousRef = useRef(null);
@@ -49,5 +63,5 @@ export function useEarnings(month) {
     if (previous?.month === month && previous.revision !== revision) reloadSummary();
   }, [month, revision, reloadSummary]);
 
-  return { summary, earnings, adjustments, payouts };
+  return { summary, awaitingTasks, earnings, adjustments, payouts };
 }

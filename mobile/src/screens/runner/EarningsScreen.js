@@ -9,12 +9,10 @@ import EarningsHero from '../../components/earnings/EarningsHero';
 import PayoutAccountCard from '../../components/earnings/PayoutAccountCard';
 import RunnerPayoutCard from '../../components/earnings/RunnerPayoutCard';
 import StatementCard from '../../components/earnings/StatementCard';
-import { isAwaitingConfirmation } from '../../components/runner/agenda';
 import ListHeading from '../../components/runner/ListHeading';
 import DataList from '../../components/ui/DataList';
 import Screen from '../../components/ui/Screen';
 import SegmentedTabs from '../../components/ui/SegmentedTabs';
-import { useAssignedTasks } from '../../hooks/runner/useAssignedTasks';
 import { useDeadlineNow } from '../../hooks/time/useDeadlineNow';
 import { useEarnings } from '../../hooks/runner/useEarnings';
 import { useSession } from '../../hooks/account/useSession';
@@ -33,8 +31,7 @@ export default function EarningsScreen({ navigation, route }) {
   const tab = route.params?.tab === 'payouts' ? 'payouts' : 'lines';
   const setTab = (nextTab) => navigation.setParams({ tab: nextTab });
   const month = chosenMonth ?? currentMonth;
-  const { summary, earnings, adjustments, payouts } = useEarnings(month);
-  const awaitingTasks = useAssignedTasks().items.filter(isAwaitingConfirmation);
+  const { summary, awaitingTasks, earnings, adjustments, payouts } = useEarnings(month);
 
   const { status, error } = adjustments.error ? adjustments : earnings;
   const list = tab === 'lines' ? { ...earnings, status, error } : payouts;
