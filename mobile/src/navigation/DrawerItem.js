@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import CountBadge from '../components/ui/CountBadge';
@@ -7,13 +6,14 @@ import Stack from '../components/ui/Stack';
 import Text from '../components/ui/Text';
 import Touchable from '../components/ui/Touchable';
 import { colors, radii, spacing } from '../constants/theme';
+import { useBadgeLabel } from './useBadgeLabel';
 
 /** `badge` holds the props of a CountBadge. */
 export default function DrawerItem({ label, icon, badge, isCurrent, onPress }) {
-  const { t } = useTranslation('ui');
+  const accessibleLabel = useBadgeLabel(label, badge);
   return (
     <Touchable
-      aria-label={badge?.count ? t('labelWithBadge', { label, badgeCount: badge.count }) : label}
+      aria-label={accessibleLabel}
       aria-current={isCurrent ? 'page' : undefined}
       accessibilityState={{ selected: isCurrent }}
       onPress={onPress}

@@ -1,21 +1,19 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import CountBadge from '../components/ui/CountBadge';
-import { formatPagedCount } from '../components/ui/formatPagedCount';
 import Icon from '../components/ui/Icon';
 import Text from '../components/ui/Text';
 import Touchable from '../components/ui/Touchable';
 import { COMPACT_FONT_SCALE_LIMIT, colors, radii, spacing } from '../constants/theme';
+import { useBadgeLabel } from './useBadgeLabel';
 
 export default function TabBarItem({ label, icon, badge, isSelected, onPress }) {
-  const { t } = useTranslation('ui');
+  const accessibleLabel = useBadgeLabel(label, badge);
   const color = isSelected ? 'onDark' : 'onDarkMuted';
-  const badgeCount = badge && formatPagedCount(badge);
   return (
     <Touchable
       role="tab"
-      aria-label={badge?.count ? t('labelWithBadge', { label, badgeCount }) : label}
+      aria-label={accessibleLabel}
       aria-selected={isSelected}
       onPress={onPress}
       style={styles.tab}
