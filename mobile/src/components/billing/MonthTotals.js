@@ -6,11 +6,11 @@ import DataState from '../ui/DataState';
 import HeroCard from '../ui/HeroCard';
 import DownloadRow from './DownloadRow';
 
-export default function MonthTotals({ month, totalsQuery, isErrorHidden }) {
+export default function MonthTotals({ month, totalsQuery }) {
   const { t } = useTranslation('billing');
 
   return (
-    <DataState query={totalsQuery} skeletonShape="hero" compact isErrorHidden={isErrorHidden}>
+    <DataState query={totalsQuery} skeletonShape="hero" compact>
       {({ paidPaise, refundedPaise, netPaise }) => (
         <>
           <HeroCard

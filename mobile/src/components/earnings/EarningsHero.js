@@ -10,13 +10,13 @@ import Skeleton from '../ui/Skeleton';
 const HERO_HEIGHT = 166;
 
 /** `query` is the useEarningsSummary result. */
-export default function EarningsHero({ query, isErrorHidden }) {
+export default function EarningsHero({ query }) {
   const { t } = useTranslation('earnings');
   const { formatMonth } = useFormatters();
   if (query.status === 'loading') return <Skeleton shape="hero" height={HERO_HEIGHT} />;
 
   return (
-    <DataState query={query} compact isErrorHidden={isErrorHidden}>
+    <DataState query={query} compact>
       {({ month, earnedPaise, pendingPaise, paidPaise }) => (
         <HeroCard
           label={t('earnedIn', { month: formatMonth(month) })}

@@ -7,7 +7,6 @@ import LoadingState from './LoadingState';
 /**
  * Renders `children(data)` for a useLiveDocument or useCommandQuery result, or its loading, error
  * or missing state. `missing` holds the props of an EmptyState. `compact` is LoadError's.
- * `isErrorHidden` is for a screen that already shows an error whose retry repeats this read.
  */
 export default function DataState({
   query,
@@ -15,11 +14,10 @@ export default function DataState({
   skeletonShape,
   skeletonCount,
   compact,
-  isErrorHidden = false,
   children,
 }) {
   const { t } = useTranslation('ui');
-  const { data, status, error, retry } = query;
+  const { data, status, error, retry, isErrorHidden } = query;
 
   if (status === 'error' && isErrorHidden) return data && children(data);
   if (data) {

@@ -10,6 +10,7 @@ import DataList from '../../components/ui/DataList';
 import MonthSwitcher from '../../components/ui/MonthSwitcher';
 import Screen from '../../components/ui/Screen';
 import SegmentedTabs from '../../components/ui/SegmentedTabs';
+import { joinListAndTotals } from '../../hooks/server/joinListAndTotals';
 import { useCommandQuery } from '../../hooks/server/useCommandQuery';
 import { useDeadlineNow } from '../../hooks/time/useDeadlineNow';
 import { useLiveList } from '../../hooks/server/useLiveList';
@@ -24,22 +25,17 @@ export default function BillingScreen() {
   const [chosenMonth, setChosenMonth] = useState(null);
   const [collectionName, setCollectionName] = useState('payments');
   const month = chosenMonth ?? currentMonth;
-  const list = useLiveList(buildBillingMonthQuery(user.id, collectionName, month), {
-    persist: true,
-  });
-  const totalsQuery = useCommandQuery('paperwork.getAdvocateMonth', { month }, { persist: true });
+  const { list, totals } = joinListAndTotals(
+    useLiveList(buildBillingMonthQuery(user.id, collectionName, month), { persist: true }),
+    useCommandQuery('paperwork.getAdvocateMonth', { month }, { persist: true }),
+  );
   // The tab stays mounted while tasks are paid for and cancelled on other screens.
-  useFocusEffect(totalsQuery.retry);
-
-  function refreshMonth() {
-    list.refresh();
-    totalsQuery.retry();
-  }
+  useFocusEffect(totals.retry);
 
   const header = (
     <>
       <MonthSwitcher month={month} maxMonth={currentMonth} onChange={setChosenMonth} />
-      <MonthTotals month={month} totalsQuery={totalsQuery} isErrorHidden={Boolean(list.error)} />
+      <MonthTotals month={month} totalsQuery={totals} />
       <SegmentedTabs
         label={t('title')}
         options={COLLECTION_NAMES.map((value) => ({ value, label: t(`list.${value}.label`) }))}
@@ -52,7 +48,7 @@ export default function BillingScreen() {
   return (
     <Screen scroll={false} cachedAt={list.cachedAt}>
       <DataList
-        list={{ ...list, refresh: refreshMonth }}
+        list={list}
         header={header}
         renderItem={({ item }) => (
           <BillingRecordCard collectionName={collectionName} record={item} />

@@ -13,6 +13,7 @@ import MonthSwitcher from '../../components/ui/MonthSwitcher';
 import Row from '../../components/ui/Row';
 import Screen from '../../components/ui/Screen';
 import Text from '../../components/ui/Text';
+import { joinListAndTotals } from '../../hooks/server/joinListAndTotals';
 import { useCommandQuery } from '../../hooks/server/useCommandQuery';
 import { useLiveList } from '../../hooks/server/useLiveList';
 import { useServerNow } from '../../hooks/time/useServerNow';
@@ -21,24 +22,16 @@ export default function BooksScreen() {
   const { t } = useTranslation('operator');
   const currentMonth = toIstMonth(useServerNow());
   const [month, setMonth] = useState(currentMonth);
-  const books = useCommandQuery('books.getMonth', { month }, { persist: true });
-  const taxDocuments = useLiveList(buildTaxDocumentsQuery(month));
+  const { list: taxDocuments, totals: books } = joinListAndTotals(
+    useLiveList(buildTaxDocumentsQuery(month)),
+    useCommandQuery('books.getMonth', { month }, { persist: true }),
+  );
   useFocusEffect(books.retry);
-
-  function refreshMonth() {
-    books.retry();
-    taxDocuments.refresh();
-  }
 
   const header = (
     <>
       <MonthSwitcher month={month} maxMonth={currentMonth} onChange={setMonth} />
-      <DataState
-        query={books}
-        skeletonShape="detail"
-        compact
-        isErrorHidden={Boolean(taxDocuments.error)}
-      >
+      <DataState query={books} skeletonShape="detail" compact>
         {(data) => <MonthSummary books={data} />}
       </DataState>
       <Row justify="space-between" wrap>
@@ -58,7 +51,7 @@ export default function BooksScreen() {
   return (
     <Screen scroll={false} cachedAt={books.cachedAt}>
       <DataList
-        list={{ ...taxDocuments, refresh: refreshMonth }}
+        list={taxDocuments}
         header={header}
         renderItem={({ item }) => <TaxDocumentCard key={item.id} taxDocument={item} />}
         empty={{

@@ -13,6 +13,7 @@ import ListHeading from '../../components/runner/ListHeading';
 import DataList from '../../components/ui/DataList';
 import Screen from '../../components/ui/Screen';
 import SegmentedTabs from '../../components/ui/SegmentedTabs';
+import { joinListAndTotals } from '../../hooks/server/joinListAndTotals';
 import { useDeadlineNow } from '../../hooks/time/useDeadlineNow';
 import { useEarnings } from '../../hooks/runner/useEarnings';
 import { useSession } from '../../hooks/account/useSession';
@@ -34,7 +35,8 @@ export default function EarningsScreen({ navigation, route }) {
   const { summary, awaitingTasks, earnings, adjustments, payouts } = useEarnings(month);
 
   const { status, error } = adjustments.error ? adjustments : earnings;
-  const list = tab === 'lines' ? { ...earnings, status, error } : payouts;
+  const tabList = tab === 'lines' ? { ...earnings, status, error } : payouts;
+  const { list, totals } = joinListAndTotals(tabList, summary);
   const rows =
     tab === 'lines'
       ? [
@@ -52,12 +54,6 @@ export default function EarningsScreen({ navigation, route }) {
     return <EarningLineCard line={record} onPress={() => openTask(record.taskId)} />;
   }
 
-  function refreshMonth() {
-    summary.retry();
-    list.refresh();
-    adjustments.refresh();
-  }
-
   const monthProps = { month, currentMonth, onChangeMonth: setChosenMonth };
   const tabOptions = TABS.map((value) => ({ value, label: t(`tabs.${value}`) }));
   const header = (
@@ -71,7 +67,7 @@ export default function EarningsScreen({ navigation, route }) {
       )}
       {tab === 'lines' ? (
         <>
-          <EarningsHero query={summary} isErrorHidden={Boolean(list.error)} />
+          <EarningsHero query={totals} />
           <EarningsChartCard {...monthProps} />
         </>
       ) : (
@@ -85,7 +81,7 @@ export default function EarningsScreen({ navigation, route }) {
   return (
     <Screen scroll={false} cachedAt={list.cachedAt}>
       <DataList
-        list={{ ...list, refresh: refreshMonth }}
+        list={list}
         items={rows}
         getItemType={({ type }) => type}
         renderItem={renderRow}
