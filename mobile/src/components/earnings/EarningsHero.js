@@ -9,7 +9,7 @@ import Skeleton from '../ui/Skeleton';
 
 const HERO_HEIGHT = 166;
 
-/** `query` is the useEarningsSummary result. */
+/** `query` is the `summary` of useEarnings. */
 export default function EarningsHero({ query }) {
   const { t } = useTranslation('earnings');
   const { formatMonth } = useFormatters();

@@ -1,5 +1,5 @@
+import { addMonthsToMonth } from '@dasti/domain/istDates';
 import { MAX_PAGE_SIZE } from '@dasti/domain/limits';
-import { useEffect, useRef } from 'react';
 
 import {
   buildMonthAdjustmentsQuery,
@@ -7,23 +7,18 @@ import {
   buildRunnerPayoutsQuery,
 } from '../../api/queries/earnings';
 import { isAwaitingConfirmation } from '../../components/runner/agenda';
-import { useCommandQuery } from '../server/useCommandQuery';
 import { useLiveList } from '../server/useLiveList';
+import { useLiveTotals } from '../server/useLiveTotals';
 import { useSession } from '../account/useSession';
 import { useAssignedTasks } from './useAssignedTasks';
 
 const PERSISTED = { persist: true };
+const CHART_MONTH_COUNT = 6;
 
-/** Returns a string that changes with the server's totals, or null until all lists are live. */
-function getRevision(lists) {
-  if (!lists.every(({ isLive }) => isLive)) return null;
-  return JSON.stringify(
-    lists.map(({ items }) => [
-      items[0]?.id,
-      items[0]?.state,
-      items.filter(({ isHeld }) => isHeld).length,
-    ]),
-  );
+/** The chart moves a whole page of months at a time, so a tapped bar stays where it is. */
+function getLastChartMonth(month, lastMonth) {
+  const previousLastMonth = addMonthsToMonth(lastMonth, -CHART_MONTH_COUNT);
+  return month > previousLastMonth ? lastMonth : getLastChartMonth(month, previousLastMonth);
 }
 
 /** Tasks and earnings have separate listeners and cached copies, so a task can be in both lists. */
@@ -34,17 +29,9 @@ function useAwaitingTasks(earnings) {
   );
 }
 
-export function useEarningsSummary(month) {
-  return useCommandQuery('earnings.getSummary', { month }, PERSISTED);
-}
-
-/**
- * A month's totals and lines, the tasks that await confirmation, and all payouts. The totals reload
- * when a line changes.
- */
-export function useEarnings(month) {
+/** The totals, chart and lines of `month`, the tasks that await confirmation, and all payouts. */
+export function useEarnings({ month, currentMonth }) {
   const { user } = useSession();
-  const summary = useEarningsSummary(month);
   const earnings = useLiveList(buildMonthEarningsQuery(user.id, month), PERSISTED);
   const adjustments = useLiveList(buildMonthAdjustmentsQuery(user.id, month), {
     ...PERSISTED,
@@ -53,15 +40,13 @@ export function useEarnings(month) {
   const payouts = useLiveList(buildRunnerPayoutsQuery(user.id), PERSISTED);
   const awaitingTasks = useAwaitingTasks(earnings.items);
 
-  const revision = getRevision([earnings, adjustments, payouts]);
-  const previousRef = useRef(null);
-  const { retry: reloadSummary } = summary;
-  useEffect(() => {
-    if (revision === null) return;
-    const previous = previousRef.current;
-    previousRef.current = { month, revision };
-    if (previous?.month === month && previous.revision !== revision) reloadSummary();
-  }, [month, revision, reloadSummary]);
+  const lists = [earnings, adjustments, payouts];
+  const summary = useLiveTotals('earnings.getSummary', { month }, lists);
+  // A summary includes the chart that ends with its month, so that chart needs no second request.
+  const chartMonth = getLastChartMonth(month, currentMonth);
+  const chartInput = chartMonth === month ? null : { month: chartMonth };
+  const laterSummary = useLiveTotals('earnings.getSummary', chartInput, []);
+  const chart = chartInput ? laterSummary : summary;
 
-  return { summary, awaitingTasks, earnings, adjustments, payouts };
+  return { summary, chart, awaitingTasks, earnings, adjustments, payouts };
 }

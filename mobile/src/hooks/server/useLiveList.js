@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { watchPagedQuery } from '../../api/watchPagedQuery';
 import { useLiveSource } from './useLiveSource';
 
-const DEFAULT_PAGE_SIZE = 20;
+export const DEFAULT_PAGE_SIZE = 20;
 const NO_ITEMS = [];
 
 /**

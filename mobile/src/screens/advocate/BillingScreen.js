@@ -1,5 +1,4 @@
 import { toIstMonth } from '@dasti/domain/istDates';
-import { useFocusEffect } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,9 +10,9 @@ import MonthSwitcher from '../../components/ui/MonthSwitcher';
 import Screen from '../../components/ui/Screen';
 import SegmentedTabs from '../../components/ui/SegmentedTabs';
 import { joinListAndTotals } from '../../hooks/server/joinListAndTotals';
-import { useCommandQuery } from '../../hooks/server/useCommandQuery';
 import { useDeadlineNow } from '../../hooks/time/useDeadlineNow';
 import { useLiveList } from '../../hooks/server/useLiveList';
+import { useLiveTotals } from '../../hooks/server/useLiveTotals';
 import { useSession } from '../../hooks/account/useSession';
 
 const COLLECTION_NAMES = ['payments', 'refunds', 'taxDocuments'];
@@ -25,12 +24,11 @@ export default function BillingScreen() {
   const [chosenMonth, setChosenMonth] = useState(null);
   const [collectionName, setCollectionName] = useState('payments');
   const month = chosenMonth ?? currentMonth;
-  const { list, totals } = joinListAndTotals(
-    useLiveList(buildBillingMonthQuery(user.id, collectionName, month), { persist: true }),
-    useCommandQuery('paperwork.getAdvocateMonth', { month }, { persist: true }),
-  );
-  // The tab stays mounted while tasks are paid for and cancelled on other screens.
-  useFocusEffect(totals.retry);
+  const records = useLiveList(buildBillingMonthQuery(user.id, collectionName, month), {
+    persist: true,
+  });
+  const monthTotals = useLiveTotals('paperwork.getAdvocateMonth', { month }, [records]);
+  const { list, totals } = joinListAndTotals(records, monthTotals);
 
   const header = (
     <>

@@ -1,5 +1,4 @@
 import { toIstMonth } from '@dasti/domain/istDates';
-import { useFocusEffect } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,24 +13,22 @@ import Row from '../../components/ui/Row';
 import Screen from '../../components/ui/Screen';
 import Text from '../../components/ui/Text';
 import { joinListAndTotals } from '../../hooks/server/joinListAndTotals';
-import { useCommandQuery } from '../../hooks/server/useCommandQuery';
 import { useLiveList } from '../../hooks/server/useLiveList';
+import { useLiveTotals } from '../../hooks/server/useLiveTotals';
 import { useServerNow } from '../../hooks/time/useServerNow';
 
 export default function BooksScreen() {
   const { t } = useTranslation('operator');
   const currentMonth = toIstMonth(useServerNow());
   const [month, setMonth] = useState(currentMonth);
-  const { list: taxDocuments, totals: books } = joinListAndTotals(
-    useLiveList(buildTaxDocumentsQuery(month)),
-    useCommandQuery('books.getMonth', { month }, { persist: true }),
-  );
-  useFocusEffect(books.retry);
+  const taxDocuments = useLiveList(buildTaxDocumentsQuery(month));
+  const books = useLiveTotals('books.getMonth', { month }, [taxDocuments]);
+  const { list, totals } = joinListAndTotals(taxDocuments, books);
 
   const header = (
     <>
       <MonthSwitcher month={month} maxMonth={currentMonth} onChange={setMonth} />
-      <DataState query={books} skeletonShape="detail" compact>
+      <DataState query={totals} skeletonShape="detail" compact>
         {(data) => <MonthSummary books={data} />}
       </DataState>
       <Row justify="space-between" wrap>
@@ -51,7 +48,7 @@ export default function BooksScreen() {
   return (
     <Screen scroll={false} cachedAt={books.cachedAt}>
       <DataList
-        list={taxDocuments}
+        list={list}
         header={header}
         renderItem={({ item }) => <TaxDocumentCard key={item.id} taxDocument={item} />}
         empty={{

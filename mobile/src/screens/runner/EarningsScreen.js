@@ -32,7 +32,10 @@ export default function EarningsScreen({ navigation, route }) {
   const tab = route.params?.tab === 'payouts' ? 'payouts' : 'lines';
   const setTab = (nextTab) => navigation.setParams({ tab: nextTab });
   const month = chosenMonth ?? currentMonth;
-  const { summary, awaitingTasks, earnings, adjustments, payouts } = useEarnings(month);
+  const { summary, chart, awaitingTasks, earnings, adjustments, payouts } = useEarnings({
+    month,
+    currentMonth,
+  });
 
   const { status, error } = adjustments.error ? adjustments : earnings;
   const tabList = tab === 'lines' ? { ...earnings, status, error } : payouts;
@@ -68,7 +71,7 @@ export default function EarningsScreen({ navigation, route }) {
       {tab === 'lines' ? (
         <>
           <EarningsHero query={totals} />
-          <EarningsChartCard {...monthProps} />
+          <EarningsChartCard query={chart} {...monthProps} />
         </>
       ) : (
         <>

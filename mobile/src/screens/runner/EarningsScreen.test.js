@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { render, screen } from '@testing-library/react-native';
 
 import { callCommand } from '../../api/commands';
@@ -33,7 +34,7 @@ const EARNING = {
 async function renderEarnings({ assignedTasks, earnings }) {
   const connection = setUpTestApp({ user: { role: 'runner' } });
   callCommand.mockResolvedValue(SUMMARY);
-  render(<EarningsScreen route={{}} />);
+  render(<EarningsScreen route={{}} />, { wrapper: NavigationContainer });
   await flushPromises();
   await flushPromises(() => {
     connection.emitData('taskDetails', assignedTasks);
