@@ -41,6 +41,7 @@ export function shareQueryResults(client) {
   function watchDocument(path, observer) {
     let stopListener = null;
     let handoverTimer = null;
+    let followedQuery = null;
 
     function findRecord(query) {
       return query.result?.data.find(({ id }) => `${query.path}/${id}` === path);
@@ -54,29 +55,31 @@ export function shareQueryResults(client) {
 
     function followQuery(query) {
       closeListener();
+      followedQuery = query;
+      // `onData` means that the server has just confirmed the data, so a stale row is not reported.
+      if (query.isStale) return;
       observer.onData({ data: findRecord(query), hasPendingWrites: query.result.hasPendingWrites });
     }
 
-    function ensureListener() {
-      if (![...openQueries].some(findRecord)) stopListener ??= client.watchDocument(path, observer);
+    function followQueryOrListen() {
+      const holdingQuery = [...openQueries].find(findRecord);
+      if (holdingQuery) followQuery(holdingQuery);
+      else stopListener = client.watchDocument(path, observer);
     }
 
     function handleQueryChange(query) {
       if (findRecord(query)) {
         followQuery(query);
-        return;
+      } else if (query === followedQuery) {
+        followedQuery = null;
+        // The SDK reports each query of a snapshot in a timer of its own, so a document that left
+        // this query may be about to enter another.
+        handoverTimer = setTimeout(followQueryOrListen);
       }
-      // The SDK reports each query of a snapshot in a timer of its own, so a document that left
-      // this query may be about to enter another.
-      clearTimeout(handoverTimer);
-      handoverTimer = setTimeout(ensureListener);
     }
 
     queryChangeHandlers.add(handleQueryChange);
-    // `onData` means that the server has just confirmed the data, so a stale row is not reported.
-    const holdingQuery = [...openQueries].find((query) => !query.isStale && findRecord(query));
-    if (holdingQuery) followQuery(holdingQuery);
-    else ensureListener();
+    followQueryOrListen();
 
     return () => {
       queryChangeHandlers.delete(handleQueryChange);

@@ -107,3 +107,12 @@ test('a document that is stopped during a handover opens no listener', () => {
   stop();
   expect(countListeners()).toBe(0);
 });
+
+test('a document that is opened halfway through a move ends with the row of its new list', () => {
+  const oldList = watchTaskList([TASK]);
+  watchTaskList([CHANGED_TASK]);
+  const { receivedRecords } = watchTask();
+  oldList.emitRecords([]);
+  jest.runOnlyPendingTimers();
+  expect(receivedRecords.at(-1)).toEqual(CHANGED_TASK);
+});
