@@ -1,4 +1,5 @@
 import { COURT_CODES } from '@dasti/domain/courts';
+import { DomainError } from '@dasti/domain/errors';
 import { calendarDate as calendarDateField } from '@dasti/domain/fields/calendarDate';
 import { timeOfDay as timeOfDayField } from '@dasti/domain/fields/timeOfDay';
 import * as textFields from '@dasti/domain/fields/freeText';
@@ -6,6 +7,7 @@ import { makeOptional } from '@dasti/domain/fields/optional';
 import { toIstDate } from '@dasti/domain/istDates';
 import * as z from 'zod/mini';
 import { recordAuditEntry } from '../core/auditLog.js';
+import { nonNegativeIntSchema } from '../core/schemas.js';
 import { commitCommand } from '../core/unitOfWork.js';
 
 const MAX_DATE_COUNT = 400;
@@ -14,18 +16,25 @@ function createDateListSchema(itemSchema) {
   return z.array(itemSchema, 'required').check(z.maxLength(MAX_DATE_COUNT, 'invalid'));
 }
 
+/** Replaces the whole calendar, so `version` keeps it from undoing an edit that the caller has not seen. */
 export const saveCourtCalendar = {
   roles: ['operator'],
   input: z.object({
     court: z.enum(COURT_CODES, 'required'),
+    version: z.optional(nonNegativeIntSchema),
     closures: createDateListSchema(
       z.object({ date: calendarDateField, note: makeOptional(textFields.courtRoom) }, 'invalid'),
     ),
     workingDays: createDateListSchema(calendarDateField),
     cutoffTime: makeOptional(timeOfDayField),
   }),
-  run: (context, { court, closures, workingDays, cutoffTime }) =>
+  run: (context, { court, version, closures, workingDays, cutoffTime }) =>
     commitCommand(context, async (unit) => {
+      const path = `courtCalendars/${court}`;
+      const storedVersion = (await unit.get(path))?.version ?? 0;
+      if (version !== undefined && version !== storedVersion)
+        throw new DomainError('calendar_changed');
+
       // Past dates are dropped, so the document does not grow with history.
       const isUpcoming = (date) => date >= toIstDate(unit.now);
       const noteByDate = new Map(closures.map(({ date, note }) => [date, note]));
@@ -34,8 +43,9 @@ export const saveCourtCalendar = {
         closures: closureDates.map((date) => ({ date, note: noteByDate.get(date) })),
         workingDays: [...new Set(workingDays)].filter(isUpcoming).sort(),
         cutoffTime,
+        version: storedVersion + 1,
       };
-      unit.set(`courtCalendars/${court}`, calendar);
+      unit.set(path, calendar);
       unit.enqueueJob('courts.applyCalendarToTasks', { court });
       recordAuditEntry(unit, {
         action: 'saveCourtCalendar',

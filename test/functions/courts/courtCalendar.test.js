@@ -40,3 +40,12 @@ test('past and repeated dates are not stored', async () => {
   await saveCalendar({ closures: [{ date: '2020-01-01' }, ...CLOSURES, ...CLOSURES] });
   expect((await fixture.readRecord('courtCalendars/ROHINI')).closures).toEqual(CLOSURES);
 });
+
+test('a save from an outdated version cannot delete a newer closure', async () => {
+  const { version } = await fixture.readRecord('courtCalendars/ROHINI');
+  await saveCalendar({ version, closures: CLOSURES });
+  await expect(saveCalendar({ version, cutoffTime: '14:00' })).rejects.toMatchObject({
+    code: 'calendar_changed',
+  });
+  expect((await fixture.readRecord('courtCalendars/ROHINI')).closures).toEqual(CLOSURES);
+});

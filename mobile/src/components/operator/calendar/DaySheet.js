@@ -26,7 +26,7 @@ export default function DaySheet({ calendar, allCalendars, date, onClose }) {
   });
   const court = appliesToAllCourts ? t('calendar.everyCourt') : t(`terms:court.${calendar.court}`);
 
-  // Each save is idempotent, so a retry after a partial failure is safe.
+  // Setting a day's state twice changes nothing, so a retry after a partial failure is safe.
   async function saveDay({ note }) {
     for (const courtCalendar of appliesToAllCourts ? allCalendars : [calendar]) {
       const result = await saveCalendar.run(setDayState(courtCalendar, { date, isClosed, note }));

@@ -6,9 +6,13 @@ const EMPTY_CALENDAR = { closures: [], workingDays: [], cutoffTime: null };
 /** Returns one `courts.saveCourtCalendar` input per court. A court may have no stored record. */
 export function buildCalendars(records) {
   return COURT_CODES.map((court) => {
-    const { closures, workingDays, cutoffTime } =
-      records.find(({ id }) => id === court) ?? EMPTY_CALENDAR;
-    return { court, closures, workingDays, cutoffTime };
+    const {
+      version = 0,
+      closures,
+      workingDays,
+      cutoffTime,
+    } = records.find(({ id }) => id === court) ?? EMPTY_CALENDAR;
+    return { court, version, closures, workingDays, cutoffTime };
   });
 }
 

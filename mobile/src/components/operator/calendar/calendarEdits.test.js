@@ -1,4 +1,4 @@
-import { listExceptions, setDayState } from './calendarEdits';
+import { buildCalendars, listExceptions, setDayState } from './calendarEdits';
 
 const SUNDAY = '2027-01-17';
 const TUESDAY = '2027-01-26';
@@ -8,6 +8,18 @@ const EDITED_CALENDAR = {
   workingDays: [SUNDAY],
   cutoffTime: '15:30',
 };
+
+test('a calendar has its stored version, or 0 when none is stored', () => {
+  const calendars = buildCalendars([
+    { id: 'TIS_HAZARI', ...EMPTY_CALENDAR, version: 3 },
+    { id: 'ROHINI', ...EMPTY_CALENDAR },
+  ]);
+  expect(calendars).toMatchObject([
+    { court: 'TIS_HAZARI', version: 3 },
+    { court: 'ROHINI', version: 0 },
+    { court: 'PATIALA_HOUSE', version: 0 },
+  ]);
+});
 
 test('closing a weekday stores a closure', () => {
   const calendar = setDayState(EMPTY_CALENDAR, {
