@@ -31,6 +31,26 @@ test('a payout is started, exported and marked paid', async ({
   await expect(runnerCard).toContainText('UTR123456789');
 });
 
+test('an amount that changed after the list loaded is shown before it is reserved', async ({
+  backend,
+  runner,
+  createTask,
+  openDesk,
+}) => {
+  await createTask('done');
+  await backend.call(runner, 'earnings.setUpiId', { upiId: 'ravi@okbank' });
+  const page = await openDesk('/payouts');
+  await page.getByRole('button', { name: 'Start payout' }).click();
+  await createTask('done');
+
+  await page.getByRole('button', { name: 'Reserve ₹200' }).click();
+  await expect(page.getByRole('alert')).toContainText('nothing was reserved');
+  await checkScreen(page, 'operator-payout-changed');
+  await submitSheet(page, 'Reserve ₹400');
+
+  await expect(page.getByRole('button', { name: 'Mark paid' })).toBeVisible();
+});
+
 test('a released payout is owed again', async ({ backend, runner, createTask, openDesk }) => {
   await createTask('done');
   await backend.call(runner, 'earnings.setUpiId', { upiId: 'ravi@okbank' });

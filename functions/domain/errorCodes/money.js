@@ -23,6 +23,7 @@ export const MONEY_ERRORS = {
   claim_closed: ['failed-precondition', 'The court fee claim is already settled or rejected.'],
   claim_task_active: ['failed-precondition', 'The task of the court fee claim has not ended.'],
   upi_id_missing: ['failed-precondition', 'The runner has no upiId.'],
+  payee_changed: ['aborted', "expected differs from the runner's payable balance or UPI ID."],
   nothing_owed: ['failed-precondition', "The runner's payable balance is not positive."],
   payout_closed: ['failed-precondition', 'The payout is already paid or released.'],
   payout_disputed: ['failed-precondition', 'The payout includes a task with an open dispute.'],

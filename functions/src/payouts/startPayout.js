@@ -1,7 +1,7 @@
 import { DomainError } from '@dasti/domain/errors';
 import { sumAmounts } from '@dasti/domain/settlement';
 import * as z from 'zod/mini';
-import { idSchema } from '../core/schemas.js';
+import { idSchema, nonNegativeIntSchema } from '../core/schemas.js';
 import { commitCommand } from '../core/unitOfWork.js';
 import { queryLines } from '../earnings/earningLines.js';
 import { auditPayout, selectUnreservedLines } from './payoutStore.js';
@@ -9,10 +9,22 @@ import { auditPayout, selectUnreservedLines } from './payoutStore.js';
 /** Bounds the size of the transactions that start and end a payout. */
 const MAX_LINES_PER_COLLECTION = 200;
 
+/** What the operator was shown, as in a row of `listOwed`. */
+const expectedSchema = z.object(
+  { payablePaise: nonNegativeIntSchema, upiId: z.string('required') },
+  'invalid',
+);
+
+function assertPayeeIsUnchanged(expected, payee) {
+  if (expected.payablePaise !== payee.payablePaise || expected.upiId !== payee.upiId) {
+    throw new DomainError('payee_changed', { payee });
+  }
+}
+
 export const startPayout = {
   roles: ['operator'],
-  input: z.object({ runnerId: idSchema }),
-  run: (context, { runnerId }) =>
+  input: z.object({ runnerId: idSchema, expected: z.optional(expectedSchema) }),
+  run: (context, { runnerId, expected }) =>
     commitCommand(context, async (unit) => {
       const selectPayable = selectUnreservedLines({ runnerId, isHeld: false });
       const [user, profile, lines] = await Promise.all([
@@ -24,15 +36,25 @@ export const startPayout = {
       const amountPaise = sumAmounts(lines);
       if (amountPaise <= 0) throw new DomainError('nothing_owed');
       if (!profile?.upiId) throw new DomainError('upi_id_missing');
+      const { upiId, upiIdChangedAt } = profile;
+      const lineCount = lines.length;
+      if (expected) {
+        assertPayeeIsUnchanged(expected, {
+          payablePaise: amountPaise,
+          lineCount,
+          upiId,
+          upiIdChangedAt,
+        });
+      }
 
       const payoutId = unit.generateId();
       unit.create(`payouts/${payoutId}`, {
         runnerId,
         runnerName: user.fullName,
-        upiId: profile.upiId,
-        upiIdChangedAt: profile.upiIdChangedAt,
+        upiId,
+        upiIdChangedAt,
         amountPaise,
-        lineCount: lines.length,
+        lineCount,
         state: 'started',
         disputedTaskIds: [],
         startedBy: unit.actor.id,

@@ -44,6 +44,29 @@ test('reserves the earnings for one of two concurrent operators', async () => {
   expect(await findOwedRow()).toBeUndefined();
 });
 
+test('reserves the amount that the operator was shown', async () => {
+  const expected = await findOwedRow();
+  expect(await startPayout({ expected })).toMatchObject({ amountPaise: 200_00 });
+});
+
+test('refuses an amount that has changed since the operator saw it', async () => {
+  const expected = await findOwedRow();
+  await fixture.createTask('done', { runner });
+  await expect(startPayout({ expected })).rejects.toMatchObject({
+    code: 'payee_changed',
+    details: { payee: { payablePaise: 400_00, lineCount: 2 } },
+  });
+});
+
+test('refuses a UPI ID that has changed since the operator saw it', async () => {
+  const expected = await findOwedRow();
+  await fixture.backend.call(runner, 'earnings.setUpiId', { upiId: 'other@okbank' });
+  await expect(startPayout({ expected })).rejects.toMatchObject({
+    code: 'payee_changed',
+    details: { payee: { upiId: 'other@okbank' } },
+  });
+});
+
 test('returns the first payout to a repeated request', async () => {
   const payout = await startPayout({ requestId: 'repeated' });
   expect(await startPayout({ requestId: 'repeated' })).toEqual(payout);
