@@ -1,7 +1,8 @@
-import { createDraft, readTask } from '../../dev/scenarios/tasks.js';
+import { createDraft, postTask, readTask } from '../../dev/scenarios/tasks.js';
 import { findRecords } from '../support/storedRecords.js';
 import { completePaymentSheet, expect, test } from './support/fixtures.js';
 import { getButton, getExactText } from './support/locators.js';
+import { fillCase, openCaseStep } from './support/wizard.js';
 
 /** Fails the next call of `callableName`, after the server has run it when `isDelivered`. */
 function failNextCall(page, callableName, { isDelivered }) {
@@ -45,6 +46,7 @@ test('paying charges once when the network fails before, during and after it', a
     async (route) => {
       await page.context().setOffline(true);
       await route.abort();
+      await backend.runJobs();
       await page.context().setOffline(false);
     },
     { times: 1 },
@@ -55,6 +57,25 @@ test('paying charges once when the network fails before, during and after it', a
   await page.unrouteAll({ behavior: 'wait' });
   const payments = await findRecords(backend, 'payments');
   expect(payments.map(({ state }) => state).sort()).toEqual(['failed', 'paid']);
+});
+
+test('a draft that was saved without a reply and paid elsewhere opens as its task', async ({
+  backend,
+  advocate,
+  openApp,
+}) => {
+  const page = await openApp(advocate);
+  await openCaseStep(page);
+  await fillCase(page);
+  await failNextCall(page, 'task', { isDelivered: true });
+  await getButton(page, 'Next').click();
+  await expect(page.getByRole('alert')).toContainText('reach Dasti');
+  const [{ id: taskId }] = await findRecords(backend, 'taskDetails');
+  await postTask(backend, { advocate, taskId });
+
+  await getButton(page, 'Next').click();
+
+  await expect(getExactText(page, /^Paid\. Runners at Rohini/)).toBeVisible();
 });
 
 const COMMAND_CASES = [

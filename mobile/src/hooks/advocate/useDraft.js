@@ -11,7 +11,7 @@ function getCurrentValues(localDraft, task) {
 
 /**
  * Merges the device's input with the server's draft. Returns a `useLiveDocument` result whose `data`
- * is `{ id, values, task, isSaved, updateValues, markSaved }`. `task` is null until the first save.
+ * is `{ id, values, task, isSaved, updateValues, markOnServer }`. `task` is null until the first save.
  */
 export function useDraft(taskId) {
   const { localDrafts, isLoaded, putLocalDraft } = useLocalDrafts();
@@ -32,10 +32,11 @@ export function useDraft(taskId) {
     putLocalDraft({ id: taskId, values: { ...values, ...changes }, isOnServer });
   }
 
-  function markSaved(savedVersion) {
+  /** `savedVersion` is the task version that holds `values`, or null when none does. */
+  function markOnServer(savedVersion) {
     putLocalDraft({ id: taskId, values, isOnServer: true, savedVersion });
   }
 
-  const data = { id: taskId, values, task, isSaved, updateValues, markSaved };
+  const data = { id: taskId, values, task, isSaved, updateValues, markOnServer };
   return { ...taskQuery, data };
 }

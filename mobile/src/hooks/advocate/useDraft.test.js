@@ -21,7 +21,7 @@ async function renderLocalDraft() {
 
 async function renderSavedDraft() {
   const result = await renderLocalDraft();
-  await flushPromises(() => result.current.data.markSaved(1));
+  await flushPromises(() => result.current.data.markOnServer(1));
   await flushPromises();
   return result;
 }
