@@ -6,6 +6,7 @@ import { useDraftList } from '../../hooks/advocate/useDraftList';
 import { useLiveList } from '../../hooks/server/useLiveList';
 import { useSession } from '../../hooks/account/useSession';
 import EmptyState from '../ui/EmptyState';
+import Skeleton from '../ui/Skeleton';
 import { NewTaskContext } from './NewTaskProvider';
 
 /** The empty state of the Active list. Drafts take its place when there are any. */
@@ -13,12 +14,15 @@ export default function NoActiveTasks() {
   const { t } = useTranslation('advocate');
   const { user } = useSession();
   const startTask = useContext(NewTaskContext);
-  const { drafts } = useDraftList();
+  const draftList = useDraftList();
   const endedList = useLiveList(buildTaskGroupQuery(user.id, 'ended'), {
     pageSize: 1,
     persist: true,
   });
-  if (drafts.length > 0) return null;
+  if (draftList.drafts.length > 0) return null;
+  if (draftList.status === 'loading' || endedList.status === 'loading') {
+    return <Skeleton shape="cards" />;
+  }
 
   return (
     <EmptyState

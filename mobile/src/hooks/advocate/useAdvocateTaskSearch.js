@@ -49,5 +49,6 @@ export function useAdvocateTaskSearch(text, { pageSize } = {}) {
     (isScanning && candidateList.status === 'ready') ||
     (reference !== null && referenceList.status === 'loading');
   if (isLoading) return { ...candidateList, items, status: 'loading' };
-  return { ...candidateList, items, status: searchQuery ? candidateList.status : 'ready' };
+  const { status, error } = referenceList.error ? referenceList : candidateList;
+  return { ...candidateList, items, error, status: searchQuery ? status : 'ready' };
 }

@@ -12,7 +12,7 @@ function compareDrafts(first, second) {
  * Those with a pending payment come first, then the most recently changed.
  */
 export function useDraftList() {
-  const { items: tasks, hasMore, loadMore } = useAdvocateTasks('drafts');
+  const { items: tasks, status, hasMore, loadMore } = useAdvocateTasks('drafts');
   const unsavedDrafts = useLocalDrafts().localDrafts.filter(hasUnsavedInput);
 
   const serverDrafts = tasks.map((task) => {
@@ -25,5 +25,6 @@ export function useDraftList() {
     .filter((draft) => !draft.isOnServer && !tasks.some(({ id }) => id === draft.id))
     .map((draft) => ({ ...draft, task: null, isSaved: false }));
 
-  return { drafts: [...serverDrafts, ...deviceOnlyDrafts].sort(compareDrafts), hasMore, loadMore };
+  const drafts = [...serverDrafts, ...deviceOnlyDrafts].sort(compareDrafts);
+  return { drafts, status, hasMore, loadMore };
 }

@@ -33,10 +33,11 @@ export default function TaskMoneyCard({ task }) {
   const refunds = useLiveList(buildTaskRecordsQuery('refunds', task.id));
   const earnings = useLiveList(buildTaskRecordsQuery('earnings', task.id));
   const adjustments = useLiveList(buildTaskRecordsQuery('adjustments', task.id));
-  const failedList = [payments, refunds, earnings, adjustments].find((list) => list.error);
+  const lists = [payments, refunds, earnings, adjustments];
+  const failedList = lists.find((list) => list.error);
   if (failedList)
     return <LoadError error={failedList.error} onRetry={failedList.refresh} compact />;
-  if (payments.status === 'loading') return <Skeleton count={1} />;
+  if (lists.some((list) => list.status === 'loading')) return <Skeleton count={1} />;
   if (payments.items.length === 0) return null;
 
   const quote = payments.items.find(({ id }) => id === task.paymentId)?.quote;
