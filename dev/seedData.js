@@ -58,11 +58,16 @@ async function seedRestrictedAccounts(backend, operator) {
   }
 }
 
-async function seedTask(backend, { advocate, runner, status, ...content }) {
-  const now = backend.clock.now();
-  const today = toIstDate(now);
+function getFilingDate({ clock }, status) {
+  const now = clock.now();
+  // Midnight may pass before the acceptance, which a past filing date would refuse.
+  const fromDate = toIstDate(now + 2 * STEP_DURATION_MS);
   const isFiled = status === 'submitted' || status === 'done';
-  const filingDate = isFiled ? today : findNextOpenDate({ calendar: null, fromDate: today, now });
+  return isFiled ? fromDate : findNextOpenDate({ calendar: null, fromDate, now });
+}
+
+async function seedTask(backend, { advocate, runner, status, ...content }) {
+  const filingDate = getFilingDate(backend, status);
   const task = await postTask(backend, { advocate, filingDate, ...content });
   for (const stepStatus of STEP_STATUSES.slice(0, STEP_STATUSES.indexOf(status) + 1)) {
     await backend.runJobs();
@@ -73,8 +78,8 @@ async function seedTask(backend, { advocate, runner, status, ...content }) {
 }
 
 /** Creates the fees, the test logins and a few days of tasks, all through the real use cases. */
-export async function seedData(backend) {
-  const startedAt = Date.now();
+export async function seedData(backend, getCurrentTime = Date.now) {
+  const startedAt = getCurrentTime();
   backend.clock.set(startedAt - SAMPLE_TASKS[0].ageMs);
   const operator = await createOperator(backend, { email: TEST_LOGINS.operator.email });
   await seedFees(backend);
@@ -90,10 +95,11 @@ export async function seedData(backend) {
     backend.clock.set(startedAt - ageMs);
     await seedTask(backend, { advocate, runner, ...sampleTask });
   }
-  backend.clock.set(Date.now());
+  backend.clock.set(getCurrentTime());
   await createTaskInStatus(backend, {
     advocate,
     status: 'cancelled',
+    filingDate: getFilingDate(backend, 'cancelled'),
     service: 'PF',
     caseNumber: 'MACT/230/2026',
     caseTitle: 'Pooja Saini vs. Capital Roadways',
