@@ -1,6 +1,10 @@
 import { defineConfig } from 'vitest/config';
 
-const SERVER_TEST_TIMEOUT_MS = 120_000;
+// A zone behind UTC with DST exposes code that uses local time. Worker threads cannot set their own.
+process.env.TZ = 'America/Los_Angeles';
+
+// The suites share the CPU with each other, and a server test can wait on the emulator's locks.
+const TEST_TIMEOUT_MS = 120_000;
 
 export default defineConfig({
   test: {
@@ -16,6 +20,8 @@ export default defineConfig({
           name: 'unit',
           pool: 'threads',
           include: ['{functions,dev,bench}/**/*.test.js'],
+          testTimeout: TEST_TIMEOUT_MS,
+          hookTimeout: TEST_TIMEOUT_MS,
         },
       },
       {
@@ -24,12 +30,18 @@ export default defineConfig({
           include: ['test/**/*.test.js'],
           exclude: ['test/bundles/**'],
           globalSetup: 'test/support/globalSetup.js',
-          testTimeout: SERVER_TEST_TIMEOUT_MS,
-          hookTimeout: SERVER_TEST_TIMEOUT_MS,
+          testTimeout: TEST_TIMEOUT_MS,
+          hookTimeout: TEST_TIMEOUT_MS,
         },
       },
       // Reads the output of `npm run build`, which runs it.
-      { test: { name: 'bundles', include: ['test/bundles/*.test.js'] } },
+      {
+        test: {
+          name: 'bundles',
+          include: ['test/bundles/*.test.js'],
+          testTimeout: TEST_TIMEOUT_MS,
+        },
+      },
     ],
   },
 });
