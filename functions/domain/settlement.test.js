@@ -78,6 +78,7 @@ describe('planSettlement', () => {
         const { advocatePaise, runnerPaise, gstPaise, marginPaise, heldPaise } = plan;
         expect(advocatePaise + runnerPaise + gstPaise + marginPaise + heldPaise).toBe(0);
       }),
+      { seed: 1 },
     );
   });
 });

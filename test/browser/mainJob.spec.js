@@ -89,6 +89,7 @@ test('the main job: from empty accounts to a downloaded receipt and a pending ea
     await openSection(operatorPage, 'Review Queue');
     await approvePerson(operatorPage, 'Anita Sharma');
     await approvePerson(operatorPage, 'Ravi Kumar');
+    await expect(getVisibleText(advocatePage, 'Verification pending')).toHaveCount(0);
   });
 
   await test.step('the advocate posts a task', async () => {

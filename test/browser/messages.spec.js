@@ -24,6 +24,7 @@ test('advocate and runner exchange messages, marked unread until opened', async 
   ]);
   await expect(getVisibleText(advocatePage, 'No messages yet')).toBeVisible();
   await checkScreen(advocatePage, 'messages-empty');
+  await expect(page.getByRole('tab', { name: /^Inbox, \d+ new/ })).toBeVisible();
 
   await sendMessage(advocatePage, 'Please ask for two copies.');
   await expect(getTaskCard(page, task)).toContainText('New message');

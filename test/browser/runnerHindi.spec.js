@@ -49,6 +49,7 @@ test("a runner's whole journey runs in Hindi with no clipped text", async ({
   await checkHindiScreen(page, 'task-accepted');
 
   await getButton(page, 'मैसेज').click();
+  await expect(getVisibleText(page, readTexts('hi', 'task').messages.emptyTitle)).toBeVisible();
   await page.getByRole('textbox', { name: 'मैसेज लिखें' }).fill('कौन सा कोर्ट रूम है?');
   await getButton(page, 'भेजें').click();
   await expect(getVisibleText(page, /^आप · 11 जनवरी 2027/)).toBeVisible();

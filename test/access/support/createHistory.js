@@ -18,7 +18,8 @@ async function createMarkedPdf(marker) {
 
 async function createMarkedAdvocate(backend) {
   const [fullName, mailbox, textMarker] = Array.from({ length: 3 }, createMarker);
-  const enrolmentId = `D/${randomInt(10_000, 100_000)}/2015`;
+  // The year differs from that of the default enrolment IDs, so no other advocate has this marker.
+  const enrolmentId = `D/${randomInt(10_000, 100_000)}/2009`;
   const email = `${mailbox}@example.com`;
   const advocate = await createAdvocate(backend, { fullName, email, enrolmentId });
   const billing = { name: fullName, address: textMarker, stateCode: '07' };

@@ -1,9 +1,12 @@
+import { expect } from '@playwright/test';
 import { seedFees } from '../../../dev/scenarios/fees.js';
 import { createAdvocate, createRunner, ensureOperator } from '../../../dev/scenarios/people.js';
 import { createDraft, createTaskInStatus } from '../../../dev/scenarios/tasks.js';
+import { getButton } from './locators.js';
+import { readTexts } from './signIn.js';
 import { test as stackTest } from './stackFixtures.js';
 
-export { expect } from '@playwright/test';
+export { expect };
 export { checkScreen } from './checkScreen.js';
 export { completePaymentSheet } from './paymentSheet.js';
 export { readSignInCode, readTexts, signIn } from './signIn.js';
@@ -30,8 +33,15 @@ export const test = stackTest.extend({
   openTask: ({ openApp }, use) =>
     use((user, task, options) => openApp(user, { path: `/tasks/${task.id}`, ...options })),
 
+  /** Resolves once the draft's list of documents has loaded. */
   openDocumentsStep: ({ advocate, draft, openApp }, use) =>
-    use((options) => openApp(advocate, { path: `/drafts/${draft.id}/documents`, ...options })),
+    use(async ({ language = 'en', ...options } = {}) => {
+      const path = `/drafts/${draft.id}/documents`;
+      const page = await openApp(advocate, { path, language, ...options });
+      await expect(getButton(page, readTexts(language, 'wizard').documents.next)).toBeVisible();
+      await expect(page.getByRole('progressbar')).toHaveCount(0);
+      return page;
+    }),
 
   openFeeReview: ({ advocate, openApp }, use) =>
     use((draft) => openApp(advocate, { path: `/drafts/${draft.id}/review` })),

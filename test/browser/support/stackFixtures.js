@@ -15,7 +15,7 @@ async function syncServerClock(page, serverTime) {
   if (!(await page.evaluate(() => navigator.onLine))) return;
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await page.waitForFunction(
-    ({ key, minTime }) => Date.now() + Number(localStorage.getItem(key)) >= minTime,
+    ({ key, minTime }) => Date.now() + parseFloat(localStorage.getItem(key)) >= minTime,
     { key: CLOCK_OFFSET_KEY, minTime: serverTime },
   );
 }
