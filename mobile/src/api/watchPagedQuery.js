@@ -12,6 +12,12 @@ function mergePages(pages) {
   return [...recordsById.values()];
 }
 
+/** The SDK's unsubscribe function retains the listener's last snapshot, so it is not kept. */
+function stopPage(page) {
+  page.stop?.();
+  page.stop = null;
+}
+
 /**
  * Watches a query one page at a time. Each page starts after the row that ended the previous one.
  * When a change moves a page's end, the page is read again as the range between its two cursors, so
@@ -40,7 +46,7 @@ export function watchPagedQuery(client, { descriptor, pageSize }, { onData, onEr
   }
 
   function watchPage(page, range) {
-    page.stop?.();
+    stopPage(page);
     page.range = range;
     page.stop = client.watchQuery(descriptor, range, {
       onData: (result) => handlePageResult(page, result),
@@ -51,7 +57,7 @@ export function watchPagedQuery(client, { descriptor, pageSize }, { onData, onEr
   function appendPage(startAfter) {
     const page = { range: null, result: null, stop: null };
     pages.push(page);
-    if (pages.length > MAX_LISTENER_COUNT) pages.at(-MAX_LISTENER_COUNT).stop();
+    if (pages.length > MAX_LISTENER_COUNT) stopPage(pages.at(-MAX_LISTENER_COUNT));
     watchPage(page, { startAfter, limit: pageSize });
   }
 
@@ -63,6 +69,6 @@ export function watchPagedQuery(client, { descriptor, pageSize }, { onData, onEr
       if (result && hasMore()) appendPage(result.lastCursor);
     },
 
-    stop: () => pages.forEach((page) => page.stop()),
+    stop: () => pages.forEach(stopPage),
   };
 }
