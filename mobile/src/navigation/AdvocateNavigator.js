@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import NewTaskProvider, { NewTaskContext } from '../components/advocate/NewTaskProvider';
 import { useAdvocateTasks } from '../hooks/advocate/useAdvocateTasks';
+import { useLocalDrafts } from '../hooks/advocate/useLocalDrafts';
 import { useInboxBadge, useUnreadNotices } from '../hooks/inbox/useUnreadNotices';
 import { ADVOCATE_DETAIL_ROUTES, ADVOCATE_TABS } from './advocateRoutes';
 import CacheGate from './CacheGate';
@@ -37,7 +38,13 @@ const ROUTES = [
 ];
 
 export default function AdvocateNavigator() {
-  const lists = [useUnreadNotices(), useAdvocateTasks('drafts'), useAdvocateTasks('active')];
+  const localDraftList = { isReadingCache: !useLocalDrafts().isLoaded };
+  const lists = [
+    localDraftList,
+    useUnreadNotices(),
+    useAdvocateTasks('drafts'),
+    useAdvocateTasks('active'),
+  ];
   return (
     <CacheGate lists={lists}>
       <RoleStack routes={ROUTES} />
