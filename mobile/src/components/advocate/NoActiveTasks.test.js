@@ -4,13 +4,27 @@ import { flushPromises } from '../../testing/flushPromises';
 import { setUpTestApp } from '../../testing/setUpTestApp';
 import NoActiveTasks from './NoActiveTasks';
 
-test('"No tasks yet" appears only after the drafts and the ended tasks have loaded', async () => {
+async function renderWithEmptyLists(listenerIndexes) {
   const connection = setUpTestApp();
   render(<NoActiveTasks />);
   await flushPromises();
-  expect(screen.queryByText('No tasks yet')).toBeNull();
+  const listeners = connection.getListeners('taskDetails');
+  for (const index of listenerIndexes) {
+    await flushPromises(() => listeners[index].onData({ data: [] }));
+  }
+}
 
-  await flushPromises(() => connection.emitData('taskDetails', []));
+test.each([
+  ['drafts', 0],
+  ['ended tasks', 1],
+])('"No tasks yet" is not shown when only the %s have loaded', async (_listName, listenerIndex) => {
+  await renderWithEmptyLists([listenerIndex]);
+
+  expect(screen.queryByText('No tasks yet')).toBeNull();
+});
+
+test('"No tasks yet" is shown when both lists are empty', async () => {
+  await renderWithEmptyLists([0, 1]);
 
   expect(screen.getByText('No tasks yet')).toBeOnTheScreen();
 });

@@ -7,6 +7,7 @@ import {
   buildRunnerPayoutsQuery,
 } from '../../api/queries/earnings';
 import { isAwaitingConfirmation } from '../../components/runner/agenda';
+import { useCommandQuery } from '../server/useCommandQuery';
 import { useLiveList } from '../server/useLiveList';
 import { useLiveTotals } from '../server/useLiveTotals';
 import { useSession } from '../account/useSession';
@@ -42,11 +43,10 @@ export function useEarnings({ month, currentMonth }) {
 
   const lists = [earnings, adjustments, payouts];
   const summary = useLiveTotals('earnings.getSummary', { month }, lists);
-  // A summary includes the chart that ends with its month, so that chart needs no second request.
   const chartMonth = getLastChartMonth(month, currentMonth);
-  const chartInput = chartMonth === month ? null : { month: chartMonth };
-  const laterSummary = useLiveTotals('earnings.getSummary', chartInput, []);
-  const chart = chartInput ? laterSummary : summary;
+  // For the same month, the chart shares the summary's request.
+  const chartOptions = { ...PERSISTED, isDeferred: chartMonth === month };
+  const chart = useCommandQuery('earnings.getSummary', { month: chartMonth }, chartOptions);
 
   return { summary, chart, awaitingTasks, earnings, adjustments, payouts };
 }

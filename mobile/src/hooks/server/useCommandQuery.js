@@ -1,5 +1,5 @@
 import { hashKey, useQuery } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { OFFLINE_ERROR } from '../../api/AppError';
 import { callCommand } from '../../api/commands';
 import { probeNetwork } from '../../store/network';
@@ -12,20 +12,30 @@ function getStatus({ entry, error }) {
   return entry ? 'ready' : 'loading';
 }
 
+/** Invalidation alone would reuse a first request that is still in flight. */
+function invalidateQuery(queryKey) {
+  queryClient.cancelQueries({ queryKey });
+  queryClient.invalidateQueries({ queryKey });
+}
+
 /**
  * Loads the result of a read-only command, or nothing when `input` is null, with the result shape of
- * `useLiveDocument`. A new `revision` repeats the command and a null one defers it. The last result
- * stays meanwhile.
+ * `useLiveDocument`. While `isDeferred`, it sends no request and returns the last result. A new
+ * `revision`, which is any string, repeats the command.
  */
-export function useCommandQuery(commandName, input = {}, { persist = false, revision } = {}) {
+export function useCommandQuery(commandName, input = {}, options = {}) {
+  const { persist = false, isDeferred = false, revision } = options;
   const cacheKey = hashKey(['command', commandName, input]);
+
+  // This effect precedes those of `useQuery`, so the end of a deferral causes only one request.
+  useEffect(() => {
+    if (revision && !isDeferred) invalidateQuery([cacheKey]);
+  }, [cacheKey, isDeferred, revision]);
 
   const serverQuery = useQuery(
     {
-      queryKey: [cacheKey, { revision }],
-      enabled: input !== null && revision !== null,
-      placeholderData: (previousEntry, previousQuery) =>
-        previousQuery?.queryKey[0] === cacheKey ? previousEntry : undefined,
+      queryKey: [cacheKey],
+      enabled: input !== null && !isDeferred,
       async queryFn() {
         const entry = { data: await callCommand(commandName, input), cachedAt: getServerNow() };
         if (persist) writeCacheEntry(cacheKey, entry);

@@ -17,6 +17,9 @@ export function useLiveTotals(commandName, input, lists) {
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const isAwaitingSnapshot = isOnline && lists.some(({ isLive, error }) => !isLive && !error);
-  const revision = isFocused && !isAwaitingSnapshot ? getRevision(lists) : null;
-  return useCommandQuery(commandName, input, { persist: true, revision });
+  return useCommandQuery(commandName, input, {
+    persist: true,
+    isDeferred: !isFocused || isAwaitingSnapshot,
+    revision: getRevision(lists),
+  });
 }

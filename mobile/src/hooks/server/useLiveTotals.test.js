@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { notifyManager } from '@tanstack/react-query';
 import { renderHook, waitFor } from '@testing-library/react-native';
 import { AppError } from '../../api/AppError';
 import { callCommand } from '../../api/commands';
@@ -10,6 +11,9 @@ import { useLiveTotals } from './useLiveTotals';
 
 jest.mock('../../api/commands');
 jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
+
+// By default a query notifies its hook in a timer, which `flushPromises` does not await.
+notifyManager.setScheduler(queueMicrotask);
 
 const OLD_TOTALS = { earnedPaise: 200_00 };
 const NEW_TOTALS = { earnedPaise: 400_00 };
@@ -44,6 +48,14 @@ test("the totals are not requested before the list's first snapshot", async () =
   await renderTotals(LOADING_LIST);
 
   expect(callCommand).not.toHaveBeenCalled();
+});
+
+test("the list's first snapshot causes one request", async () => {
+  const { rerender } = await renderTotals(LOADING_LIST);
+
+  await flushPromises(() => rerender(buildLiveList(1)));
+
+  expect(callCommand).toHaveBeenCalledTimes(1);
 });
 
 test('the totals are not requested by a covered screen', async () => {
@@ -93,9 +105,20 @@ test('the previous totals stay during a reload', async () => {
   const { result, rerender } = await renderLoadedTotals(buildLiveList(1));
   callCommand.mockReturnValue(new Promise(() => {}));
 
-  rerender(buildLiveList(2));
+  await flushPromises(() => rerender(buildLiveList(2)));
 
   expect(result.current).toMatchObject({ status: 'ready', data: OLD_TOTALS });
+});
+
+test('returning to an earlier list keeps the newest totals', async () => {
+  const { result, rerender } = await renderLoadedTotals(buildLiveList(0));
+  callCommand.mockResolvedValueOnce(NEW_TOTALS).mockReturnValue(new Promise(() => {}));
+  rerender(buildLiveList(1));
+  await waitFor(() => expect(result.current.data).toEqual(NEW_TOTALS));
+
+  await flushPromises(() => rerender(buildLiveList(0)));
+
+  expect(result.current.data).toEqual(NEW_TOTALS);
 });
 
 test('loading a second page does not reload the totals', async () => {

@@ -9,30 +9,32 @@ import BillingScreen from './BillingScreen';
 
 jest.mock('../../api/commands');
 
-async function renderWithFailedReads() {
+async function renderBilling() {
   const connection = setUpTestApp();
-  const error = new AppError('invalid_input');
-  callCommand.mockRejectedValue(error);
   render(<BillingScreen />, { wrapper: NavigationContainer });
   await flushPromises();
-  await flushPromises(() => connection.emitError('payments', error));
-  await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
   return connection;
 }
 
 test('one error is shown when both the totals and the list fail', async () => {
-  await renderWithFailedReads();
+  const error = new AppError('invalid_input');
+  callCommand.mockRejectedValue(error);
+  const connection = await renderBilling();
+
+  await flushPromises(() => connection.emitError('payments', error));
+  await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
 
   expect(screen.getAllByRole('button', { name: 'Try again' })).toHaveLength(1);
 });
 
-test('the retry of the list also reloads the totals', async () => {
-  const connection = await renderWithFailedReads();
+test('refreshing the list also reloads the totals', async () => {
+  callCommand.mockResolvedValue({ paidPaise: 500_00, refundedPaise: 0, netPaise: 500_00 });
+  const connection = await renderBilling();
+  await flushPromises(() => connection.emitData('payments', []));
+  await screen.findByText('₹500');
   callCommand.mockResolvedValue({ paidPaise: 500_00, refundedPaise: 100_00, netPaise: 400_00 });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
-  await flushPromises();
-  await flushPromises(() => connection.emitData('payments', []));
+  fireEvent.press(screen.getByRole('button', { name: 'Refresh' }));
 
   expect(await screen.findByText('₹400')).toBeOnTheScreen();
 });
