@@ -62,7 +62,8 @@ export function shareQueryResults(client) {
     }
 
     function followQueryOrListen() {
-      const holdingQuery = [...openQueries].find(findRecord);
+      const holdingQueries = [...openQueries].filter(findRecord);
+      const holdingQuery = holdingQueries.find(({ isStale }) => !isStale) ?? holdingQueries[0];
       if (holdingQuery) followQuery(holdingQuery);
       else stopListener = client.watchDocument(path, observer);
     }

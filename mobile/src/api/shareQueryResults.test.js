@@ -60,6 +60,12 @@ test("a document of a stale list receives the list's next server result", () => 
   expect(receivedRecords).toEqual([CHANGED_TASK]);
 });
 
+test('a confirmed list is preferred to a stale one', () => {
+  watchTaskList([TASK]).markStale();
+  watchTaskList([CHANGED_TASK]);
+  expect(watchTask().receivedRecords).toEqual([CHANGED_TASK]);
+});
+
 test('a list is shared again after its next server result', () => {
   const list = watchTaskList([TASK]);
   list.markStale();
