@@ -82,10 +82,11 @@ export function removeCacheEntry(key) {
   }).catch(logStorageError);
 }
 
-/** Removes the record `recordId` from every cached list. */
-export function removeCachedListItem(recordId) {
+/** Removes the record `recordId` from every cached list, and each entry whose key names it. */
+export function removeCachedRecord(recordId) {
   return enqueueWrite(async () => {
     for (const { key } of await readIndex()) {
+      if (key.includes(recordId)) await accountStorage.removeItem(getStorageKey(key));
       const entry = await readCacheEntry(key);
       if (!Array.isArray(entry?.data)) continue;
       const data = entry.data.filter(({ id }) => id !== recordId);

@@ -1,7 +1,7 @@
 import { deleteAccountFiles } from '../device/accountFiles';
 import { clearAccountStorage } from './accountStorage';
 import { resetLiveSources } from './liveSources';
-import { removeCachedListItem } from './offlineCache';
+import { removeCachedRecord } from './offlineCache';
 import { queryClient } from './queryClient';
 
 const wipeHandlers = new Set();
@@ -32,7 +32,11 @@ export async function wipeAccountData() {
 
 /** Deletes this device's copy of a task that the account may no longer read. */
 export async function wipeTaskData(taskId) {
-  await removeCachedListItem(taskId);
-  await Promise.all([clearAccountStorage({ keyFragment: taskId }), wipeFiles(taskId)]);
+  // Concurrent, because the cache can take seconds, in which the runner may start a court fee claim.
+  await Promise.all([
+    clearAccountStorage({ keyFragment: taskId }),
+    wipeFiles(taskId),
+    removeCachedRecord(taskId),
+  ]);
   resetLiveSources((key) => key === `taskDetails/${taskId}` || key.startsWith(`tasks/${taskId}/`));
 }
