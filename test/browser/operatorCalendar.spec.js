@@ -28,6 +28,7 @@ test("the operator keeps a court's closures, working days and cut-off", async ({
     closures: [{ date: '2027-01-26', note: 'Republic Day' }],
     workingDays: [],
     cutoffTime: null,
+    version: 1,
   });
   await checkScreen(page, 'operator-calendar');
 });

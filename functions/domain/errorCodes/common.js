@@ -4,6 +4,7 @@ export const COMMON_ERRORS = {
   account_suspended: ['permission-denied', "The caller's account is suspended."],
   account_erased: ['permission-denied', "The caller's account is erased."],
   not_approved: ['permission-denied', "The caller's verification is not approved."],
+  record_changed: ['aborted', 'version does not match the stored record.'],
   not_found: ['not-found', 'The record does not exist or the caller cannot read it.'],
   invalid_input: ['invalid-argument', 'An input field is invalid.'],
   request_too_large: ['invalid-argument', 'The request body exceeds the size limit.'],

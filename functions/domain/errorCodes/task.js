@@ -18,5 +18,4 @@ export const TASK_ERRORS = {
   payment_confirming: ['failed-precondition', 'A payment for this draft is being confirmed.'],
   too_many_drafts: ['resource-exhausted', 'The draft count limit is reached.'],
   court_fee_too_high: ['invalid-argument', 'courtFeePaise exceeds the configured cap.'],
-  calendar_changed: ['aborted', 'version does not match the stored calendar.'],
 };

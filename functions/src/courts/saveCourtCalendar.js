@@ -1,5 +1,4 @@
 import { COURT_CODES } from '@dasti/domain/courts';
-import { DomainError } from '@dasti/domain/errors';
 import { calendarDate as calendarDateField } from '@dasti/domain/fields/calendarDate';
 import { timeOfDay as timeOfDayField } from '@dasti/domain/fields/timeOfDay';
 import * as textFields from '@dasti/domain/fields/freeText';
@@ -7,6 +6,7 @@ import { makeOptional } from '@dasti/domain/fields/optional';
 import { toIstDate } from '@dasti/domain/istDates';
 import * as z from 'zod/mini';
 import { recordAuditEntry } from '../core/auditLog.js';
+import { replaceVersionedRecord } from '../core/replaceVersionedRecord.js';
 import { nonNegativeIntSchema } from '../core/schemas.js';
 import { commitCommand } from '../core/unitOfWork.js';
 
@@ -16,7 +16,6 @@ function createDateListSchema(itemSchema) {
   return z.array(itemSchema, 'required').check(z.maxLength(MAX_DATE_COUNT, 'invalid'));
 }
 
-/** Replaces the whole calendar, so `version` keeps it from undoing an edit that the caller has not seen. */
 export const saveCourtCalendar = {
   roles: ['operator'],
   input: z.object({
@@ -30,11 +29,6 @@ export const saveCourtCalendar = {
   }),
   run: (context, { court, version, closures, workingDays, cutoffTime }) =>
     commitCommand(context, async (unit) => {
-      const path = `courtCalendars/${court}`;
-      const storedVersion = (await unit.get(path))?.version ?? 0;
-      if (version !== undefined && version !== storedVersion)
-        throw new DomainError('calendar_changed');
-
       // Past dates are dropped, so the document does not grow with history.
       const isUpcoming = (date) => date >= toIstDate(unit.now);
       const noteByDate = new Map(closures.map(({ date, note }) => [date, note]));
@@ -43,9 +37,8 @@ export const saveCourtCalendar = {
         closures: closureDates.map((date) => ({ date, note: noteByDate.get(date) })),
         workingDays: [...new Set(workingDays)].filter(isUpcoming).sort(),
         cutoffTime,
-        version: storedVersion + 1,
       };
-      unit.set(path, calendar);
+      await replaceVersionedRecord(unit, `courtCalendars/${court}`, { fields: calendar, version });
       unit.enqueueJob('courts.applyCalendarToTasks', { court });
       recordAuditEntry(unit, {
         action: 'saveCourtCalendar',

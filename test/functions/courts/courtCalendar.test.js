@@ -45,7 +45,7 @@ test('a save from an outdated version cannot delete a newer closure', async () =
   const { version } = await fixture.readRecord('courtCalendars/ROHINI');
   await saveCalendar({ version, closures: CLOSURES });
   await expect(saveCalendar({ version, cutoffTime: '14:00' })).rejects.toMatchObject({
-    code: 'calendar_changed',
+    code: 'record_changed',
   });
   expect((await fixture.readRecord('courtCalendars/ROHINI')).closures).toEqual(CLOSURES);
 });

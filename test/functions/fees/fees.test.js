@@ -19,6 +19,12 @@ test('stores a service without a price as inactive', async () => {
   expect((await fixture.readRecord('serviceTypes/PF')).active).toBe(false);
 });
 
+test('refuses a fee that was edited from an outdated version', async () => {
+  const { version = 0 } = await fixture.readRecord('serviceTypes/PF');
+  await setServiceFee({ version, baseFeePaise: 600_00 });
+  await expect(setServiceFee({ version })).rejects.toMatchObject({ code: 'record_changed' });
+});
+
 test('refuses a payout above the base fee', async () => {
   await expect(setServiceFee({ runnerPayoutPaise: 451_00 })).rejects.toMatchObject({
     code: 'payout_exceeds_fee',

@@ -1,5 +1,6 @@
 import { quoteFees } from '@dasti/domain/fees';
 import { wholeRupees } from '@dasti/domain/fields/wholeRupees';
+import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
@@ -18,6 +19,8 @@ const schema = z.object({
 
 export default function ServiceFeeSheet({ code, serviceType, onClose }) {
   const { t } = useTranslation('operator');
+  // Fixed when the sheet opens, as the form's values are.
+  const [version] = useState(serviceType?.version ?? 0);
   const form = useCommandForm({
     commandName: 'fees.setServiceFee',
     schema,
@@ -26,7 +29,7 @@ export default function ServiceFeeSheet({ code, serviceType, onClose }) {
       runnerPayoutPaise: formatRupeesInput(serviceType?.runnerPayoutPaise),
       active: serviceType?.active ?? true,
     },
-    input: { code },
+    input: { code, version },
     onSuccess: onClose,
   });
   const { control } = form;
