@@ -1,4 +1,5 @@
 import { toIstMonth } from '@dasti/domain/istDates';
+import { useFocusEffect } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,8 +14,8 @@ import Row from '../../components/ui/Row';
 import Screen from '../../components/ui/Screen';
 import Text from '../../components/ui/Text';
 import { joinListAndTotals } from '../../hooks/server/joinListAndTotals';
+import { useCommandQuery } from '../../hooks/server/useCommandQuery';
 import { useLiveList } from '../../hooks/server/useLiveList';
-import { useLiveTotals } from '../../hooks/server/useLiveTotals';
 import { useServerNow } from '../../hooks/time/useServerNow';
 
 export default function BooksScreen() {
@@ -22,7 +23,9 @@ export default function BooksScreen() {
   const currentMonth = toIstMonth(useServerNow());
   const [month, setMonth] = useState(currentMonth);
   const taxDocuments = useLiveList(buildTaxDocumentsQuery(month));
-  const books = useLiveTotals('books.getMonth', { month }, [taxDocuments]);
+  // Not `useLiveTotals`, which would sum the month's ledger again for every advocate's invoice.
+  const books = useCommandQuery('books.getMonth', { month }, { persist: true });
+  useFocusEffect(books.retry);
   const { list, totals } = joinListAndTotals(taxDocuments, books);
 
   const header = (
