@@ -17,7 +17,10 @@ export default {
     // The Functions emulator requires both in the entry's own package.json.
     'dev/functions': { ignoreDependencies: ['firebase-admin', 'firebase-functions'] },
     // The font packages are resolved by computed names.
-    functions: { entry: ['scripts/*.js'], ignoreDependencies: [/^@expo-google-fonts\//] },
+    functions: {
+      entry: ['index.js', 'scripts/grantOperator.js'],
+      ignoreDependencies: [/^@expo-google-fonts\//],
+    },
     'functions/domain': { includeEntryExports: true },
     // expo-font and expo-linking need these native modules, which the app never imports.
     mobile: { entry: ['src/**/*.web.js'], ignoreDependencies: ['expo-asset', 'expo-constants'] },

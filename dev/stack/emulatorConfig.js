@@ -4,7 +4,7 @@ import { getPorts, LOOPBACK_HOST } from '../addresses.js';
 import { readProjectJson, resolveFromRoot } from './paths.js';
 
 /** A Firebase config cannot name a file above its own directory, so these are linked beside it. */
-const LINKED_PATHS = ['bench', 'dev', 'firestore.rules', 'node_modules'];
+const LINKED_PATHS = ['bench', 'dev', 'firestore.rules', 'functions', 'node_modules'];
 
 /** Only the emulators that the app calls bind to `bindHost`. */
 export function getEmulatorAddresses({ basePort, bindHost }) {

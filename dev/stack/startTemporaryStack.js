@@ -2,6 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 import { LOOPBACK_HOST } from '../addresses.js';
+import { bundleDevFunctions } from './bundleDevFunctions.js';
 import { warmUpFunctions } from './emulatorApi.js';
 import { printFunctionProblem } from './emulatorOutput.js';
 import { reservePortBlock } from './ports.js';
@@ -12,8 +13,9 @@ import { exportWebApp, serveWebApp } from './webApp.js';
 const SIGN_IN_FUNCTION_NAMES = ['health', 'requestCode', 'verifyCode'];
 
 /**
- * Starts empty emulators and serves a fresh web export, on ports and directories that no other run
- * uses. The caller starts the stand-ins. Resolves to `{ stack, stop }`.
+ * Starts empty emulators with fresh bundles of the functions and the web app, on ports and
+ * directories that no other run uses. The caller starts the stand-ins.
+ * Resolves to `{ stack, stop }`.
  */
 export async function startTemporaryStack() {
   const directory = await mkdtemp(path.join(os.tmpdir(), 'dasti-stack-'));
@@ -25,8 +27,10 @@ export async function startTemporaryStack() {
     clockPath: path.join(directory, 'clock-offset'),
   };
   exportStack(stack);
+  const functionsBundle = await bundleDevFunctions();
   const emulators = await startEmulators({
     basePort: stack.basePort,
+    functionsSource: functionsBundle.source,
     environment: LIGHT_LOAD_ENVIRONMENT,
     onLine: printFunctionProblem,
   });
@@ -34,6 +38,7 @@ export async function startTemporaryStack() {
 
   async function stopStack() {
     await Promise.all([emulators.stop(), webServer.close()]);
+    await functionsBundle.remove();
     await rm(directory, { recursive: true, force: true });
   }
 

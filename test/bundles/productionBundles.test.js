@@ -17,9 +17,13 @@ const DEV_MARKERS = [
   ['Leave unanswered', 'dev/app/StandInPaymentSheet.js'],
 ];
 
+const BUNDLE_DIRECTORIES = [
+  ...['android', 'ios', 'web'].map((platform) => `mobile/dist/_expo/static/js/${platform}`),
+  'functions/dist',
+];
+
 /** Hermes bytecode stores ASCII strings verbatim, so it can be searched like JavaScript. */
-function readBundles(platform) {
-  const directory = resolveFromRoot(`mobile/dist/_expo/static/js/${platform}`);
+function readBundles(directory) {
   return readdirSync(directory)
     .map((fileName) => readFileSync(path.join(directory, fileName), 'latin1'))
     .join('\n');
@@ -29,11 +33,11 @@ test.each(DEV_MARKERS)('the marker %s occurs in %s', (marker, sourcePath) => {
   expect(readFileSync(resolveFromRoot(sourcePath), 'utf8')).toContain(marker);
 });
 
-describe.each(['android', 'ios', 'web'])('the %s bundle', (platform) => {
-  const bundle = readBundles(platform);
+describe.each(BUNDLE_DIRECTORIES)('the bundle in %s', (directory) => {
+  const bundle = readBundles(resolveFromRoot(directory));
 
   test("holds the product's strings in searchable form", () => {
-    expect(bundle.includes('tasks.acceptTask')).toBe(true);
+    expect(bundle.includes('already_taken')).toBe(true);
   });
 
   test('holds no test login, stand-in or dev setting', () => {

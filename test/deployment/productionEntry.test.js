@@ -16,7 +16,7 @@ import { VALID_ENVIRONMENT } from './validEnvironment.js';
 const DISCOVERY_SCRIPT_PATH = 'node_modules/firebase-functions/lib/bin/firebase-functions.js';
 
 const CREATE_PAYMENT_SCRIPT = `
-  import { createPayment } from './index.js';
+  import { createPayment } from './dist/index.js';
   const request = { ...JSON.parse(process.env.REQUEST), rawRequest: { rawBody: '', headers: {} } };
   await createPayment.run(request).catch((error) => console.log(JSON.stringify(error)));
 `;
@@ -38,6 +38,7 @@ function runInstance(script, environment) {
 beforeAll(async () => {
   copyDirectory = await mkdtemp(path.join(os.tmpdir(), 'dasti-functions-'));
   copyFunctions(copyDirectory);
+  await runInCopy('npm', ['run', 'prepare', '--no-update-notifier']);
 });
 
 afterAll(() => rm(copyDirectory, { recursive: true }));
@@ -96,7 +97,7 @@ describe('the manifest that the CLI reads without any setting', () => {
 });
 
 test('an instance with a missing setting stops at start and names it', async () => {
-  await expect(runInstance("import './index.js'", { SMTP_HOST: '' })).rejects.toMatchObject({
+  await expect(runInstance("import './dist/index.js'", { SMTP_HOST: '' })).rejects.toMatchObject({
     exitCode: 1,
     stderr: expect.stringContaining('Invalid settings: SMTP_HOST is missing.'),
   });
