@@ -1,14 +1,16 @@
 import { DomainError } from '@dasti/domain/errors';
 import { getFirstName } from '@dasti/domain/firstName';
 import * as z from 'zod/mini';
-import { commitCommand } from '../core/unitOfWork.js';
+import { commitOptimistically } from '../core/unitOfWork.js';
 import { changeTask } from './changeTask.js';
 import { taskVersionShape, toTaskResult } from './taskCommand.js';
-import { loadTask, readTaskForAction } from './taskStore.js';
+import { loadTask, readTask, readTaskForAction } from './taskStore.js';
 
-function commitAcceptance(context, { taskId, version }) {
+/** Optimistic, because the read locks of competing runners would block each other's commits. */
+async function commitAcceptance(context, { taskId, version }) {
   const { user, runnerProfile } = context;
-  return commitCommand(context, async (unit) => {
+  const { snapshot } = await readTask(context, taskId);
+  return commitOptimistically(context, snapshot, async (unit) => {
     // This read conflicts with a concurrent suspension, which therefore sees every accepted task.
     const { state } = await unit.get(`users/${user.id}`);
     if (state !== 'active') {
