@@ -17,6 +17,7 @@ export const MAX_DOCUMENT_COUNT = 10;
 export const MAX_DRAFT_COUNT = 100;
 export const MAX_REQUEST_BYTES = 128 * 1024;
 export const MAX_PAGE_SIZE = 100;
+export const CHART_MONTH_COUNT = 6;
 export const DEFAULT_COURT_FEE_CAP_PAISE = 10_000_00;
 
 /** Measured in grapheme clusters, as the on-screen counters are. */

@@ -1,11 +1,10 @@
 import { month as monthField } from '@dasti/domain/fields/month';
 import { addMonthsToMonth } from '@dasti/domain/istDates';
+import { CHART_MONTH_COUNT } from '@dasti/domain/limits';
 import * as z from 'zod/mini';
 import { whereEqual } from '../core/records.js';
 import { sumField } from '../core/sumFields.js';
 import { sumLines } from './earningLines.js';
-
-const CHART_MONTH_COUNT = 6;
 
 export const getSummary = {
   roles: ['runner'],

@@ -1,5 +1,5 @@
 import { addMonthsToMonth } from '@dasti/domain/istDates';
-import { MAX_PAGE_SIZE } from '@dasti/domain/limits';
+import { CHART_MONTH_COUNT, MAX_PAGE_SIZE } from '@dasti/domain/limits';
 
 import {
   buildMonthAdjustmentsQuery,
@@ -14,7 +14,6 @@ import { useSession } from '../account/useSession';
 import { useAssignedTasks } from './useAssignedTasks';
 
 const PERSISTED = { persist: true };
-const CHART_MONTH_COUNT = 6;
 
 /** The chart moves a whole page of months at a time, so a tapped bar stays where it is. */
 function getLastChartMonth(month, lastMonth) {
