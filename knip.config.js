@@ -14,8 +14,8 @@ export default {
     },
     // Its Expo plugins are those of the mobile workspace, and are checked there.
     'dev/app': { entry: ['*.web.js', '*.config.js'], expo: false },
-    // The Functions emulator requires both in the entry's own package.json.
-    'dev/functions': { ignoreDependencies: ['firebase-admin', 'firebase-functions'] },
+    // The Functions emulator requires it in the entry's own package.json.
+    'dev/functions': { ignoreDependencies: ['firebase-functions'] },
     // The font packages are resolved by computed names.
     functions: {
       entry: ['index.js', 'scripts/grantOperator.js'],

@@ -1,6 +1,9 @@
 import './stayOnLoopback.js';
 import { createFunctions } from '@dasti/functions/src/createFunctions.js';
+import { getApps } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
 import { createRemoteStandIns } from '../stand-ins/createRemoteStandIns.js';
+import { retryClosedTransactions } from '../stack/retryClosedTransactions.js';
 import { createStackDependencies, readStack } from '../stack/stack.js';
 
 function createDependencies() {
@@ -21,3 +24,6 @@ export const {
   processOperation,
   sweep,
 } = createFunctions({ createDependencies });
+
+// There is no app while the CLI only lists the functions.
+for (const app of getApps()) retryClosedTransactions(getFirestore(app));

@@ -6,6 +6,7 @@ import { readRecords } from '../../functions/src/core/records.js';
 import { createServices } from '../../functions/src/createServices.js';
 import { DEV_PROJECT_ID } from '../addresses.js';
 import { createBackend } from '../scenarios/createBackend.js';
+import { retryClosedTransactions } from './retryClosedTransactions.js';
 import { createStackDependencies } from './stack.js';
 
 const PROBLEM_LOGGER = { info() {}, warn: console.warn, error: console.error };
@@ -45,6 +46,7 @@ export function createStackBackend(stack, standIns) {
     settings,
     logger: PROBLEM_LOGGER,
   });
+  retryClosedTransactions(services.db);
 
   async function runJobs() {
     await standIns.flushWebhooks();

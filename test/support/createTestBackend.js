@@ -3,6 +3,7 @@ import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { createBackend } from '../../dev/scenarios/createBackend.js';
 import { DEV_SETTINGS } from '../../dev/settings.js';
 import { clearProjectData } from '../../dev/stack/emulatorApi.js';
+import { retryClosedTransactions } from '../../dev/stack/retryClosedTransactions.js';
 import { createStandInBucket } from '../../dev/stand-ins/bucket/createStandInBucket.js';
 import { startBucketServer } from '../../dev/stand-ins/bucket/startBucketServer.js';
 import { createMovableClock } from '../../dev/stand-ins/createMovableClock.js';
@@ -43,6 +44,7 @@ export async function createTestBackend({
     }),
     ...serviceOverrides,
   };
+  retryClosedTransactions(services.db);
   gateway?.setWebhookHandler((webhook) => handleWebhook(services, webhook));
 
   async function closeBackend() {

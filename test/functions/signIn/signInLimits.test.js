@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS } from '@dasti/domain/durations';
+import { GrpcStatus } from 'firebase-admin/firestore';
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import {
   buildCounterKeys,
@@ -36,10 +37,16 @@ async function submitTenIncorrectCodes(client) {
   }
 }
 
+/** Repeats a guess that used up its transaction attempts on lock timeouts, and so was not checked. */
+async function submitGuessUntilChecked() {
+  const errorCode = await advocate.submitIncorrectCode();
+  return errorCode === GrpcStatus.ABORTED ? submitGuessUntilChecked() : errorCode;
+}
+
 describe('incorrect codes', () => {
   test('twenty concurrent guesses get five attempts', async () => {
     await advocate.requestCode();
-    const errorCodes = await Promise.all(Array.from({ length: 20 }, advocate.submitIncorrectCode));
+    const errorCodes = await Promise.all(Array.from({ length: 20 }, submitGuessUntilChecked));
 
     // The fifth attempt reports the exhausted limit, as every later request does.
     expect(errorCodes.filter((errorCode) => errorCode === 'code_incorrect')).toHaveLength(4);

@@ -1,8 +1,7 @@
 import { DomainError } from '@dasti/domain/errors';
+import { GrpcStatus } from 'firebase-admin/firestore';
 import { readTask } from '../../../dev/scenarios/tasks.js';
-import { describeError } from '../../../functions/src/core/describeError.js';
 import * as faults from '../faults.js';
-import { isLockTimeout } from '../isLockTimeout.js';
 import * as advocate from './advocateActions.js';
 import * as operator from './operatorActions.js';
 import * as party from './partyActions.js';
@@ -73,7 +72,7 @@ async function runAction(simulation, action, task) {
     await action(simulation, task);
   } catch (error) {
     const isRefusal = error instanceof DomainError && error.code !== 'invalid_input';
-    if (!isRefusal && !isLockTimeout(describeError(error))) simulation.violations.push(error.stack);
+    if (!isRefusal && error.code !== GrpcStatus.ABORTED) simulation.violations.push(error.stack);
   }
 }
 

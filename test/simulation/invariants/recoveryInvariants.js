@@ -1,7 +1,7 @@
 import { DAY_MS } from '@dasti/domain/durations';
 import { toIstDate } from '@dasti/domain/istDates';
+import { GrpcStatus } from 'firebase-admin/firestore';
 import { InjectedFault } from '../faults.js';
-import { isLockTimeout } from '../isLockTimeout.js';
 import { filterBy } from './collections.js';
 
 /** Delivery of an older notice may have been given up. */
@@ -60,7 +60,7 @@ function* checkAuditLog({ history, auditLog }) {
 
 function* checkErrorLogs({ logs }) {
   const unexpectedErrors = filterBy(logs, { severity: 'error' }).filter(
-    ({ error }) => error?.name !== InjectedFault.name && !isLockTimeout(error),
+    ({ error }) => error?.name !== InjectedFault.name && error?.code !== GrpcStatus.ABORTED,
   );
   yield ['Logged errors', unexpectedErrors, []];
 }
