@@ -7,12 +7,13 @@ export default function CommandSheet({
   input,
   onClose,
   onSuccess = onClose,
+  onError,
   ...sheetProps
 }) {
   const command = useCommand(commandName);
 
   async function runCommand() {
-    if (await command.run(input)) onSuccess();
+    if (await command.run(input, { onError })) onSuccess();
   }
 
   return (
