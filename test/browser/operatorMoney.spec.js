@@ -1,22 +1,25 @@
 import { downloadText } from './support/files.js';
-import { checkScreen, expect, test } from './support/fixtures.js';
+import { checkScreen, expect, test as baseTest } from './support/fixtures.js';
 import { getExactText } from './support/locators.js';
 import { openSection, submitSheet } from './support/operatorDesk.js';
+
+const test = baseTest.extend({
+  /** Opens Payouts with ₹200 owed to `runner`, who has a UPI ID. */
+  openPayouts: ({ backend, runner, createTask, openDesk }, use) =>
+    use(async () => {
+      await createTask('done');
+      await backend.call(runner, 'earnings.setUpiId', { upiId: 'ravi@okbank' });
+      return openDesk('/payouts');
+    }),
+});
 
 async function startPayout(page) {
   await page.getByRole('button', { name: 'Start payout' }).click();
   await submitSheet(page, 'Reserve ₹200');
 }
 
-test('a payout is started, exported and marked paid', async ({
-  backend,
-  runner,
-  createTask,
-  openDesk,
-}) => {
-  await createTask('done');
-  await backend.call(runner, 'earnings.setUpiId', { upiId: 'ravi@okbank' });
-  const page = await openDesk('/payouts');
+test('a payout is started, exported and marked paid', async ({ openPayouts }) => {
+  const page = await openPayouts();
   const runnerCard = page.getByRole('group', { name: 'Ravi Kumar' });
   await expect(runnerCard).toContainText('ravi@okbank');
   await checkScreen(page, 'operator-payouts-owed');
@@ -32,14 +35,10 @@ test('a payout is started, exported and marked paid', async ({
 });
 
 test('an amount that changed after the list loaded is shown before it is reserved', async ({
-  backend,
-  runner,
   createTask,
-  openDesk,
+  openPayouts,
 }) => {
-  await createTask('done');
-  await backend.call(runner, 'earnings.setUpiId', { upiId: 'ravi@okbank' });
-  const page = await openDesk('/payouts');
+  const page = await openPayouts();
   await page.getByRole('button', { name: 'Start payout' }).click();
   await createTask('done');
 
@@ -51,10 +50,8 @@ test('an amount that changed after the list loaded is shown before it is reserve
   await expect(page.getByRole('button', { name: 'Mark paid' })).toBeVisible();
 });
 
-test('a released payout is owed again', async ({ backend, runner, createTask, openDesk }) => {
-  await createTask('done');
-  await backend.call(runner, 'earnings.setUpiId', { upiId: 'ravi@okbank' });
-  const page = await openDesk('/payouts');
+test('a released payout is owed again', async ({ openPayouts }) => {
+  const page = await openPayouts();
   await startPayout(page);
 
   await page.getByRole('button', { name: 'Release' }).click();
