@@ -159,7 +159,7 @@ test("a device with a wrong clock and time zone shows the server's time", async 
 
   const runnerPage = await openWithWrongClock(runner, `/tasks/${task.id}`);
   await expect(runnerPage.getByText(/Locked\. Opens in\s+[89]:\d\d/)).toBeVisible();
-  await expect(runnerPage.getByText(/11 Jan 2027, 9:0\d am/).first()).toBeVisible();
+  await expect(runnerPage.getByText(/11 Jan 2027, 9:00 am/).first()).toBeVisible();
 
   // In Los Angeles it is still 10 January.
   const advocatePage = await openWithWrongClock(advocate, '/');

@@ -17,9 +17,12 @@ const DEV_MARKERS = [
   ['Leave unanswered', 'dev/app/StandInPaymentSheet.js'],
 ];
 
-const BUNDLE_DIRECTORIES = [
-  ...['android', 'ios', 'web'].map((platform) => `mobile/dist/_expo/static/js/${platform}`),
-  'functions/dist',
+/** Each bundle's directory, with a string of the product that it must contain. */
+const BUNDLES = [
+  ['mobile/dist/_expo/static/js/android', 'tasks.acceptTask'],
+  ['mobile/dist/_expo/static/js/ios', 'tasks.acceptTask'],
+  ['mobile/dist/_expo/static/js/web', 'tasks.acceptTask'],
+  ['functions/dist', 'already_taken'],
 ];
 
 /** Hermes bytecode stores ASCII strings verbatim, so it can be searched like JavaScript. */
@@ -33,11 +36,11 @@ test.each(DEV_MARKERS)('the marker %s occurs in %s', (marker, sourcePath) => {
   expect(readFileSync(resolveFromRoot(sourcePath), 'utf8')).toContain(marker);
 });
 
-describe.each(BUNDLE_DIRECTORIES)('the bundle in %s', (directory) => {
+describe.each(BUNDLES)('the bundle in %s', (directory, productString) => {
   const bundle = readBundles(resolveFromRoot(directory));
 
   test("holds the product's strings in searchable form", () => {
-    expect(bundle.includes('already_taken')).toBe(true);
+    expect(bundle.includes(productString)).toBe(true);
   });
 
   test('holds no test login, stand-in or dev setting', () => {

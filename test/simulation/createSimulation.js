@@ -33,17 +33,18 @@ async function createUsers(backend) {
   return { operators, advocates, runners };
 }
 
-/** Between the two requests, the caller can be suspended or a document's draft discarded. */
-function isExpectedReplayError(commandName, errorCode) {
-  const isDraftDiscarded =
-    commandName === 'files.attachDocument' && ['not_found', 'upload_missing'].includes(errorCode);
-  return errorCode === 'account_suspended' || isDraftDiscarded;
+/** A repeated attach is refused when another worker has deleted its document in between. */
+async function isDocumentDeleted({ db }, { commandName, input }, errorCode) {
+  if (commandName !== 'files.attachDocument') return false;
+  if (!['not_found', 'upload_missing'].includes(errorCode)) return false;
+  return !(await db.doc(`tasks/${input.taskId}/documents/${input.uploadId}`).get()).exists;
 }
 
-/** Repeats a request as after a lost reply. */
-async function checkReplay(simulation, sendRequest, { commandName, result }) {
+/** Repeats a request as after a lost reply. The caller may have been suspended in between. */
+async function checkReplay(simulation, sendRequest, { commandName, input, result }) {
   const replayed = await sendRequest().catch((error) => error);
-  if (isExpectedReplayError(commandName, replayed?.code)) return;
+  if (replayed?.code === 'account_suspended') return;
+  if (await isDocumentDeleted(simulation.backend, { commandName, input }, replayed?.code)) return;
   if (!isDeepStrictEqual(replayed ?? null, result ?? null)) {
     const [expected, actual] = [result, replayed].map((value) => JSON.stringify(value));
     simulation.violations.push(`Replay of ${commandName}: expected ${expected}, got ${actual}`);
@@ -59,7 +60,7 @@ function wrapCall(simulation, call) {
     const result = await sendRequest();
     simulation.history.push({ user, commandName, input, result, latestAt: simulation.latestAt });
     if (!UNREPLAYED_COMMANDS.includes(commandName) && simulation.random.drawBoolean(0.08)) {
-      await checkReplay(simulation, sendRequest, { commandName, result });
+      await checkReplay(simulation, sendRequest, { commandName, input, result });
     }
     return result;
   };

@@ -16,15 +16,30 @@ async function renderBilling() {
   return connection;
 }
 
-test('one error is shown when both the totals and the list fail', async () => {
+async function renderWithFailedReads() {
   const error = new AppError('invalid_input');
   callCommand.mockRejectedValue(error);
   const connection = await renderBilling();
-
   await flushPromises(() => connection.emitError('payments', error));
   await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
+  return connection;
+}
+
+test('one error is shown when both the totals and the list fail', async () => {
+  await renderWithFailedReads();
 
   expect(screen.getAllByRole('button', { name: 'Try again' })).toHaveLength(1);
+});
+
+test('the retry of the list also reloads the totals', async () => {
+  const connection = await renderWithFailedReads();
+  callCommand.mockResolvedValue({ paidPaise: 500_00, refundedPaise: 100_00, netPaise: 400_00 });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  await flushPromises();
+  await flushPromises(() => connection.emitData('payments', []));
+
+  expect(await screen.findByText('₹400')).toBeOnTheScreen();
 });
 
 test('refreshing the list also reloads the totals', async () => {
